@@ -1,0 +1,32 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, includeIgnoreFile } from 'eslint/config';
+import { fileURLToPath } from 'node:url';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+
+const mayNotImport = (workspace) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ group: [`**/${workspace}/**`], message: 'Share code through protocol.' }] },
+  ],
+});
+
+export default defineConfig(
+  includeIgnoreFile(fileURLToPath(new URL('.gitignore', import.meta.url))),
+  { files: ['mobile/**'], extends: [expo], rules: mayNotImport('server') },
+  { ignores: ['mobile/**'], extends: [typescript.configs.strict] },
+  { files: ['server/**'], rules: mayNotImport('mobile') },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+);
