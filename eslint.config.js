@@ -1,6 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
-import { defineConfig, includeIgnoreFile } from 'eslint/config';
-import { fileURLToPath } from 'node:url';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
@@ -13,7 +12,7 @@ const mayNotImport = (workspace) => ({
 });
 
 export default defineConfig(
-  includeIgnoreFile(fileURLToPath(new URL('.gitignore', import.meta.url))),
+  globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios', 'test-results']),
   { files: ['mobile/**'], extends: [expo], rules: mayNotImport('server') },
   { ignores: ['mobile/**'], extends: [typescript.configs.strict] },
   { files: ['server/**'], rules: mayNotImport('mobile') },

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+/** Every refusal: its HTTP status, and what it says unless the cause has its own words. */
+export const ERRORS = {
+  invalid: [400, "That request isn't valid."],
+  unauthorized: [401, 'Please sign in again.'],
+  wrong_password: [403, "That password isn't right."],
+  name_unavailable: [403, "This name isn't available."],
+  suspended: [403, 'Your account is suspended.'],
+  banned: [403, 'Your account has been banned.'],
+  under_age: [403, 'Voice Match is for adults aged 18 and over.'],
+  registration_required: [403, 'Confirm your age and agree to the terms first.'],
+  terms_required: [403, 'The terms have changed. Please read and accept them first.'],
+  profile_required: [403, 'Set up your profile first.'],
+  quiz_required: [403, 'Take the quiz first, so that we know your type.'],
+  gender_limit: [403, "You've used today's gender searches. Premium has no limit."],
+  not_friends: [403, 'You can only do that with friends.'],
+  forbidden: [403, "You can't do that."],
+  not_found: [404, "That isn't here any more."],
+  terms_outdated: [409, 'The terms have just changed. Please read the new text.'],
+  already_registered: [409, 'You have already registered.'],
+  duplicate: [409, "You've already done that."],
+  busy: [409, "You're already searching or in a call."],
+  unavailable: [409, 'Unavailable'],
+  closed: [409, 'That has already ended.'],
+  too_large: [413, "That's too large."],
+  filtered: [422, "This contains content that isn't allowed."],
+  rate_limited: [429, "You're doing that too often. Please wait a moment."],
+  internal: [500, 'Something went wrong on our side. Please try again.'],
+  try_again: [503, "The server can't do that just now. Please try again."],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+export const sanctionNoticeSchema = z.object({
+  reason: z.string(),
+  /** When a suspension ends; null for a ban. */
+  until: z.number().nullable(),
+  contact: z.string(),
+});
+export type SanctionNotice = z.infer<typeof sanctionNoticeSchema>;
+
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+  message: z.string(),
+  /** The input that caused the refusal, where one did. */
+  field: z.string().optional(),
+  retryAfterMs: z.number().optional(),
+  notice: sanctionNoticeSchema.optional(),
+  /** Given with a notice at sign-in; it can only delete the account. */
+  token: z.string().optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

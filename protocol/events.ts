@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import type { Activity, EndReason, IceSettings, Outlook, ProposalView } from './activity';
+import { timeZoneSchema } from './age';
+import type { ErrorBody } from './errors';
+import { MAX_TYPE_FILTERS } from './limits';
+import { genderSchema, idSchema, typeCodeSchema, type Card } from './people';
+import { messageDraftSchema, type Message } from './routes/chat';
+import { signalSchema, type Description, type Signal } from './signal';
+
+export const PLATFORMS = ['web', 'ios', 'android'] as const;
+export type PlatformName = (typeof PLATFORMS)[number];
+
+/** A refused connection's error carries an `ErrorBody` as its `data`. */
+export const handshakeSchema = z.object({
+  token: z.string().max(200),
+  timeZone: timeZoneSchema.optional(),
+  platform: z.enum(PLATFORMS).optional(),
+  /** Set by a phone that reconnects from the background. */
+  away: z.boolean().optional(),
+});
+export type Handshake = z.infer<typeof handshakeSchema>;
+
+const ticketId = z.object({ id: idSchema });
+
+/** What a client may send. Each is acknowledged, and each is safe to repeat. */
+export const clientEvents = {
+  'ticket.start': ticketId.extend({
+    types: z.array(typeCodeSchema).max(MAX_TYPE_FILTERS, `Choose up to ${MAX_TYPE_FILTERS} types.`),
+    gender: genderSchema.nullable(),
+  }),
+  'ticket.cancel': ticketId,
+  'ticket.widen': ticketId,
+  'ticket.outlook': ticketId,
+  'proposal.decide': z.object({ proposalId: idSchema, decision: z.enum(['call', 'skip']) }),
+  /** Rings a friend, or with `postId` the author of an invite. `id` becomes the proposal's id. */
+  'call.ring': z.object({ id: idSchema, toId: idSchema, postId: idSchema.optional() }),
+  'call.signal': signalSchema,
+  /** Asks for fresh relay credentials, for an ICE restart. */
+  'call.refresh': z.object({ channelName: idSchema }),
+  'call.mute': z.object({ callId: idSchema, muted: z.boolean() }),
+  'call.hangup': z.object({ callId: idSchema, reason: z.enum(['hangup', 'network']).optional() }),
+  /** Ends whatever the member is doing, on whichever device. */
+  'activity.end': z.object({}),
+  'message.send': messageDraftSchema,
+  presence: z.object({ state: z.enum(['active', 'away']) }),
+};
+
+export type ClientEvent = keyof typeof clientEvents;
+export type ClientPayload<E extends ClientEvent> = z.infer<(typeof clientEvents)[E]>;
+
+interface AckExtras {
+  'ticket.outlook': { outlook: Outlook };
+  'call.refresh': { ice: IceSettings };
+  'message.send': { message: Message };
+}
+
+/** What a successful acknowledgement holds besides `ok`. */
+export type AckData<E extends ClientEvent> = E extends keyof AckExtras ? AckExtras[E] : object;
+export type Ack<E extends ClientEvent> = ({ ok: true } & AckData<E>) | ({ ok: false } & ErrorBody);
+
+export interface ServerEvents {
+  'activity.changed': Activity;
+  'proposal.created': ProposalView;
+  'proposal.closed': { proposalId: string };
+  'call.ready': {
+    callId: string;
+    channelName: string;
+    offer: Description | null;
+    ice: IceSettings;
+  };
+  'call.signal': Signal;
+  'call.closed': { callId: string; reason: EndReason };
+  /** Sent to both people. `from` is the sender's card. */
+  'message.new': Message & { toId: string; from: Card };
+  'friend.request': { id: string; from: Card };
+  /** A friendship or request began or ended, or a block changed: lists are worth fetching again. */
+  'friends.changed': Record<string, never>;
+  'presence.changed': { userId: string; online: boolean };
+  /** Sent to moderators. */
+  'report.new': { id: string };
+  /** The last event before the server closes a socket. Reconnecting will not help. */
+  'session.ended': { cause: 'revoked' | 'replaced' };
+}
+export type ServerEvent = keyof ServerEvents;

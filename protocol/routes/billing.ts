@@ -1,0 +1,3 @@
+import type { RouteSpecs } from './route';
+
+export const billingRoutes = {} as const satisfies RouteSpecs;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { cardSchema } from '../people';
+import { pageOf, pageQuery, type RouteSpecs } from './route';
+
+const recentCallSchema = z.object({
+  id: z.string(),
+  partner: cardSchema,
+  startedAt: z.number(),
+  endedAt: z.number().nullable(),
+  endReason: z.enum(['hangup', 'network', 'report']).nullable(),
+});
+export type RecentCall = z.infer<typeof recentCallSchema>;
+
+export const callRoutes = {
+  'GET /calls': {
+    summary: "The last day's calls, without those with blocked or departed members",
+    query: pageQuery,
+    reply: pageOf(recentCallSchema),
+  },
+} as const satisfies RouteSpecs;

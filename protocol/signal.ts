@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { idSchema } from './people';
+
+export const signalSchema = z.object({
+  channelName: idSchema,
+  description: z
+    .object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(6000) })
+    .optional(),
+  candidate: z
+    .object({
+      candidate: z.string().max(500),
+      sdpMid: z.string().max(32).nullish(),
+      sdpMLineIndex: z.int().min(0).max(0).nullish(),
+      usernameFragment: z.string().max(256).nullish(),
+    })
+    .nullish(),
+});
+export type Signal = z.infer<typeof signalSchema>;
+export type Description = NonNullable<Signal['description']>;
