@@ -1,0 +1,77 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
+import { use, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../constants';
+import { usePalette } from '../../hooks/usePalette';
+
+interface Props {
+  children: ReactNode;
+  /** Pinned above the content. */
+  header?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a list; it then gets no padding. */
+  scroll?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The frame of every screen. It keeps clear of whichever edges the navigators leave open. */
+export function Screen({
+  children,
+  header,
+  footer,
+  scroll = true,
+  contentStyle,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const underHeader = use(HeaderShownContext);
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const frame = {
+    backgroundColor: usePalette().screen,
+    paddingTop: underHeader ? 0 : insets.top,
+    paddingBottom: aboveTabs ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.fill, frame]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={underHeader ? headerHeight : 0}
+        style={styles.fill}
+      >
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {scroll ? (
+          <ScrollView
+            // Lets a keyboard scroll a page that holds no control.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
+  content: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+});

@@ -1,0 +1,110 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { columnWidth, radius, space } from '../../constants';
+import { OnStage, usePalette } from '../../hooks/usePalette';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export const InSheet = createContext(false);
+
+/** True beneath a screen that covers the app. Sheets there wait, or they would float over it. */
+export const Covered = createContext(false);
+
+interface Props {
+  visible: boolean;
+  title: string;
+  /** Called by the close button, a swipe down, a tap outside, Escape and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ visible, ...props }: Props): ReactElement | null {
+  if (use(Covered) || !visible) return null;
+  const panel = (
+    <OnStage value={false}>
+      <InSheet value>
+        <Panel {...props} />
+      </InSheet>
+    </OnStage>
+  );
+  // iOS can drop a modal that opens as another closes, which is how a menu leads to a form.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{panel}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      {panel}
+    </Modal>
+  );
+}
+
+function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const outside = (
+    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+  );
+  return (
+    <GestureHandlerRootView accessibilityViewIsModal onAccessibilityEscape={onClose}>
+      <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: palette.scrim }]}>
+        {outside}
+      </View>
+      <View style={styles.column}>
+        <BottomSheet
+          // The defaults make the whole sheet one slider, hiding its controls from screen readers.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={null}
+          enablePanDownToClose
+          // With a mouse, dragging selects text.
+          enableContentPanningGesture={Platform.OS !== 'web'}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + space.xl}
+          onClose={onClose}
+          style={[styles.sheet, { backgroundColor: palette.sheet }]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+              <View style={styles.titleRow}>
+                <Text role="heading" variant="subtitle" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { opacity: 0.55 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: columnWidth,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  title: { flex: 1 },
+});

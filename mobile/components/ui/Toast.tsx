@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { radius, space } from '../../constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePalette } from '../../hooks/usePalette';
+import { Text } from './Text';
+
+const visibleMs = 4000;
+
+const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+
+/** Confirms something that is done. An error that needs an answer belongs beside its control. */
+export function showToast(message: string): void {
+  useToast.setState({ toast: { message } });
+}
+
+export function ToastHost(): ReactElement {
+  const toast = useToast((state) => state.toast);
+  const palette = usePalette();
+  const top = useSafeAreaInsets().top + space.sm;
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => useToast.setState({ toast: null }), visibleMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View aria-live="polite" style={[styles.host, { top }]}>
+      {toast && (
+        <View style={[styles.toast, { backgroundColor: palette.text }]}>
+          <Text variant="small" tone="screen" strong center>
+            {toast.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card },
+});
