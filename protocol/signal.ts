@@ -14,6 +14,12 @@ export const signalSchema = z.object({
       usernameFragment: z.string().max(256).nullish(),
     })
     .nullish(),
+  /** Names the offerer's peer connection. An offer with a new name replaces the answerer's too. */
+  connection: z.string().max(40).optional(),
+  /** Counts that connection's offers. Answers and candidates repeat it, so late ones are known. */
+  round: z.int().min(0).optional(),
+  /** The answerer asks for an offer: an ICE restart, or a whole new connection. */
+  request: z.enum(['restart', 'fresh']).optional(),
 });
 export type Signal = z.infer<typeof signalSchema>;
 export type Description = NonNullable<Signal['description']>;
