@@ -6,6 +6,8 @@ export * from './events';
 export * from './limits';
 export * from './matching';
 export * from './people';
+export * from './personality';
+export * from './quiz';
 export * from './routes/accounts';
 export * from './routes/billing';
 export * from './routes/board';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { LENGTHS } from '../limits';
+import { AVATAR_BYTES, LENGTHS } from '../limits';
 import { cardSchema, genderSchema } from '../people';
 import { textField, tidyLine } from '../text';
-import type { RouteSpecs } from './route';
+import { idParams, type RouteSpecs } from './route';
 
 export const profileSchema = cardSchema.extend({ gender: genderSchema });
 export type Profile = z.infer<typeof profileSchema>;
@@ -13,10 +13,27 @@ export const profileDraftSchema = z.object({
   bio: textField('Bio', LENGTHS.bio).default(''),
 });
 
+export const AVATAR_TOO_LARGE = 'That photo is over 5 MB. Choose a smaller one.';
+export const AVATAR_WRONG_KIND = 'Choose a JPEG or PNG photo.';
+
+/** The length of the largest avatar file once it is written in base64. */
+export const AVATAR_BASE64_LENGTH = Math.ceil(AVATAR_BYTES / 3) * 4;
+
 export const profileRoutes = {
   'PUT /me/profile': {
     summary: "Set the member's profile",
     body: profileDraftSchema,
     reply: profileSchema,
+  },
+  'PUT /me/avatar': {
+    summary: 'Replace the avatar with a JPEG or PNG file, given in base64',
+    body: z.object({ image: z.string(AVATAR_WRONG_KIND) }),
+    reply: profileSchema,
+  },
+  'DELETE /me/avatar': { summary: 'Remove the avatar', reply: profileSchema },
+  'GET /avatars/:id': {
+    summary: 'An avatar as a JPEG; its address is its only secret',
+    access: 'public',
+    params: idParams,
   },
 } as const satisfies RouteSpecs;
