@@ -1,16 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './api/queryClient';
+import { Gate } from './app/Gate';
 import { ToastHost } from './components/ui';
+import { columnWidth } from './constants';
+import { usePalette } from './hooks/usePalette';
+import { restoreSession } from './stores/session';
 
 export function App(): ReactElement {
+  const palette = usePalette();
+  useEffect(() => void restoreSession(), []);
+
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.card }]}>
       <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <ToastHost />
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <View role="main" style={[styles.column, { backgroundColor: palette.screen }]}>
+            <Gate />
+            <ToastHost />
+          </View>
+        </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: columnWidth,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
+});

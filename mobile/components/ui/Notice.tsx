@@ -53,8 +53,12 @@ export function Notice({
 }
 
 /** A failed request's message; draws nothing without an error. */
-export function ErrorNotice({ error }: { error: Error | null | undefined }): ReactElement | null {
-  return error ? <Notice tone="danger" message={error.message} /> : null;
+export function ErrorNotice({
+  error,
+}: {
+  error: { message?: string } | null | undefined;
+}): ReactElement | null {
+  return error?.message ? <Notice tone="danger" message={error.message} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,25 @@
+import type { ErrorBody, ErrorCode } from '@voicematch/protocol';
+
+/** The server's refusals, and the ways in which its answer can fail to arrive. */
+export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
+
+/** `message` is always fit to show. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  /** The input that caused the refusal, where one did. */
+  readonly field?: string;
+
+  constructor(body: Pick<ErrorBody, 'message' | 'field'> & { code: ApiErrorCode }) {
+    super(body.message);
+    this.code = body.code;
+    this.field = body.field;
+  }
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    /** `persist` keeps a query's data on the device, to be read offline. */
+    queryMeta: { persist?: boolean };
+  }
+}

@@ -1,0 +1,106 @@
+import {
+  ERRORS,
+  errorBodySchema,
+  REQUEST_TIMEOUT_MS,
+  routes,
+  type ErrorBody,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+  type RouteSpec,
+} from '@voicematch/protocol';
+import { serverUrl } from '../platform/serverUrl';
+import { currentToken, endSession, showSanction } from '../stores/session';
+import { ApiError } from './ApiError';
+
+export { ApiError };
+
+type Values = Record<string, string | number | boolean | null | undefined>;
+
+interface Input {
+  params?: Values;
+  query?: Values;
+  body?: unknown;
+}
+
+type Arguments<R extends Route> = keyof RouteInput<R> extends never ? [] : [input: RouteInput<R>];
+
+function addressOf(path: string, { params = {}, query = {} }: Input): string {
+  const search = Object.entries(query)
+    .flatMap(([name, value]) =>
+      value === undefined || value === null ? [] : `${name}=${encodeURIComponent(value)}`,
+    )
+    .join('&');
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  return serverUrl + filled + (search && `?${search}`);
+}
+
+/** The time limit covers the reply's body too. */
+async function exchange(
+  route: Route,
+  input: Input,
+  token?: string,
+): Promise<{ ok: boolean; text: string }> {
+  const [method, path] = route.split(' ') as [string, string];
+  const body = input.body === undefined ? undefined : JSON.stringify(input.body);
+  const headers: Record<string, string> = {};
+  if (body) headers['content-type'] = 'application/json';
+  if (token) headers.authorization = `Bearer ${token}`;
+
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(addressOf(path, input), {
+      method,
+      headers,
+      body,
+      signal: abort.signal,
+    });
+    return { ok: response.ok, text: await response.text() };
+  } catch {
+    throw new ApiError(
+      abort.signal.aborted
+        ? { code: 'timeout', message: 'The server took too long to answer. Please try again.' }
+        : {
+            code: 'offline',
+            message: 'Can’t reach the server. Check your connection and try again.',
+          },
+    );
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** What a proxy's error page or a Wi-Fi sign-in page amounts to. */
+const UNREADABLE: ErrorBody = { code: 'try_again', message: ERRORS.try_again[1] };
+
+function parse(text: string): unknown {
+  try {
+    return text ? JSON.parse(text) : undefined;
+  } catch {
+    throw new ApiError(UNREADABLE);
+  }
+}
+
+/** Calls a route of the protocol's table. It rejects only with an `ApiError`. */
+export async function request<R extends Route>(
+  route: R,
+  ...[input]: Arguments<R>
+): Promise<RouteReply<R>> {
+  const spec: RouteSpec = routes[route];
+  const token = spec.access === 'public' ? undefined : currentToken();
+  const { ok, text } = await exchange(route, (input ?? {}) as Input, token);
+
+  // The reply belongs to an account that has left, and must not reach the next one.
+  if (token && token !== currentToken()) {
+    throw new ApiError({ code: 'unauthorized', message: ERRORS.unauthorized[1] });
+  }
+  if (ok) return parse(text) as RouteReply<R>;
+
+  const refusal = errorBodySchema.safeParse(parse(text)).data ?? UNREADABLE;
+  if (refusal.code === 'unauthorized' && token) void endSession();
+  if (refusal.code === 'suspended' || refusal.code === 'banned') showSanction(refusal);
+  throw new ApiError(refusal);
+}

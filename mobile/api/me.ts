@@ -1,0 +1,61 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Me, Profile, RouteInput } from '@voicematch/protocol';
+import { createContext, use } from 'react';
+import { beginSession, endSession } from '../stores/session';
+import { request, type ApiError } from './http';
+import { queryClient } from './queryClient';
+
+const queryKey = ['me'];
+
+export function useMeQuery(): UseQueryResult<Me> {
+  return useQuery({ queryKey, queryFn: () => request('GET /me'), meta: { persist: true } });
+}
+
+/** Asks the server again; the group of screens on show follows its answer. */
+export function refreshMe(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey });
+}
+
+/** Applies a change that the server has confirmed, without another round trip. */
+export async function updateMe(change: (me: Me) => Me): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Me>(queryKey, (me) => me && change(me));
+}
+
+export const MeContext = createContext<Me | null>(null);
+
+/** The account, on any registering or member screen. */
+export function useMe(): Me {
+  const me = use(MeContext);
+  if (!me) throw new Error('useMe needs a signed-in account.');
+  return me;
+}
+
+/** The member's own profile, on any member screen. */
+export function useOwnProfile(): Profile {
+  const { profile } = useMe();
+  if (!profile) throw new Error('useOwnProfile needs a finished registration.');
+  return profile;
+}
+
+type Credentials = RouteInput<'POST /auth/session'>['body'];
+
+export function useSignIn(): UseMutationResult<void, ApiError, Credentials> {
+  return useMutation({
+    mutationFn: async (body: Credentials) => {
+      const { token, user } = await request('POST /auth/session', { body });
+      await beginSession({ token, userId: user.id });
+    },
+  });
+}
+
+/** Takes effect at once, also offline; a token that the server never hears about expires. */
+export function signOut(): Promise<void> {
+  request('DELETE /auth/session').catch(() => undefined);
+  return endSession();
+}

@@ -1,0 +1,49 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Page, QuizResult, Statement } from '@voicematch/protocol';
+import { request, type ApiError } from './http';
+import { updateMe } from './me';
+import { paging, queryClient } from './queryClient';
+
+const resultsKey = ['quiz', 'results'];
+
+/** From the server, so that an old app never answers other statements than the ones scored. */
+export function useStatements(): UseQueryResult<Statement[]> {
+  return useQuery({
+    queryKey: ['quiz', 'statements'],
+    queryFn: async () => (await request('GET /quiz')).statements,
+  });
+}
+
+export function useQuizResults(): UseInfiniteQueryResult<InfiniteData<Page<QuizResult>>> {
+  return useInfiniteQuery({
+    ...paging,
+    queryKey: resultsKey,
+    queryFn: ({ pageParam }) => request('GET /me/quiz', { query: { cursor: pageParam } }),
+    meta: { persist: true },
+  });
+}
+
+/** `onScored` runs before the new type reaches the rest of the app. */
+export function useSubmitQuiz(
+  onScored: (result: QuizResult) => void,
+): UseMutationResult<QuizResult, ApiError, number[]> {
+  return useMutation({
+    mutationFn: (answers: number[]) => request('POST /me/quiz', { body: { answers } }),
+    onSuccess: async (result) => {
+      onScored(result);
+      void queryClient.invalidateQueries({ queryKey: resultsKey });
+      await updateMe((me) => ({
+        ...me,
+        profile: me.profile && { ...me.profile, type: result.type },
+      }));
+    },
+  });
+}

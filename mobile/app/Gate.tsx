@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { MeContext, signOut, useMeQuery } from '../api/me';
+import { Button, ErrorState, LoadingState, QueryState, Screen } from '../components/ui';
+import { useQuiz } from '../stores/quiz';
+import { restoreSession, useSession } from '../stores/session';
+import { MemberNavigator } from './member/MemberNavigator';
+import { RegisteringNavigator } from './registering/RegisteringNavigator';
+import { SignedOutNavigator } from './signedOut/SignedOutNavigator';
+
+const keychainLocked = new Error(
+  'Your saved sign-in can’t be read. Unlock this device and try again.',
+);
+
+const wayOut = <Button variant="quiet" label="Sign out" onPress={signOut} />;
+
+/** The one place that decides which group of screens is shown. */
+export function Gate(): ReactElement {
+  const { phase, session } = useSession();
+  if (phase === 'restoring') return <LoadingState />;
+  if (phase === 'unreadable') {
+    return (
+      <Screen footer={wayOut}>
+        <ErrorState error={keychainLocked} onRetry={restoreSession} />
+      </Screen>
+    );
+  }
+  return session ? <AccountGate key={session.userId} /> : <SignedOutNavigator />;
+}
+
+function AccountGate(): ReactElement {
+  const query = useMeQuery();
+  const readingResult = useQuiz((quiz) => quiz.firstResult !== null);
+  const me = query.data;
+  if (!me) {
+    return (
+      <Screen footer={query.isError && wayOut}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const member = me.user.registered && me.profile?.type && !readingResult;
+  return (
+    <MeContext value={me}>{member ? <MemberNavigator /> : <RegisteringNavigator />}</MeContext>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { signOut, useMe, useOwnProfile } from '../../api/me';
+import { MenuSection } from '../../components/profile/MenuSection';
+import { OwnCard } from '../../components/profile/OwnCard';
+import { Button, ConfirmSheet, MenuRow, Screen } from '../../components/ui';
+
+export function ProfileTab(): ReactElement {
+  const { navigate } = useNavigation();
+  const me = useMe();
+  const [leaving, setLeaving] = useState(false);
+
+  return (
+    <Screen>
+      <OwnCard profile={useOwnProfile()} />
+
+      <MenuSection title="You">
+        <MenuRow
+          icon="create-outline"
+          title="Edit profile"
+          hint="Nickname, photo and bio"
+          onPress={() => navigate('EditProfile')}
+        />
+        <MenuRow
+          icon="sparkles-outline"
+          title="Retake the quiz"
+          hint="20 statements, about 3 minutes"
+          onPress={() => navigate('RetakeQuiz')}
+        />
+        <MenuRow
+          icon="stats-chart-outline"
+          title="Your results"
+          hint="Every quiz you’ve taken"
+          onPress={() => navigate('PastResults')}
+        />
+      </MenuSection>
+
+      <MenuSection title="Settings">
+        {/* Premium, blocked members, moderation */}
+
+        {/* Notifications */}
+      </MenuSection>
+
+      <MenuSection title="Account">{/* Password, terms, deletion */}</MenuSection>
+
+      <Button
+        variant="dangerSoft"
+        icon="log-out-outline"
+        label="Sign out"
+        onPress={() => setLeaving(true)}
+      />
+      <ConfirmSheet
+        visible={leaving}
+        title="Sign out?"
+        message={`To come back, you’ll need your username, ${me.user.username}, and your password.`}
+        confirmLabel="Sign out"
+        danger
+        onConfirm={signOut}
+        onClose={() => setLeaving(false)}
+      />
+    </Screen>
+  );
+}

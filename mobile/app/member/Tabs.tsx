@@ -1,0 +1,64 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/ui';
+import { space, typeScale } from '../../constants';
+import { usePalette } from '../../hooks/usePalette';
+import type { TabRoutes } from '../routes';
+import { ProfileTab } from './ProfileTab';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const icons = {
+  Match: 'call',
+  Board: 'reader',
+  Friends: 'people',
+  Profile: 'person-circle',
+} as const;
+
+function TabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      {/* Ad banner */}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+export function Tabs(): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={({ route }) => ({
+        title: route.name,
+        headerShadowVisible: false,
+        headerTitleAlign: 'left',
+        headerTitleStyle: typeScale.title,
+        headerRightContainerStyle: { paddingRight: space.sm },
+        tabBarInactiveTintColor: palette.quiet,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { ...typeScale.caption, fontWeight: '600' },
+        tabBarStyle: { height: 56 + insets.bottom },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon
+            name={focused ? icons[route.name] : `${icons[route.name]}-outline`}
+            size={24}
+            color={color}
+          />
+        ),
+      })}
+    >
+      {/* Match */}
+
+      {/* Board and Friends */}
+
+      <Tab.Screen name="Profile" component={ProfileTab} options={{ headerShown: false }} />
+    </Tab.Navigator>
+  );
+}

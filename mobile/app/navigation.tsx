@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { IconButton } from '../components/ui';
+import { space } from '../constants';
+import { usePalette, useScheme } from '../hooks/usePalette';
+import type { StackRoutes } from './routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Phones draw their own back button. */
+export function stackOptions({
+  navigation,
+}: {
+  navigation: { goBack: () => void };
+}): NativeStackNavigationOptions {
+  return {
+    headerShadowVisible: false,
+    headerTitleAlign: 'center',
+    headerBackButtonDisplayMode: 'minimal',
+    headerLeft:
+      Platform.OS === 'web'
+        ? ({ canGoBack }) =>
+            canGoBack && (
+              <IconButton
+                icon="chevron-back"
+                label="Back"
+                onPress={navigation.goBack}
+                style={{ marginLeft: space.xs }}
+              />
+            )
+        : undefined,
+  };
+}
+
+/** Each group of screens has its own, so that no history leads from one group into another. */
+export function Navigation({ children }: { children: ReactNode }): ReactElement {
+  const { primary, screen, text, hairline, danger } = usePalette();
+  const theme = {
+    ...(useScheme() === 'dark' ? DarkTheme : DefaultTheme),
+    colors: {
+      primary,
+      background: screen,
+      card: screen,
+      text,
+      border: hairline,
+      notification: danger,
+    },
+  };
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{
+        formatter: (options) => [options?.title, 'Voice Match'].filter(Boolean).join(' · '),
+      }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useMe } from '../../api/me';
+import { useQuiz } from '../../stores/quiz';
+import { Navigation, Stack } from '../navigation';
+import { FirstQuiz, FirstResult } from './FirstQuiz';
+import { ProfileSetup } from './ProfileSetup';
+
+/** Only the step that is due exists, so no gesture or link can skip one. */
+export function RegisteringNavigator(): ReactElement {
+  const { profile } = useMe();
+  const scored = useQuiz((quiz) => quiz.firstResult !== null);
+
+  function dueStep(): ReactElement {
+    if (!profile) return <Stack.Screen name="ProfileSetup" component={ProfileSetup} />;
+    if (!scored) return <Stack.Screen name="FirstQuiz" component={FirstQuiz} />;
+    return <Stack.Screen name="FirstResult" component={FirstResult} />;
+  }
+
+  return (
+    <Navigation>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{dueStep()}</Stack.Navigator>
+    </Navigation>
+  );
+}

@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { QuizResult } from '@voicematch/protocol';
+
+export type TabRoutes = {
+  Match: undefined;
+  Board: undefined;
+  Friends: undefined;
+  Profile: undefined;
+};
+
+/** Every stack screen and its parameters. Each group's navigator lists its own. */
+export type StackRoutes = {
+  // Signed out
+  Welcome: undefined;
+  SignIn: undefined;
+
+  // Registering
+  AgeAndTerms: undefined;
+  ProfileSetup: undefined;
+  FirstQuiz: undefined;
+  FirstResult: undefined;
+
+  // Profile and quiz
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  EditProfile: undefined;
+  RetakeQuiz: undefined;
+  QuizResult: { result: QuizResult };
+  PastResults: undefined;
+
+  // Calls
+
+  // Board, friends and chat
+
+  // Safety and premium
+
+  // Account
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This types `useNavigation`.
+    interface RootParamList extends StackRoutes {}
+  }
+}

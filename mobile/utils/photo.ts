@@ -1,0 +1,53 @@
+import {
+  AVATAR_BYTES,
+  AVATAR_PIXELS,
+  AVATAR_TOO_LARGE,
+  AVATAR_WRONG_KIND,
+} from '@voicematch/protocol';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { pickedBytes } from '../platform/pickedBytes';
+
+const KINDS = ['image/jpeg', 'image/png'];
+
+function unreadable(): never {
+  throw new Error(`That file couldn’t be opened. ${AVATAR_WRONG_KIND}`);
+}
+
+/** The middle square, no larger than an avatar. Sizes are read after decoding, once rotated. */
+async function squareJpeg(uri: string): Promise<string> {
+  const photo = await ImageManipulator.manipulate(uri).renderAsync();
+  const side = Math.min(photo.width, photo.height);
+  const originX = Math.floor((photo.width - side) / 2);
+  const originY = Math.floor((photo.height - side) / 2);
+  const square = await ImageManipulator.manipulate(uri)
+    .crop({ originX, originY, width: side, height: side })
+    .resize({ width: Math.min(side, AVATAR_PIXELS) })
+    .renderAsync();
+  const { base64 } = await square.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: 0.9,
+    base64: true,
+  });
+  return base64 ?? unreadable();
+}
+
+/**
+ * Lets the member choose a photo, and returns it as a JPEG in base64, or null if they chose none.
+ * It rejects with a message that is fit to show.
+ */
+export async function chooseAvatar(): Promise<string | null> {
+  const picked = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    // An iPhone then hands over its HEIC photos as JPEG.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  }).catch(unreadable);
+  const asset = picked.assets?.[0];
+  if (!asset) return null;
+  if (asset.mimeType && !KINDS.includes(asset.mimeType)) throw new Error(AVATAR_WRONG_KIND);
+  if (pickedBytes(asset) > AVATAR_BYTES) throw new Error(AVATAR_TOO_LARGE);
+  return squareJpeg(asset.uri).catch(unreadable);
+}
