@@ -7,7 +7,7 @@ export type ProfileDraft = RouteInput<'PUT /me/profile'>['body'];
 
 interface ProfileChange {
   draft: ProfileDraft;
-  /** A new photo in base64, null to remove the present one, or undefined to keep it. */
+  /** A new photo as a data URL, null to remove the present one, or undefined to keep it. */
   avatar?: string | null;
 }
 
@@ -15,7 +15,10 @@ export function useSaveProfile(): UseMutationResult<void, ApiError, ProfileChang
   return useMutation({
     mutationFn: async ({ draft, avatar }: ProfileChange) => {
       let profile = await request('PUT /me/profile', { body: draft });
-      if (avatar) profile = await request('PUT /me/avatar', { body: { image: avatar } });
+      if (avatar) {
+        const image = avatar.slice(avatar.indexOf(',') + 1);
+        profile = await request('PUT /me/avatar', { body: { image } });
+      }
       if (avatar === null) profile = await request('DELETE /me/avatar');
       await updateMe((me) => ({ ...me, profile }));
     },

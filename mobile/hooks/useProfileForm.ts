@@ -9,7 +9,7 @@ export interface ProfileEditor {
   control: Control<ProfileDraft, unknown, ProfileDraft>;
   /** The photo to show: the saved one, or the one just chosen. */
   avatarUrl: string | null;
-  /** Takes a JPEG in base64, or null for no photo. Nothing is sent until `save`. */
+  /** Takes a data URL, or null for no photo. Nothing is sent until `save`. */
   setAvatar: (avatar: string | null) => void;
   unsaved: boolean;
   saving: boolean;
@@ -34,10 +34,7 @@ export function useProfileForm(profile: Profile | null): ProfileEditor {
 
   return {
     control: form.control,
-    avatarUrl:
-      avatar === undefined
-        ? (profile?.avatarUrl ?? null)
-        : avatar && `data:image/jpeg;base64,${avatar}`,
+    avatarUrl: avatar === undefined ? (profile?.avatarUrl ?? null) : avatar,
     setAvatar,
     unsaved: (isDirty || avatar !== undefined) && !saveProfile.isSuccess,
     saving: saveProfile.isPending,

@@ -1,0 +1,23 @@
+// Draws the app's icons and splash from assets/mark.svg.
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { stagePalettes } from '../constants/colors.ts';
+
+const assets = join(import.meta.dirname, '../assets');
+const stage = stagePalettes.light.screen;
+
+const pictures = [
+  { name: 'icon', side: 1024, mark: 640, background: stage },
+  // Android may crop to the middle 61%, in any shape.
+  { name: 'adaptive-icon', side: 1024, mark: 500, background: 'transparent' },
+  { name: 'splash', side: 512, mark: 360, background: 'transparent' },
+  { name: 'favicon', side: 96, mark: 76, background: stage },
+];
+
+for (const { name, side, mark, background } of pictures) {
+  const input = await sharp(join(assets, 'mark.svg')).resize(mark).toBuffer();
+  await sharp({ create: { width: side, height: side, channels: 4, background } })
+    .composite([{ input }])
+    .png({ palette: true })
+    .toFile(join(assets, `${name}.png`));
+}
