@@ -15,7 +15,7 @@ export const routes = {
   'GET /healthz': {
     summary: 'Whether the server is ready',
     access: 'public',
-    reply: z.object({ ok: z.literal(true) }),
+    reply: z.object({ ok: z.boolean() }),
   },
   ...accountRoutes,
   ...registrationRoutes,

@@ -32,7 +32,7 @@ export const clientEvents = {
   'ticket.widen': ticketId,
   'ticket.outlook': ticketId,
   'proposal.decide': z.object({ proposalId: idSchema, decision: z.enum(['call', 'skip']) }),
-  /** Rings a friend, or with `postId` the author of an invite. `id` becomes the proposal's id. */
+  /** Rings a friend, or with `postId` the author of an invite. */
   'call.ring': z.object({ id: idSchema, toId: idSchema, postId: idSchema.optional() }),
   'call.signal': signalSchema,
   /** Asks for fresh relay credentials, for an ICE restart. */

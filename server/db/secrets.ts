@@ -1,0 +1,13 @@
+import { randomBytes } from 'node:crypto';
+import type { Db } from './tables';
+
+/** A random secret that is made once and kept in the database, where every server finds it. */
+export async function keptSecret(db: Db, name: string): Promise<string> {
+  const { value } = await db
+    .insertInto('secrets')
+    .values({ name, value: randomBytes(32).toString('base64url') })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return value;
+}

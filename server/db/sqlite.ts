@@ -1,0 +1,52 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+/** Takes the write lock up front: a later upgrade fails if an operator's command wrote meanwhile. */
+class EagerDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** SQLite can roll a schema change back, so a crash never leaves half a migration. */
+class AtomicAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function openSqlite(file: string): Sqlite.Database {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('secure_delete = ON');
+  return sqlite;
+}
+
+export function sqliteDialect(sqlite: Sqlite.Database): Dialect {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (query) => sqlite.prepare(query),
+  });
+  const config = {
+    database: {
+      prepare: (query: string) => statements.memo(query),
+      close: () => void sqlite.close(),
+      get inTransaction() {
+        return sqlite.inTransaction;
+      },
+    },
+  };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new EagerDriver(config),
+    createAdapter: () => new AtomicAdapter(),
+  });
+}

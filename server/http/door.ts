@@ -1,0 +1,61 @@
+import type { Access } from '@voicematch/protocol';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { admit } from '../accounts/gate';
+import { findCaller, type Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import { checked } from '../failures';
+import { sendError } from './errors';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Unset on public routes. */
+    caller: Caller;
+  }
+}
+
+const BODY_BYTES = 16 * 1024;
+
+export function createHttp({ settings, log }: Pick<Context, 'settings' | 'log'>): FastifyInstance {
+  const http = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
+    frameworkErrors: sendError,
+  });
+  http.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: checked(schema, input) };
+    } catch (refusal) {
+      return { error: refusal as Error };
+    }
+  });
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError);
+
+  // Many clients name JSON as the content type of a request that has no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)),
+  );
+  return http;
+}
+
+/** Puts the gate before every route, so that one which names no access is for members only. */
+export function guardHttp(http: FastifyInstance, context: Context): void {
+  http.decorateRequest('caller');
+  http.addHook('onRequest', async (request, reply) => {
+    const access = request.routeOptions.config.access ?? 'member';
+    if (access === 'public' || request.is404) return;
+    reply.header('cache-control', 'no-store');
+    const token = /^Bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1];
+    request.caller = admit(context, token ? await findCaller(context, token) : undefined, access);
+  });
+}

@@ -1,0 +1,49 @@
+import {
+  routes,
+  type CheckedInput,
+  type Route,
+  type RouteReply,
+  type RouteSpec,
+  type Routes,
+} from '@voicematch/protocol';
+import type { FastifyInstance } from 'fastify';
+import type { Caller } from '../accounts/sessions';
+
+type RouteRequest<R extends Route> = CheckedInput<R> & {
+  /** The client's address. */
+  ip: string;
+  caller: Routes[R] extends { access: 'public' } ? undefined : Caller;
+};
+
+type RouteResult<R extends Route> = Promise<
+  RouteReply<R> extends undefined ? unknown : RouteReply<R>
+>;
+
+/** Serves a route that the protocol declares, with its access rule and its schemas. */
+export type AddRoute = <R extends Route>(
+  route: R,
+  handle: (request: RouteRequest<R>) => RouteResult<R>,
+) => void;
+
+export function routeAdder(http: FastifyInstance): AddRoute {
+  return (route, handle) => {
+    const [method = '', url = ''] = route.split(' ');
+    const { summary, access, params, query, body, reply }: RouteSpec = routes[route];
+    http.route({
+      method,
+      url,
+      config: { access },
+      schema: {
+        summary,
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        ...(reply && { response: { 200: reply } }),
+      },
+      async handler(request, response) {
+        const result = await handle(request as unknown as Parameters<typeof handle>[0]);
+        return reply ? result : response.code(204).send();
+      },
+    });
+  };
+}

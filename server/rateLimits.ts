@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { Refusal } from './refusal';
+
+export interface RateRule {
+  name: string;
+  max: number;
+  perMs: number;
+  /** What to say when the limit is reached. */
+  message?: string;
+}
+
+export interface RateLimit {
+  /** Counts one use, and throws a refusal if it is one too many. */
+  take(key: string): Promise<void>;
+  /** Forgets the uses so far. */
+  clear(key: string): Promise<void>;
+}
+
+export function createRateLimit({ name, max, perMs, message }: RateRule): RateLimit {
+  const limiter = new RateLimiterMemory({ keyPrefix: name, points: max, duration: perMs / 1000 });
+  const disguise = (key: string): string => createHash('sha256').update(key).digest('base64url');
+  return {
+    async take(key) {
+      try {
+        await limiter.consume(disguise(key));
+      } catch (outcome) {
+        if (!(outcome instanceof RateLimiterRes)) throw outcome;
+        throw new Refusal('rate_limited', message, { retryAfterMs: outcome.msBeforeNext });
+      }
+    },
+    clear: async (key) => void (await limiter.delete(disguise(key))),
+  };
+}

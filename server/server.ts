@@ -1,0 +1,115 @@
+import type { Access, ClientEvent } from '@voicematch/protocol';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { pino } from 'pino';
+import { startChores, type Chore } from './chores';
+import type { Settings } from './cli/settings';
+import { systemClock, type Clock } from './clock';
+import type { Context } from './context';
+import { openStorage } from './db/storage';
+import type { Doors } from './doors';
+import { features } from './features';
+import { createContentFilter } from './filter/contentFilter';
+import { createHttp, guardHttp } from './http/door';
+import { routeAdder } from './http/routes';
+import { serveWebApp } from './http/webApp';
+import { publishLegal } from './legal/publish';
+import { createRateLimit } from './rateLimits';
+import { openRelay } from './relay/open';
+import { createSocketServer, guardSockets } from './socket/door';
+import { EventTable } from './socket/events';
+import { Hub } from './socket/hub';
+import type { Happenings } from './switchboard/commands';
+import { openSoloExchange } from './switchboard/exchange';
+
+export interface RunningServer {
+  port: number;
+  /** The trial relay's port, if one runs. */
+  turnPort?: number;
+  context: Context;
+  /** Everything that the server answers. */
+  served: { routes: { method: string; url: string; access: Access }[]; events: ClientEvent[] };
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  settings: Settings,
+  clock: Clock = systemClock,
+): Promise<RunningServer> {
+  const opened = new AsyncDisposableStack();
+  try {
+    return await assemble(settings, clock, opened);
+  } catch (error) {
+    await opened.disposeAsync();
+    throw error;
+  }
+}
+
+/** Leaves on `opened` the way to undo each step. */
+async function assemble(
+  settings: Settings,
+  clock: Clock,
+  opened: AsyncDisposableStack,
+): Promise<RunningServer> {
+  const log = pino({ level: settings.logLevel });
+  const storage = await openStorage(settings.database, log);
+  const { db } = storage;
+  opened.defer(() => db.destroy());
+  const basics = { ...storage, settings, clock, log, happenings: new EventEmitter() as Happenings };
+  const legal = await publishLegal(basics);
+  const relay = await openRelay(basics);
+  opened.defer(relay.close);
+
+  const http = createHttp(basics);
+  const io = createSocketServer(http.server);
+  const hub = new Hub();
+  const serverId = randomUUID();
+  opened.defer(async () => {
+    hub.stop();
+    io.engine.close();
+    await http.close();
+  });
+  const exchange = await openSoloExchange({ ...basics, legal, relay: relay.access, hub });
+  opened.defer(exchange.stop);
+
+  const context: Context = {
+    ...basics,
+    legal,
+    filter: createContentFilter(settings),
+    switchboard: exchange,
+    post: exchange.post,
+    rateLimit: createRateLimit,
+  };
+  const events = new EventTable(context);
+  const routes: RunningServer['served']['routes'] = [];
+  const chores: Chore[] = [];
+  const doors: Doors = {
+    http,
+    route: routeAdder(http),
+    event: events.add,
+    chore: (chore) => void chores.push(chore),
+  };
+  guardHttp(http, context);
+  guardSockets(context, { io, hub, events, serverId });
+  await serveWebApp(http, settings.webDir);
+  http.addHook('onRoute', ({ method, url, config }) => {
+    routes.push({ method: String(method), url, access: config?.access ?? 'member' });
+  });
+  doors.route('GET /healthz', async () => {
+    await sql`select 1`.execute(db);
+    return { ok: true };
+  });
+  for (const feature of features) await feature(doors, context);
+
+  await http.listen({ host: settings.host, port: settings.port });
+  opened.defer(startChores(context, chores));
+  return {
+    port: (http.server.address() as AddressInfo).port,
+    turnPort: relay.port,
+    context,
+    served: { routes, events: events.names },
+    close: () => opened.disposeAsync(),
+  };
+}

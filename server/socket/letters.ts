@@ -1,0 +1,13 @@
+import type { ServerEvent, ServerEvents } from '@voicematch/protocol';
+
+/** All of a member's sockets, or only one device's, or one socket. */
+export interface Address {
+  userId: string;
+  deviceId?: string;
+  socketId?: string;
+}
+
+/** An event on its way to a member. */
+export type Letter = {
+  [E in ServerEvent]: { to: Address; event: E; payload: ServerEvents[E] };
+}[ServerEvent];

@@ -1,0 +1,30 @@
+import { tz } from '@date-fns/tz';
+import { FREE_GENDER_SEARCHES } from '@voicematch/protocol';
+import { addDays, startOfDay } from 'date-fns';
+
+/** A free member's gender searches in the day that ends at `resetsAt`. */
+export interface GenderQuota {
+  count: number;
+  resetsAt: number;
+  timeZone: string;
+}
+
+function nextMidnight(after: number, timeZone: string): number {
+  return startOfDay(addDays(after, 1, { in: tz(timeZone) })).getTime();
+}
+
+export function genderSearchesLeft(quota: GenderQuota | null | undefined, now: number): number {
+  return FREE_GENDER_SEARCHES - (quota && quota.resetsAt > now ? quota.count : 0);
+}
+
+/** The quota after one more search. Moving to another zone can make a day longer, never shorter. */
+export function chargeSearch(
+  quota: GenderQuota | null,
+  now: number,
+  timeZone: string,
+): GenderQuota {
+  if (quota && quota.resetsAt > now) return { ...quota, count: quota.count + 1 };
+  const moved = quota && quota.timeZone !== timeZone;
+  const notBefore = moved ? nextMidnight(now, quota.timeZone) - 1 : now;
+  return { count: 1, resetsAt: nextMidnight(notBefore, timeZone), timeZone };
+}

@@ -1,0 +1,128 @@
+import { GENDERS, TYPE_CODES, type Filters, type Seeker } from '@voicematch/protocol';
+
+type Waiter = Seeker & { rank: number };
+
+interface Link<T> {
+  item: T;
+  rank: number;
+  queue: number;
+  older: Link<T> | null;
+  newer: Link<T> | null;
+}
+
+const indexesOf = <Key extends string>(keys: readonly Key[]): Record<Key, number> =>
+  Object.fromEntries(keys.map((key, index) => [key, index])) as Record<Key, number>;
+
+const TYPE = indexesOf(TYPE_CODES);
+const GENDER = indexesOf(GENDERS);
+const ANY_TYPE = TYPE_CODES.length;
+const ANY_GENDER = GENDERS.length;
+const KINDS = TYPE_CODES.length * GENDERS.length;
+const QUEUES = (ANY_TYPE + 1) * (ANY_GENDER + 1) * KINDS;
+
+/** The first of the queues that hold those who want this type and gender, one for each own kind. */
+const shelfOf = (type: number, gender: number): number =>
+  (type * (ANY_GENDER + 1) + gender) * KINDS;
+const kindOf = (type: number, gender: number): number => type * GENDERS.length + gender;
+
+const EVERY_TYPE = TYPE_CODES.map((code) => TYPE[code]);
+
+/**
+ * The waiting tickets, in age-ordered queues: one for each own type and gender, wanted type and
+ * wanted gender. Everyone in a queue fits the same arrivals, so finding the oldest fit reads at most
+ * 192 queue heads, however many are waiting.
+ */
+export class Pool<T extends Waiter> {
+  readonly #links = new Map<T, Link<T>[]>();
+  readonly #oldest = new Array<Link<T> | null>(QUEUES).fill(null);
+  readonly #newest = new Array<Link<T> | null>(QUEUES).fill(null);
+  /** Each queue's oldest rank, side by side, so that the search stays in the CPU's cache. */
+  readonly #oldestRank = new Float64Array(QUEUES).fill(Infinity);
+
+  get size(): number {
+    return this.#links.size;
+  }
+
+  has(item: T): boolean {
+    return this.#links.has(item);
+  }
+
+  values(): Iterable<T> {
+    return this.#links.keys();
+  }
+
+  add(item: T): void {
+    const { types, gender } = item.wants;
+    const kind = kindOf(TYPE[item.type], GENDER[item.gender]);
+    const wantedGender = gender ? GENDER[gender] : ANY_GENDER;
+    const enqueue = (type: number): Link<T> => this.#link(item, shelfOf(type, wantedGender) + kind);
+    this.#links.set(
+      item,
+      types.length ? types.map((code) => enqueue(TYPE[code])) : [enqueue(ANY_TYPE)],
+    );
+  }
+
+  remove(item: T): void {
+    const links = this.#links.get(item);
+    if (!links) return;
+    for (const link of links) this.#join(link.queue, link.older, link.newer);
+    this.#links.delete(item);
+  }
+
+  /** The oldest other item that fits `seeker` both ways and is not excluded. */
+  oldestFit(seeker: T, excluded: (item: T) => boolean, wants: Filters = seeker.wants): T | null {
+    const [ownType, ownGender] = [TYPE[seeker.type], GENDER[seeker.gender]];
+    const shelves = [
+      shelfOf(ANY_TYPE, ANY_GENDER),
+      shelfOf(ANY_TYPE, ownGender),
+      shelfOf(ownType, ANY_GENDER),
+      shelfOf(ownType, ownGender),
+    ];
+    const types = wants.types.length ? wants.types.map((code) => TYPE[code]) : EVERY_TYPE;
+    const firstGender = wants.gender ? GENDER[wants.gender] : 0;
+    const lastGender = wants.gender ? firstGender : GENDERS.length - 1;
+    let best: T | null = null;
+    let bestRank = Infinity;
+    for (const shelf of shelves) {
+      for (const type of types) {
+        for (let gender = firstGender; gender <= lastGender; gender++) {
+          const queue = shelf + kindOf(type, gender);
+          if ((this.#oldestRank[queue] as number) >= bestRank) continue;
+          for (let link = this.#oldest[queue]; link && link.rank < bestRank; link = link.newer) {
+            if (link.item === seeker || excluded(link.item)) continue;
+            best = link.item;
+            bestRank = link.rank;
+          }
+        }
+      }
+    }
+    return best;
+  }
+
+  /** A new ticket goes last at once. A returning one is usually among the oldest. */
+  #link(item: T, queue: number): Link<T> {
+    const { rank } = item;
+    let older = this.#newest[queue] ?? null;
+    let newer: Link<T> | null = null;
+    if (older && older.rank > rank) {
+      newer = this.#oldest[queue] as Link<T>;
+      while (newer.rank < rank) newer = newer.newer as Link<T>;
+      older = newer.older;
+    }
+    const link: Link<T> = { item, rank, queue, older, newer };
+    this.#join(queue, older, link);
+    this.#join(queue, link, newer);
+    return link;
+  }
+
+  #join(queue: number, older: Link<T> | null, newer: Link<T> | null): void {
+    if (newer) newer.older = older;
+    else this.#newest[queue] = older;
+    if (older) {
+      older.newer = newer;
+    } else {
+      this.#oldest[queue] = newer;
+      this.#oldestRank[queue] = newer?.rank ?? Infinity;
+    }
+  }
+}

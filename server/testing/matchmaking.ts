@@ -1,0 +1,52 @@
+import type { Ack, ClientPayload } from '@voicematch/protocol';
+import { randomUUID } from 'node:crypto';
+import type { Traits } from './seed';
+import type { TestMember, TestServer } from './testServer';
+import type { TestSocket } from './testSocket';
+
+type Start = Partial<ClientPayload<'ticket.start'>>;
+
+export interface Searcher extends TestMember {
+  socket: TestSocket;
+  ticketId: string;
+}
+
+export interface Pair {
+  a: Searcher;
+  b: Searcher;
+  /** Also the call's id and the channel's name. */
+  proposalId: string;
+}
+
+export function search(socket: TestSocket, start: Start = {}): Promise<Ack<'ticket.start'>> {
+  return socket.send('ticket.start', { id: randomUUID(), types: [], gender: null, ...start });
+}
+
+/** A new member who is connected and has pressed Start. */
+export async function searcher(
+  server: TestServer,
+  traits?: Traits,
+  start?: Start,
+): Promise<Searcher> {
+  const member = await server.member(traits);
+  const socket = await member.connect();
+  const ticketId = randomUUID();
+  await search(socket, { ...start, id: ticketId });
+  return { ...member, socket, ticketId };
+}
+
+export async function previewingPair(server: TestServer): Promise<Pair> {
+  const a = await searcher(server, { nickname: 'Ada' });
+  const b = await searcher(server, { nickname: 'Ben' });
+  await b.socket.next('proposal.created');
+  return { a, b, proposalId: (await a.socket.next('proposal.created')).proposalId };
+}
+
+export async function callingPair(server: TestServer): Promise<Pair> {
+  const pair = await previewingPair(server);
+  const { a, b, proposalId } = pair;
+  for (const { socket } of [a, b])
+    await socket.send('proposal.decide', { proposalId, decision: 'call' });
+  for (const { socket } of [a, b]) await socket.next('call.ready');
+  return pair;
+}

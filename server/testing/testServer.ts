@@ -1,0 +1,114 @@
+import type { Handshake } from '@voicematch/protocol';
+import { readSettings, type Settings } from '../cli/settings';
+import type { Context } from '../context';
+import { startServer, type RunningServer } from '../server';
+import { seedMember, type Seeded, type Traits } from './seed';
+import { createTestClock, type TestClock } from './testClock';
+import { createTestDatabase, type TestDatabase } from './testDatabase';
+import { TestSocket } from './testSocket';
+
+export interface TestServerOptions {
+  /** Settings, as an operator would give them. */
+  env?: Record<string, string>;
+  /** Settings, past the checks. */
+  settings?: Partial<Settings>;
+  /** By default, one that keeps real time between jumps. */
+  clock?: TestClock;
+}
+
+export interface Reply {
+  status: number;
+  headers: Headers;
+  /** Parsed, if it is JSON. */
+  body: ReturnType<typeof JSON.parse>;
+}
+
+export interface TestMember extends Seeded {
+  /** For example `request('POST /posts', {kind: 'post', text: 'Hello'})`. */
+  request(route: string, body?: unknown): Promise<Reply>;
+  connect(auth?: Partial<Handshake>): Promise<TestSocket>;
+}
+
+/** The real server, on free ports and a database of its own. */
+export class TestServer {
+  readonly #sockets: TestSocket[] = [];
+
+  private constructor(
+    public running: RunningServer,
+    readonly clock: TestClock,
+    readonly database: TestDatabase,
+    private readonly options: TestServerOptions,
+  ) {}
+
+  static async start(options: TestServerOptions = {}): Promise<TestServer> {
+    const { clock = createTestClock() } = options;
+    const database = await createTestDatabase();
+    const running = await startServer(settingsFor(database, options), clock);
+    return new TestServer(running, clock, database, options);
+  }
+
+  get url(): string {
+    return `http://127.0.0.1:${this.running.port}`;
+  }
+
+  get context(): Context {
+    return this.running.context;
+  }
+
+  async request(
+    route: string,
+    { token, body }: { token?: string; body?: unknown } = {},
+  ): Promise<Reply> {
+    const [method, path] = route.split(' ');
+    const response = await fetch(this.url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    });
+    const isJson = response.headers.get('content-type')?.includes('json');
+    const { status, headers } = response;
+    return { status, headers, body: await (isJson ? response.json() : response.text()) };
+  }
+
+  async connect(auth: Partial<Handshake>): Promise<TestSocket> {
+    const socket = await TestSocket.connect(this.url, auth);
+    this.#sockets.push(socket);
+    return socket;
+  }
+
+  /** A registered member with a profile and a type. */
+  async member(traits?: Traits): Promise<TestMember> {
+    const seeded = await seedMember(this.context, traits);
+    const { token } = seeded;
+    return {
+      ...seeded,
+      request: (route, body) => this.request(route, { token, body }),
+      connect: (auth) => this.connect({ token, ...auth }),
+    };
+  }
+
+  /** Stops, and starts again on the same ports and database, perhaps with other settings. */
+  async restart(env: Record<string, string> = {}): Promise<void> {
+    const { port, turnPort = 0 } = this.running;
+    await this.running.close();
+    const options = { ...this.options, env: { ...this.options.env, ...env } };
+    this.running = await startServer(
+      { ...settingsFor(this.database, options), port, turnPort },
+      this.clock,
+    );
+  }
+
+  async close(): Promise<void> {
+    for (const socket of this.#sockets) socket.close();
+    await this.running.close();
+    await this.database.drop();
+  }
+}
+
+function settingsFor(database: TestDatabase, { env, settings }: TestServerOptions): Settings {
+  const free = { PORT: '0', TURN_PORT: '0', LOG_LEVEL: 'error' };
+  return { ...readSettings({ ...free, ...database.env, ...env }), ...settings };
+}

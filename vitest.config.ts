@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const patience = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 15_000 } },
+};
+
+// Files named *.unit.test.ts touch no database, so they run once.
+const postgres = {
+  name: 'postgres',
+  include: ['server/**/*.test.ts'],
+  exclude: ['**/*.unit.test.ts', '**/node_modules/**'],
+  env: { TEST_DATABASE: 'postgres' },
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...patience, name: 'sqlite', include: ['{protocol,server}/**/*.test.ts'] } },
+      ...(process.env.TEST_POSTGRES_URL ? [{ test: { ...patience, ...postgres } }] : []),
+    ],
+  },
+});
