@@ -1,0 +1,47 @@
+import type { Profile } from '@voicematch/protocol';
+import type { Updateable } from 'kysely';
+import type { Db, Tables } from '../db/tables';
+import { Refusal } from '../refusal';
+import { toCard } from './cards';
+
+export function toProfile(row: Tables['profiles']): Profile {
+  return { ...toCard(row), gender: row.gender };
+}
+
+/**
+ * Runs `work` in a transaction that holds the account's row. Changes to one account then take
+ * turns, and none can bring back what a deletion has just erased.
+ */
+export function changeAccount<Result>(
+  db: Db,
+  userId: string,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    // SQLite has no `for update`; an update that changes nothing locks the row on both.
+    const held = await transaction
+      .updateTable('users')
+      .set((row) => ({ status: row.ref('status') }))
+      .where('id', '=', userId)
+      .where('status', '!=', 'deleted')
+      .returning('id')
+      .executeTakeFirst();
+    if (!held) throw new Refusal('unauthorized');
+    return work(transaction);
+  });
+}
+
+export async function updateProfile(
+  db: Db,
+  userId: string,
+  change: Updateable<Tables['profiles']>,
+): Promise<Profile> {
+  const row = await db
+    .updateTable('profiles')
+    .set(change)
+    .where('userId', '=', userId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw new Refusal('profile_required');
+  return toProfile(row);
+}
