@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { AVATAR_BYTES, AVATAR_TOO_LARGE, AVATAR_WRONG_KIND, ERRORS } from '@voicematch/protocol';
+import { readFileSync } from 'node:fs';
+import { button, checkScreen, expect, openTab, test } from './support';
+
+const photo = readFileSync(new URL('../mobile/assets/icon.png', import.meta.url));
+
+async function choosePhoto(page: Page, mimeType: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /(Add a|Change) photo/ }).click();
+  await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
+}
+
+async function openEditor(page: Page) {
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+}
+
+test('Profile Setup names each fault, keeps the text and saves a photo', async ({
+  server,
+  openApp,
+}) => {
+  const account = await server.member();
+  await server.context.db.deleteFrom('profiles').execute();
+  const page = await openApp({ account });
+  const alerts = page.getByRole('alert');
+  await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  await checkScreen(page, 'profile-setup');
+
+  await page.getByLabel('Nickname').fill('J');
+  await button(page, 'Continue').click();
+  await expect(alerts).toHaveText(['Nickname needs at least 2 characters.', 'Choose a gender.']);
+  await page.getByLabel('Nickname').fill('Juniper');
+  await page.getByRole('radio', { name: 'Female' }).click();
+
+  await choosePhoto(page, 'image/gif', photo);
+  await expect(alerts).toHaveText(AVATAR_WRONG_KIND);
+  await choosePhoto(page, 'image/png', Buffer.concat([photo], AVATAR_BYTES + 1));
+  await expect(alerts).toHaveText(AVATAR_TOO_LARGE);
+  await choosePhoto(page, 'image/png', Buffer.from('not a picture'));
+  await expect(alerts).toContainText('couldn’t be opened');
+  await choosePhoto(page, 'image/png', photo);
+  await expect(button(page, 'Remove photo')).toBeVisible();
+
+  await page.getByLabel('Bio').fill('Just fuck off');
+  await button(page, 'Continue').click();
+  await expect(alerts).toHaveText(ERRORS.filtered[1]);
+  await expect(page.getByLabel('Bio')).toHaveValue('Just fuck off');
+  await checkScreen(page, 'profile-setup-refused');
+
+  await page.getByLabel('Bio').fill('Night trains and tea.');
+  await button(page, 'Continue').click();
+  await expect(page.getByText('1 of 20')).toBeVisible();
+  const { profile } = (await account.request('GET /me')).body;
+  expect(profile).toMatchObject({
+    nickname: 'Juniper',
+    gender: 'female',
+    bio: 'Night trains and tea.',
+  });
+  expect((await server.request(`GET ${profile.avatarUrl}`)).headers.get('content-type')).toBe(
+    'image/jpeg',
+  );
+});
+
+test('an edit shows on Profile at once, and leaving unsaved asks first', async ({ openMember }) => {
+  const { page } = await openMember({
+    nickname: 'Juniper Vale',
+    bio: 'Night trains, old maps and too much tea.',
+  });
+  const avatar = page.locator('img[src*="/avatars/"]');
+  await openTab(page, 'Profile');
+  await checkScreen(page, 'profile');
+
+  await openEditor(page);
+  await page.getByLabel('Nickname').fill('<i>June</i>');
+  await choosePhoto(page, 'image/png', photo);
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await checkScreen(page, 'profile-edit');
+  await button(page, 'Back').click();
+  await expect(button(page, 'Keep editing')).toBeInViewport();
+  await checkScreen(page, 'profile-discard');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: '<i>June</i>' })).toBeVisible();
+  await expect(avatar.last()).toHaveJSProperty('naturalWidth', 512);
+
+  await openEditor(page);
+  await button(page, 'Remove photo').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: '<i>June</i>' })).toBeVisible();
+  await expect(avatar).toHaveCount(0);
+
+  await openEditor(page);
+  await page.getByLabel('Nickname').fill('Never saved');
+  await button(page, 'Back').click();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: '<i>June</i>' })).toBeVisible();
+});

@@ -1,0 +1,26 @@
+import type { LaunchOptions } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+/** `CHROMIUM_PATH`, or one on the `PATH`. Without either, Playwright uses its own download. */
+function findChromium(): string | undefined {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
+  return process.env.CHROMIUM_PATH || candidates.find((file) => existsSync(file));
+}
+
+/** A browser that reaches only this computer. Its microphone plays `soundFile`, or else beeps. */
+export function chromiumOptions(soundFile?: string): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      '--allow-loopback-in-peer-connection',
+      '--use-fake-device-for-media-stream',
+      ...(soundFile ? [`--use-file-for-fake-audio-capture=${soundFile}`] : []),
+    ],
+  };
+}

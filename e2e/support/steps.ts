@@ -1,0 +1,43 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TypeCode } from '@voicematch/protocol';
+import { answersFor } from '../../server/testing/quizAnswers';
+
+export const PASSWORD = 'quiet otters row upstream';
+
+const SCALE = ['Strongly disagree', 'Disagree', 'In between', 'Agree', 'Strongly agree'];
+
+export function button(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export async function openTab(
+  page: Page,
+  name: 'Match' | 'Board' | 'Friends' | 'Profile',
+): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** From Welcome. */
+export async function signIn(page: Page, username: string, password = PASSWORD): Promise<void> {
+  await button(page, 'Sign in').click();
+  await page.getByLabel('Username').fill(username);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Continue').click();
+}
+
+/** From Profile Setup to the quiz. */
+export async function setUpProfile(page: Page, nickname: string, gender = 'Other'): Promise<void> {
+  await page.getByLabel('Nickname').fill(nickname);
+  await page.getByRole('radio', { name: gender, exact: true }).click();
+  await button(page, 'Continue').click();
+}
+
+/** From the first statement to the result. */
+export async function takeQuiz(page: Page, type: TypeCode): Promise<void> {
+  const answers = answersFor(type);
+  for (const [index, answer] of answers.entries()) {
+    await page.getByText(`${index + 1} of ${answers.length}`, { exact: true }).waitFor();
+    await page.getByRole('radio', { name: SCALE[answer - 1], exact: true }).click();
+    await button(page, index < answers.length - 1 ? 'Continue' : 'See my type').click();
+  }
+}
