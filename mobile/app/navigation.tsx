@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -9,6 +9,10 @@ import { IconButton } from '../components/ui';
 import { space } from '../constants';
 import { usePalette, useScheme } from '../hooks/usePalette';
 import type { StackRoutes } from './routes';
+
+// The same family as every other text; the navigators' default differs on the web.
+const font = (fontWeight: '400' | '600') => ({ fontFamily: 'System', fontWeight });
+const fonts = { regular: font('400'), medium: font('600'), bold: font('600'), heavy: font('600') };
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -41,7 +45,8 @@ export function stackOptions({
 export function Navigation({ children }: { children: ReactNode }): ReactElement {
   const { primary, screen, text, hairline, danger } = usePalette();
   const theme = {
-    ...(useScheme() === 'dark' ? DarkTheme : DefaultTheme),
+    dark: useScheme() === 'dark',
+    fonts,
     colors: {
       primary,
       background: screen,

@@ -29,7 +29,7 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>): ReactElement {
         <>
           <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
           <Text variant="small" tone="quiet" center>
-            New here? This creates your account too. For adults, 18 and over.
+            {'New here? This creates your account too.\nFor adults, 18 and over.'}
           </Text>
         </>
       }
