@@ -99,3 +99,35 @@ test('an edit shows on Profile at once, and leaving unsaved asks first', async (
   await button(page, 'Discard').click();
   await expect(page.getByRole('heading', { name: '<i>June</i>' })).toBeVisible();
 });
+
+test('on a small screen, a field and its error stay above the footer', async ({ openMember }) => {
+  const { page } = await openMember();
+  await openEditor(page);
+  await page.getByLabel('Bio').fill('x'.repeat(301));
+  // As much room as a keyboard leaves.
+  await page.setViewportSize({ width: 320, height: 340 });
+  await expect(page.getByLabel('Bio')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('the browser’s Back button goes back a screen, and asks if there are changes', async ({
+  openMember,
+}) => {
+  const { page } = await openMember({ nickname: 'Juniper' });
+  await openEditor(page);
+  await page.getByLabel('Nickname').fill('Never saved');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Nickname')).toHaveValue('Never saved');
+  await page.getByLabel('Nickname').fill('Juniper');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Juniper' })).toBeVisible();
+
+  // After a reload, the history holds entries that the app no longer knows.
+  await openEditor(page);
+  await page.reload();
+  await openTab(page, 'Profile');
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+});

@@ -41,6 +41,12 @@ export function stackOptions({
   };
 }
 
+/** Makes a browser's Back button go back a screen, while the address stays as it is. */
+const linking =
+  Platform.OS === 'web'
+    ? { prefixes: [], getStateFromPath: () => undefined, getPathFromState: () => location.pathname }
+    : undefined;
+
 /** Each group of screens has its own, so that no history leads from one group into another. */
 export function Navigation({ children }: { children: ReactNode }): ReactElement {
   const { primary, screen, text, hairline, danger } = usePalette();
@@ -59,6 +65,7 @@ export function Navigation({ children }: { children: ReactNode }): ReactElement 
   return (
     <NavigationContainer
       theme={theme}
+      linking={linking}
       documentTitle={{
         formatter: (options) => [options?.title, 'Voice Match'].filter(Boolean).join(' · '),
       }}

@@ -23,7 +23,7 @@ export function ProfileSetup(): ReactElement {
           Set up your profile
         </Text>
         <Text tone="quiet">
-          People see this before a call. You can change it whenever you like.
+          People see your photo, nickname and bio before a call. You can change them later.
         </Text>
       </View>
       <ProfileFields editor={editor} />

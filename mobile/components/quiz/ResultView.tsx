@@ -39,7 +39,14 @@ export function ResultView({ result: { type, scores } }: { result: QuizResult })
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: space.xs, padding: space.xl, borderRadius: radius.sheet },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+  },
   // The padding balances the space after the last letter.
   letters: { letterSpacing: 6, paddingLeft: 6 },
   description: { marginTop: space.sm },

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
+import { Revealer, useRevealer, ViewportHeight } from '../../hooks/useReveal';
 
 interface Props {
   children: ReactNode;
@@ -37,6 +38,8 @@ export function Screen({
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const underHeader = use(HeaderShownContext);
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const [reveal, scrollProps] = useRevealer();
+  const [height, setHeight] = useState(0);
   const frame = {
     backgroundColor: usePalette().screen,
     paddingTop: underHeader ? 0 : insets.top,
@@ -53,12 +56,16 @@ export function Screen({
         {header ? <View style={styles.header}>{header}</View> : null}
         {scroll ? (
           <ScrollView
+            {...scrollProps}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             // Lets a keyboard scroll a page that holds no control.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}
           >
-            {children}
+            <Revealer value={reveal}>
+              <ViewportHeight value={height}>{children}</ViewportHeight>
+            </Revealer>
           </ScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>

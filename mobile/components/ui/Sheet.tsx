@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { columnWidth, radius, space } from '../../constants';
 import { OnStage, usePalette } from '../../hooks/usePalette';
+import { Revealer } from '../../hooks/useReveal';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,7 +28,9 @@ export function Sheet({ visible, ...props }: Props): ReactElement | null {
   const panel = (
     <OnStage value={false}>
       <InSheet value>
-        <Panel {...props} />
+        <Revealer value={null}>
+          <Panel {...props} />
+        </Revealer>
       </InSheet>
     </OnStage>
   );

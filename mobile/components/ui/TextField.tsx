@@ -1,8 +1,10 @@
+import { countCharacters, tidyText } from '@voicematch/protocol';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space, typeScale } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
+import { useReveal } from '../../hooks/useReveal';
 import { SheetInput } from '../../platform/SheetInput';
 import { FieldError } from './FieldError';
 import { InSheet } from './Sheet';
@@ -35,12 +37,13 @@ export function TextField({
 }: Props): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const field = useReveal(focused && (error ?? 'focused'));
   const Input = (use(InSheet) ? SheetInput : TextInput) as typeof TextInput;
-  const length = [...(input.value ?? '').trim()].length;
+  const length = limit === undefined ? 0 : countCharacters(tidyText(input.value ?? ''));
   const edge = error ? palette.danger : focused ? palette.primary : palette.outline;
 
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       {!hideLabel && (
         <View style={styles.labelRow}>
           <Text variant="small" strong style={styles.label}>
