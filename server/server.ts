@@ -3,11 +3,12 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { pino } from 'pino';
+import type { Logger } from 'pino';
 import { startChores, type Chore } from './chores';
 import type { Settings } from './cli/settings';
 import { systemClock, type Clock } from './clock';
 import type { Context } from './context';
+import { claimSqlite } from './db/claim';
 import { openStorage } from './db/storage';
 import type { Doors } from './doors';
 import { features } from './features';
@@ -16,6 +17,10 @@ import { createHttp, guardHttp } from './http/door';
 import { routeAdder } from './http/routes';
 import { serveWebApp } from './http/webApp';
 import { publishLegal } from './legal/publish';
+import { addSecurityHeaders } from './operations/headers';
+import { createLog } from './operations/log';
+import { serveMetrics } from './operations/metrics';
+import { describeRoutes } from './operations/openApi';
 import { createRateLimit } from './rateLimits';
 import { openRelay } from './relay/open';
 import { createSocketServer, guardSockets } from './socket/door';
@@ -28,6 +33,7 @@ export interface RunningServer {
   port: number;
   /** The trial relay's port, if one runs. */
   turnPort?: number;
+  metricsPort?: number;
   context: Context;
   /** Everything that the server answers. */
   served: { routes: { method: string; url: string; access: Access }[]; events: ClientEvent[] };
@@ -37,10 +43,11 @@ export interface RunningServer {
 export async function startServer(
   settings: Settings,
   clock: Clock = systemClock,
+  log: Logger = createLog(settings.logLevel),
 ): Promise<RunningServer> {
   const opened = new AsyncDisposableStack();
   try {
-    return await assemble(settings, clock, opened);
+    return await assemble(settings, clock, log, opened);
   } catch (error) {
     await opened.disposeAsync();
     throw error;
@@ -51,10 +58,13 @@ export async function startServer(
 async function assemble(
   settings: Settings,
   clock: Clock,
+  log: Logger,
   opened: AsyncDisposableStack,
 ): Promise<RunningServer> {
-  const log = pino({ level: settings.logLevel });
-  const storage = await openStorage(settings.database, log);
+  const { database } = settings;
+  if (database.kind === 'sqlite' && database.file !== ':memory:')
+    opened.use(claimSqlite(database.file));
+  const storage = await openStorage(database, log);
   const { db } = storage;
   opened.defer(() => db.destroy());
   const basics = { ...storage, settings, clock, log, happenings: new EventEmitter() as Happenings };
@@ -91,9 +101,11 @@ async function assemble(
     event: events.add,
     chore: (chore) => void chores.push(chore),
   };
+  await addSecurityHeaders(http, settings);
   guardHttp(http, context);
   guardSockets(context, { io, hub, events, serverId });
   await serveWebApp(http, settings.webDir);
+  await describeRoutes(http);
   http.addHook('onRoute', ({ method, url, config }) => {
     routes.push({ method: String(method), url, access: config?.access ?? 'member' });
   });
@@ -103,11 +115,14 @@ async function assemble(
   });
   for (const feature of features) await feature(doors, context);
 
+  const metrics = settings.metrics && (await serveMetrics(context, settings.metrics));
+  opened.defer(() => metrics?.close());
   await http.listen({ host: settings.host, port: settings.port });
   opened.defer(startChores(context, chores));
   return {
     port: (http.server.address() as AddressInfo).port,
     turnPort: relay.port,
+    metricsPort: metrics?.port,
     context,
     served: { routes, events: events.names },
     close: () => opened.disposeAsync(),

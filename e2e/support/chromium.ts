@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 /** `CHROMIUM_PATH`, or one on the `PATH`. Without either, Playwright uses its own download. */
-function findChromium(): string | undefined {
+export function findChromium(): string | undefined {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
     folders.map((folder) => join(folder, name)),

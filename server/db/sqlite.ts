@@ -8,6 +8,9 @@ import {
   type Dialect,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { chmodSync } from 'node:fs';
+
+const BUSY_MS = 5000;
 
 /** Takes the write lock up front: a later upgrade fails if an operator's command wrote meanwhile. */
 class EagerDriver extends SqliteDriver {
@@ -24,11 +27,23 @@ class AtomicAdapter extends SqliteAdapter {
 }
 
 export function openSqlite(file: string): Sqlite.Database {
-  const sqlite = new Sqlite(file);
+  const sqlite = new Sqlite(file, { timeout: BUSY_MS });
+  // Before the log files exist, since they copy this file's permissions.
+  if (!sqlite.memory) chmodSync(file, 0o600);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
   return sqlite;
+}
+
+/** False if a reader, such as a backup, is in the way. Waiting for it would stall every call. */
+export function emptyLog(sqlite: Sqlite.Database): boolean {
+  sqlite.pragma('busy_timeout = 0');
+  try {
+    return sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } finally {
+    sqlite.pragma(`busy_timeout = ${BUSY_MS}`);
+  }
 }
 
 export function sqliteDialect(sqlite: Sqlite.Database): Dialect {

@@ -1,11 +1,11 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { Kysely, PostgresDialect } from 'kysely';
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { migrate } from './migrate';
-import { openPool } from './postgres';
-import { openSqlite, sqliteDialect } from './sqlite';
+import { makeFolderFor } from './claim';
+import { migrate, pendingMigrations } from './migrate';
+import { emptyLog, openSqlite, sqliteDialect } from './sqlite';
 import type { Db } from './tables';
 
 export type DatabaseAddress = { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string };
@@ -18,25 +18,61 @@ export interface Storage {
   scrub(): Promise<void>;
 }
 
-function connect(address: DatabaseAddress, log: Logger): Storage {
+async function connect(address: DatabaseAddress, log: Logger): Promise<Storage> {
   if (address.kind === 'postgres') {
-    const pool = openPool(address.url, log);
+    const pool = (await import('./postgres')).openPool(address.url, log);
     const db: Db = new Kysely({ dialect: new PostgresDialect({ pool }) });
     return { db, pool, scrub: async () => {} };
   }
-  mkdirSync(dirname(address.file), { recursive: true, mode: 0o700 });
-  const db: Db = new Kysely({ dialect: sqliteDialect(openSqlite(address.file)) });
-  return { db, scrub: async () => void (await sql`pragma wal_checkpoint(TRUNCATE)`.execute(db)) };
+  makeFolderFor(address.file);
+  const sqlite = openSqlite(address.file);
+  const db: Db = new Kysely({ dialect: sqliteDialect(sqlite) });
+  // Holding the connection keeps a transaction from starting meanwhile.
+  const scrub = (): Promise<void> =>
+    db.connection().execute(async () => {
+      if (!emptyLog(sqlite)) setTimeout(retry, 1000).unref();
+    });
+  const retry = (): void => {
+    if (sqlite.open) scrub().catch((err: unknown) => log.warn({ err }, 'scrubbing failed'));
+  };
+  return { db, scrub };
+}
+
+async function open(
+  address: DatabaseAddress,
+  log: Logger,
+  prepare: (db: Db) => Promise<void>,
+): Promise<Storage> {
+  let storage: Storage | undefined;
+  try {
+    storage = await connect(address, log);
+    await prepare(storage.db);
+    return storage;
+  } catch (error) {
+    await storage?.db.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    const place = address.kind === 'sqlite' ? address.file : 'the PostgreSQL database';
+    throw new Error(`Can't use ${place}: ${message || code}`, { cause: error });
+  }
 }
 
 /** Opens the database and migrates it. `db.destroy()` closes it. */
-export async function openStorage(address: DatabaseAddress, log: Logger): Promise<Storage> {
-  const storage = connect(address, log);
-  try {
-    await migrate(storage.db);
-  } catch (error) {
-    await storage.db.destroy();
-    throw error;
-  }
-  return storage;
+export function openStorage(address: DatabaseAddress, log: Logger): Promise<Storage> {
+  return open(address, log, migrate);
+}
+
+export function requireSqliteFile(file: string): void {
+  if (existsSync(file)) return;
+  throw new Error(
+    `There is no database at ${resolve(file)}. Run this with the same DATA_DIR as the server.`,
+  );
+}
+
+/** For commands. They neither create nor migrate, since an older server may still be running. */
+export async function openExistingStorage(address: DatabaseAddress, log: Logger): Promise<Storage> {
+  if (address.kind === 'sqlite') requireSqliteFile(address.file);
+  return open(address, log, async (db) => {
+    if ((await pendingMigrations(db)).length === 0) return;
+    throw new Error('It is not set up for this release. Start the server once first.');
+  });
 }

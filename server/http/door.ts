@@ -1,5 +1,5 @@
 import type { Access } from '@voicematch/protocol';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { admit } from '../accounts/gate';
@@ -23,6 +23,9 @@ const BODY_BYTES = 16 * 1024;
 export function createHttp({ settings, log }: Pick<Context, 'settings' | 'log'>): FastifyInstance {
   const http = Fastify({
     loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    // Its 503 is not in our error format, and a request that arrives while stopping can be served.
+    return503OnClosing: false,
     bodyLimit: BODY_BYTES,
     requestTimeout: 60_000,
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
@@ -37,6 +40,11 @@ export function createHttp({ settings, log }: Pick<Context, 'settings' | 'log'>)
   });
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError);
+  if (log.isLevelEnabled('debug')) {
+    http.addHook('onResponse', async (req, { statusCode, elapsedTime }) => {
+      req.log.debug({ req, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
+    });
+  }
 
   // Many clients name JSON as the content type of a request that has no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');

@@ -25,5 +25,7 @@ export async function openRelay({
     secret,
     log,
   });
-  return { access: { urls: [`turn:${settings.host}:${port}?transport=udp`], secret }, port, close };
+  const address =
+    settings.host === '0.0.0.0' ? (settings.lanAddress ?? '127.0.0.1') : settings.host;
+  return { access: { urls: [`turn:${address}:${port}?transport=udp`], secret }, port, close };
 }

@@ -1,0 +1,62 @@
+import { Command } from 'commander';
+import { readEnvironment } from './envFile';
+import { version } from './installation';
+import { readSettings, type Settings } from './settings';
+
+// Each command imports only what it uses, so that the short ones start quickly.
+
+const program = new Command('voicematch')
+  .description('The Voice Match server. Settings come from the environment and from ./.env.')
+  .version(version)
+  .option('--settings <file>', 'read settings from this file instead of ./.env')
+  .option('--lan', 'listen on the local network too, for a phone')
+  .helpCommand(true)
+  .showHelpAfterError('Run "voicematch --help" to see the commands.');
+
+function settings(): Settings {
+  const options = program.opts<{ settings?: string; lan?: boolean }>();
+  const env = readEnvironment(options.settings);
+  return readSettings(options.lan ? { ...env, HOST: '0.0.0.0' } : env);
+}
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API, the socket and the web app (the default)')
+  .allowExcessArguments()
+  .action(async (_options: object, { args }: Command) => {
+    // As the default, this command receives every word that names no other.
+    if (args.length > 0) program.error(`error: unknown command '${args[0]}'`);
+    await (await import('./serve')).serve(settings());
+  });
+
+program
+  .command('check')
+  .description('check the settings and print them, without their secrets')
+  .action(async () => console.log((await import('./announce')).describeSettings(settings())));
+
+program
+  .command('backup <file>')
+  .description('copy the SQLite database to a new file, also while the server runs')
+  .action(async (file: string) => {
+    const { backUp } = await import('../operations/backup');
+    await backUp(settings().database, file);
+    console.log(`Backed up to ${file}.`);
+  });
+
+program
+  .command('restore <file>')
+  .description('put a backup in place of the SQLite database; stop the server first')
+  .action(async (file: string) => {
+    const { restore } = await import('../operations/backup');
+    const aside = await restore(settings().database, file);
+    console.log(
+      `Restored ${file}.${aside ? ` The database that it replaced is in ${aside}.` : ''}`,
+    );
+  });
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}

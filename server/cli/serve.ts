@@ -1,0 +1,35 @@
+import { SECOND } from '@voicematch/protocol';
+import { existsSync } from 'node:fs';
+import { startServer } from '../server';
+import { explainListenFailure, welcome } from './announce';
+import { builtWebApp } from './installation';
+import type { Settings } from './settings';
+
+/** How long slow clients may hold up a stop. Short, so that a restart fits in a call's 10 s window. */
+const GRACE_MS = 3 * SECOND;
+
+/** Serves until the process is told to stop. */
+export async function serve(given: Settings): Promise<never> {
+  const settings = { ...given, webDir: existsSync(builtWebApp) ? builtWebApp : undefined };
+  // Ctrl-C arrives more than once: from the terminal, and again from npm.
+  const told = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  const server = await startServer(settings).catch((error: unknown) => {
+    throw explainListenFailure(error, settings);
+  });
+  const { log } = server.context;
+  // Node's own report prints all of an error's fields, and a database error's may hold a row.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ err: error }, 'crashed');
+    process.exit(1);
+  });
+  if (settings.publicUrl) log.info({ url: settings.publicUrl, port: server.port }, 'listening');
+  else console.log(welcome(settings, server.port));
+
+  log.info({ signal: await told }, 'stopping');
+  setTimeout(() => {
+    log.warn('stopped without waiting for slow connections');
+    process.exit(0);
+  }, GRACE_MS);
+  await server.close();
+  process.exit(0);
+}

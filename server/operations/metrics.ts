@@ -1,0 +1,86 @@
+import { SECOND, type EndReason } from '@voicematch/protocol';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import type { Context } from '../context';
+
+const END_REASONS: EndReason[] = ['hangup', 'network', 'report'];
+
+const CENSUS = {
+  online: 'Members who are connected',
+  waiting: 'Members who are searching',
+  previews: 'Previews and rings that are open',
+  calls: 'Calls under way',
+} as const;
+
+/** Starts counting. Returns a function that reads every metric. */
+function measure({ db, clock, happenings, switchboard }: Context): () => Promise<string> {
+  const registry = new Registry();
+  const named = (
+    name: string,
+    help: string,
+  ): { name: string; help: string; registers: Registry[] } => ({
+    name: `voicematch_${name}`,
+    help,
+    registers: [registry],
+  });
+  collectDefaultMetrics({ register: registry });
+
+  const waits = new Histogram({
+    ...named('time_to_match_seconds', 'How long a search waited for a proposal'),
+    buckets: [0.1, 1, 2, 5, 10, 30, 60, 120, 300],
+  });
+  happenings.on('proposed', ({ waitedMs }) => waits.observe(waitedMs / SECOND));
+
+  const ended = new Counter({
+    ...named('calls_ended_total', 'Calls that ended, by reason'),
+    labelNames: ['reason'],
+  });
+  for (const reason of END_REASONS) ended.inc({ reason }, 0);
+  happenings.on('callEnded', ({ reason }) => ended.inc({ reason }));
+
+  const gauges = Object.entries(CENSUS).map(
+    ([name, help]) => [name as keyof typeof CENSUS, new Gauge(named(name, help))] as const,
+  );
+  const reportAge = new Gauge(
+    named('oldest_open_report_age_seconds', 'Age of the oldest open report, or 0 if none is open'),
+  );
+
+  return async () => {
+    const census = await switchboard.send({ kind: 'census' });
+    for (const [name, gauge] of gauges) gauge.set(census[name]);
+    const oldest = await db
+      .selectFrom('reports')
+      .select('createdAt')
+      .where('state', '=', 'open')
+      .orderBy('createdAt')
+      .limit(1)
+      .executeTakeFirst();
+    reportAge.set(oldest ? (clock.now() - oldest.createdAt) / SECOND : 0);
+    return registry.metrics();
+  };
+}
+
+/** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. */
+export async function serveMetrics(
+  context: Context,
+  address: { host: string; port: number },
+): Promise<{ port: number; close(): void }> {
+  const read = measure(context);
+  const server = createServer((request, response) => {
+    if (request.url !== '/metrics') return void response.writeHead(404).end('See /metrics.\n');
+    read().then(
+      (text) => response.setHeader('content-type', Registry.PROMETHEUS_CONTENT_TYPE).end(text),
+      (error: unknown) => {
+        context.log.warn({ err: error }, 'metrics could not be read');
+        response.writeHead(503).end();
+      },
+    );
+  });
+  await once(server.listen(address), 'listening');
+  return {
+    port: (server.address() as AddressInfo).port,
+    close: () => server.close().closeAllConnections(),
+  };
+}
