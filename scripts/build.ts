@@ -49,5 +49,8 @@ async function exportWebApp(): Promise<void> {
   process.exit(1);
 }
 
+// npm runs this after every install, because an install from Git needs it. Ours build afterwards.
+if (process.env.VOICEMATCH_SKIP_BUILD) process.exit(0);
+
 await refresh({ name: 'the server', workspace: 'server', output: 'server' }, bundleServer);
 await refresh({ name: 'the web app', workspace: 'mobile', output: 'web' }, exportWebApp);

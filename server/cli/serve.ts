@@ -24,6 +24,9 @@ export async function serve(given: Settings): Promise<never> {
   });
   if (settings.publicUrl) log.info({ url: settings.publicUrl, port: server.port }, 'listening');
   else console.log(welcome(settings, server.port));
+  if (settings.publicUrl && settings.trustProxy.length === 0) {
+    log.warn('TRUST_PROXY is not set, so everyone behind your proxy shares one rate limit');
+  }
 
   log.info({ signal: await told }, 'stopping');
   setTimeout(() => {

@@ -1,0 +1,86 @@
+import Sqlite from 'better-sqlite3';
+import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../server';
+import { runCommand } from '../testing/commandLine';
+import { serverForTest } from '../testing/serverForTest';
+import { backUp, restore } from './backup';
+
+async function setUp() {
+  const server = await serverForTest();
+  const { env } = server.database;
+  const { database } = server.context.settings;
+  return { server, env, database, backup: join(env.DATA_DIR, 'backups', 'monday.sqlite') };
+}
+
+function idsIn(file) {
+  const sqlite = new Sqlite(file);
+  onTestFinished(() => void sqlite.close());
+  expect(sqlite.pragma('integrity_check', { simple: true })).toBe('ok');
+  return sqlite.prepare('select id from users').pluck().all();
+}
+
+test('a backup taken during writes is whole and private, and holds all that came before', async () => {
+  const { server, env, backup } = await setUp();
+  const before = await server.member();
+  let outcome;
+  void runCommand(['backup', backup], { env }).then((result) => (outcome = result));
+  while (!outcome) await (await server.member()).request('GET /quiz');
+  expect(outcome).toMatchObject({ code: 0, stderr: '' });
+  expect(idsIn(backup)).toContain(before.id);
+  expect(statSync(backup).mode & 0o077).toBe(0);
+});
+
+test('restoring goes back to the backup, past a log left by a crash, and keeps what it replaces', async () => {
+  const { server, env, database, backup } = await setUp();
+  const early = await server.member();
+  await backUp(database, backup);
+  const late = await server.member();
+  await expect(restore(database, backup)).rejects.toThrow('Stop it first');
+
+  copyFileSync(`${database.file}-wal`, join(env.DATA_DIR, 'log'));
+  await server.running.close();
+  copyFileSync(join(env.DATA_DIR, 'log'), `${database.file}-wal`);
+  const { stdout } = await runCommand(['restore', backup], { env });
+  expect(idsIn(join(/is in (.*)\.$/m.exec(stdout)[1], 'voicematch.sqlite'))).toContain(late.id);
+
+  server.running = await startServer(server.context.settings, server.clock);
+  expect((await early.request('GET /calls')).status).toBe(200);
+  expect((await late.request('GET /calls')).status).toBe(401);
+});
+
+test('a file that is no sound backup is refused, and nothing changes', async () => {
+  const { server, env, database, backup } = await setUp();
+  const member = await server.member();
+  await backUp(database, backup);
+  await server.running.close();
+  const whole = readFileSync(backup);
+  const files = readdirSync(env.DATA_DIR);
+  for (const content of ['', 'a shopping list', whole.subarray(0, whole.length / 2)]) {
+    writeFileSync(backup, content);
+    await expect(restore(database, backup)).rejects.toThrow('was not restored');
+    expect(readdirSync(env.DATA_DIR)).toEqual(files);
+  }
+  expect(idsIn(database.file)).toEqual([member.id]);
+});
+
+test('a backup overwrites nothing, and invents no database', async () => {
+  const { env, database, backup } = await setUp();
+  await expect(backUp(database, database.file)).rejects.toThrow('already exists');
+  const elsewhere = { kind: 'sqlite', file: join(env.DATA_DIR, 'typo.sqlite') };
+  await expect(backUp(elsewhere, backup)).rejects.toThrow('There is no database at');
+  await expect(backUp({ kind: 'postgres', url: '' }, backup)).rejects.toThrow('pg_dump');
+});
+
+test('what is erased during a backup leaves the log once the backup is done', async () => {
+  const { server, database } = await setUp();
+  const reader = new Sqlite(database.file);
+  reader.exec('begin; select count(*) from users');
+  await server.member();
+  await server.context.scrub();
+  const logSize = () => statSync(`${database.file}-wal`).size;
+  expect(logSize()).toBeGreaterThan(0);
+  reader.close();
+  await expect.poll(logSize).toBe(0);
+});
