@@ -14,6 +14,7 @@ async function all(...commands: string[]): Promise<boolean> {
 
 const checks: Record<string, () => Promise<boolean>> = {
   lint: () => all('eslint . --max-warnings 0', 'prettier --check .'),
+  unused: () => all('knip', 'knip --cycles'),
   types: () => all(...globSync('*/tsconfig.json', { cwd: root }).map((file) => `tsc -p ${file}`)),
   async server() {
     const given = process.env.TEST_POSTGRES_URL;
