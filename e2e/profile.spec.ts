@@ -131,3 +131,19 @@ test('the browser’s Back button goes back a screen, and asks if there are chan
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
+
+test('a sheet taller than the window scrolls, and stays on its bottom edge', async ({
+  openMember,
+}) => {
+  const { page } = await openMember();
+  await openTab(page, 'Profile');
+  await page.setViewportSize({ width: 320, height: 220 });
+  await button(page, 'Sign out').click();
+  const cancel = button(page, 'Cancel');
+  await cancel.focus();
+  await expect(async () => {
+    await cancel.evaluate((element) => element.scrollIntoView());
+    const box = await cancel.boundingBox();
+    expect(box && Math.round(box.y + box.height)).toBe(220 - 16);
+  }).toPass({ timeout: 15_000 });
+});

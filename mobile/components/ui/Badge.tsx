@@ -13,10 +13,12 @@ function Pill({
   large,
 }: Swatch & { label: string; large?: boolean }): ReactElement {
   return (
-    <View style={[styles.pill, large && styles.large, { backgroundColor: ground }]}>
-      <Text variant={large ? 'body' : 'caption'} strong style={{ color: ink }}>
-        {label}
-      </Text>
+    <View style={styles.hug}>
+      <View style={[styles.pill, large && styles.large, { backgroundColor: ground }]}>
+        <Text variant={large ? 'body' : 'caption'} strong style={{ color: ink }}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -38,6 +40,8 @@ export function TypeBadge({ type, large }: { type: string; large?: boolean }): R
 }
 
 const styles = StyleSheet.create({
+  // Keeps the pill from stretching across a column.
+  hug: { flexDirection: 'row' },
   pill: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round },
   large: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

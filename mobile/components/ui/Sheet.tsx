@@ -69,6 +69,9 @@ function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactEleme
           handleComponent={null}
           backgroundComponent={null}
           enablePanDownToClose
+          // Room for overdragging hangs below the window, where a browser would scroll to it.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           // With a mouse, dragging selects text.
           enableContentPanningGesture={Platform.OS !== 'web'}
           keyboardBlurBehavior="restore"
