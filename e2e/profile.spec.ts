@@ -93,6 +93,7 @@ test('an edit shows on Profile at once, and leaving unsaved asks first', async (
   await openEditor(page);
   await page.getByLabel('Nickname').fill('Never saved');
   await button(page, 'Back').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Back').click();
