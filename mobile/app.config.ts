@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { stagePalettes } from './constants/colors.ts';
+import { withCalls } from './plugins/withCalls.ts';
 
 const appId = process.env.APP_ID ?? 'app.voicematch';
+const microphonePermission =
+  'Voice Match uses the microphone during calls. Calls are never recorded.';
 
 const config: ExpoConfig = {
   name: 'Voice Match',
@@ -11,11 +14,18 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: { bundleIdentifier: appId, infoPlist: { UIBackgroundModes: ['audio'] } },
   android: {
     package: appId,
     // The offline cache holds private chats.
     allowBackup: false,
+    permissions: [
+      'BLUETOOTH_CONNECT',
+      'CHANGE_NETWORK_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MICROPHONE',
+    ],
+    blockedPermissions: ['CAMERA', 'SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -33,15 +43,17 @@ const config: ExpoConfig = {
         dark: { backgroundColor: stagePalettes.dark.screen },
       },
     ],
+    ['@config-plugins/react-native-webrtc', { microphonePermission }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
         photosPermission: 'Voice Match uses the photo you choose as your avatar.',
         cameraPermission: false,
+        microphonePermission,
       },
     ],
   ],
 };
 
-export default config;
+export default withCalls(config);

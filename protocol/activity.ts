@@ -50,10 +50,18 @@ export type IdleCause = 'no_match' | 'unavailable' | 'dropped';
 export type Activity =
   | { state: 'idle'; cause?: IdleCause }
   | { state: 'searching'; elsewhere: false; ticket: TicketView }
-  | { state: 'previewing'; elsewhere: false; proposal: ProposalView }
+  /** `ticketId` names the search that the preview has paused, if there is one. */
+  | { state: 'previewing'; elsewhere: false; proposal: ProposalView; ticketId?: string }
   | { state: 'in_call'; elsewhere: false; call: CallView }
   /** Another of the member's devices owns the activity. `activity.end` stops it. */
   | { state: 'searching' | 'previewing' | 'in_call'; elsewhere: true };
+
+/** An activity of this very device. */
+export type OwnActivity = Extract<Activity, { elsewhere: false }>;
+
+export function isOwn(activity: Activity): activity is OwnActivity {
+  return activity.state !== 'idle' && !activity.elsewhere;
+}
 
 /**
  * Why a search has found nobody yet.

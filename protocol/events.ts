@@ -13,7 +13,8 @@ export type PlatformName = (typeof PLATFORMS)[number];
 /** A refused connection's error carries an `ErrorBody` as its `data`. */
 export const handshakeSchema = z.object({
   token: z.string().max(200),
-  timeZone: timeZoneSchema.optional(),
+  /** A zone that the server doesn't know leaves the account's as it is. */
+  timeZone: timeZoneSchema.optional().catch(undefined),
   platform: z.enum(PLATFORMS).optional(),
   /** Set by a phone that reconnects from the background. */
   away: z.boolean().optional(),

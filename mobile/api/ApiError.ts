@@ -3,6 +3,15 @@ import type { ErrorBody, ErrorCode } from '@voicematch/protocol';
 /** The server's refusals, and the ways in which its answer can fail to arrive. */
 export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
 
+export const OFFLINE = {
+  code: 'offline',
+  message: 'Can’t reach the server. Check your connection and try again.',
+} as const;
+export const TIMEOUT = {
+  code: 'timeout',
+  message: 'The server took too long to answer. Please try again.',
+} as const;
+
 /** `message` is always fit to show. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

@@ -11,7 +11,8 @@ import {
 } from '@voicematch/protocol';
 import { serverUrl } from '../platform/serverUrl';
 import { currentToken, endSession, showSanction } from '../stores/session';
-import { ApiError } from './ApiError';
+import { ApiError, OFFLINE, TIMEOUT } from './ApiError';
+import { queryClient } from './queryClient';
 
 export { ApiError };
 
@@ -60,14 +61,7 @@ async function exchange(
     });
     return { ok: response.ok, text: await response.text() };
   } catch {
-    throw new ApiError(
-      abort.signal.aborted
-        ? { code: 'timeout', message: 'The server took too long to answer. Please try again.' }
-        : {
-            code: 'offline',
-            message: 'Can’t reach the server. Check your connection and try again.',
-          },
-    );
+    throw new ApiError(abort.signal.aborted ? TIMEOUT : OFFLINE);
   } finally {
     clearTimeout(timer);
   }
@@ -82,6 +76,15 @@ function parse(text: string): unknown {
   } catch {
     throw new ApiError(UNREADABLE);
   }
+}
+
+/** Acts on what a refusal says about the account, whether it came over HTTP or the socket. */
+export function heedRefusal(refusal: ErrorBody): ApiError {
+  const { code } = refusal;
+  if (code === 'unauthorized' && currentToken()) void endSession();
+  if (code === 'suspended' || code === 'banned') showSanction(refusal);
+  if (code === 'terms_required') void queryClient.invalidateQueries({ queryKey: ['me'] });
+  return new ApiError(refusal);
 }
 
 /** Calls a route of the protocol's table. It rejects only with an `ApiError`. */
@@ -99,8 +102,5 @@ export async function request<R extends Route>(
   }
   if (ok) return parse(text) as RouteReply<R>;
 
-  const refusal = errorBodySchema.safeParse(parse(text)).data ?? UNREADABLE;
-  if (refusal.code === 'unauthorized' && token) void endSession();
-  if (refusal.code === 'suspended' || refusal.code === 'banned') showSanction(refusal);
-  throw new ApiError(refusal);
+  throw heedRefusal(errorBodySchema.safeParse(parse(text)).data ?? UNREADABLE);
 }

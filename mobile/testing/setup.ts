@@ -33,3 +33,22 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key: string) => void keychain.delete(key)),
   };
 });
+jest.mock('../api/transport', () => ({ dialServer: require('./fakeSocket').fakeSocket.dial }));
+jest.mock('react-native-webrtc', () => require('./fakeWebrtc'));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
+}));
+jest.mock('react-native-background-actions', () => ({
+  start: jest.fn(async (task: () => void) => void task()),
+  stop: jest.fn(async () => {}),
+}));
+require('react-native').NativeModules.InCallManager = { addListener() {}, removeListeners() {} };
+
+beforeEach(() => {
+  require('./fakeSocket').fakeSocket.reset();
+  require('./fakeWebrtc').webrtc.reset();
+});

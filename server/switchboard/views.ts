@@ -70,7 +70,12 @@ export function activityView(
     if (!owns(member, deviceId)) return { state: call ? 'in_call' : 'previewing', elsewhere: true };
     return call
       ? { state: 'in_call', elsewhere: false, call: callView(board, seat, call) }
-      : { state: 'previewing', elsewhere: false, proposal: proposalView(board, seat) };
+      : {
+          state: 'previewing',
+          elsewhere: false,
+          proposal: proposalView(board, seat),
+          ticketId: member.ticket?.id,
+        };
   }
   if (!member?.ticket) return cause ? { state: 'idle', cause } : { state: 'idle' };
   if (!owns(member, deviceId)) return { state: 'searching', elsewhere: true };

@@ -1,0 +1,51 @@
+import type {
+  Ack,
+  ClientEvent,
+  ClientPayload,
+  ErrorBody,
+  Handshake,
+  ServerEvent,
+} from '@voicematch/protocol';
+import { REQUEST_TIMEOUT_MS } from '@voicematch/protocol';
+import { io } from 'socket.io-client';
+import { serverUrl } from '../platform/serverUrl';
+
+export interface LineListener {
+  opened(): void;
+  /** The line dropped, or never opened. `refusal` is the server's reason, if it gave one. */
+  closed(refusal?: ErrorBody): void;
+  pinged(): void;
+  received(event: ServerEvent, payload: unknown): void;
+}
+
+/** One connection to the server. It does not come back once closed. */
+export interface Line {
+  /** Rejects when the line closes first, or the answer takes too long. */
+  send<E extends ClientEvent>(event: E, payload: ClientPayload<E>): Promise<Ack<E>>;
+  close(): void;
+}
+
+export type Dial = (handshake: Handshake, listener: LineListener) => Line;
+
+export const dialServer: Dial = (handshake, listener) => {
+  // Socket.IO's own retries can't be hurried, and stop for good at a refusal that would pass.
+  const socket = io(serverUrl, {
+    auth: handshake,
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  });
+  socket.on('connect', listener.opened);
+  socket.on('connect_error', (error: Error & { data?: ErrorBody }) => listener.closed(error.data));
+  socket.on('disconnect', () => listener.closed());
+  socket.io.on('ping', listener.pinged);
+  socket.onAny(listener.received);
+  return {
+    send: (event, payload) => socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(event, payload),
+    close() {
+      socket.disconnect();
+      // That leaves a WebSocket that is still opening, behind which a browser queues the next.
+      socket.io.engine.transport.close();
+    },
+  };
+};

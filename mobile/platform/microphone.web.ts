@@ -1,0 +1,29 @@
+import type { Microphone, MicrophoneProblem } from '../voice/types';
+
+const VOICE = { echoCancellation: true, noiseSuppression: true, autoGainControl: true };
+
+/** A browser asks only when the microphone is opened, so the first time it is, for an instant. */
+export async function requestMicrophone(): Promise<'granted' | MicrophoneProblem> {
+  if (!window.isSecureContext) return 'insecure';
+  const permission = await navigator.permissions.query({ name: 'microphone' }).catch(() => null);
+  if (permission?.state === 'granted') {
+    const devices = await navigator.mediaDevices.enumerateDevices();
+    return devices.some(({ kind }) => kind === 'audioinput') ? 'granted' : 'missing';
+  }
+  const microphone = await openMicrophone();
+  if (typeof microphone === 'string') return microphone;
+  microphone.release();
+  return 'granted';
+}
+
+export async function openMicrophone(): Promise<Microphone | MicrophoneProblem> {
+  if (!window.isSecureContext) return 'insecure';
+  try {
+    const [track] = (await navigator.mediaDevices.getUserMedia({ audio: VOICE })).getAudioTracks();
+    return track ? { track, release: () => track.stop() } : 'missing';
+  } catch (error) {
+    return (error as Error).name === 'NotAllowedError' ? 'denied' : 'missing';
+  }
+}
+
+export const openMicrophoneSettings: (() => Promise<void>) | null = null;

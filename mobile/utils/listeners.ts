@@ -1,0 +1,16 @@
+export interface Listeners<T> {
+  /** Returns a function that removes the listener. */
+  add(listener: (value: T) => void): () => void;
+  tell(value: T): void;
+}
+
+export function createListeners<T = void>(): Listeners<T> {
+  const all = new Set<(value: T) => void>();
+  return {
+    add(listener) {
+      all.add(listener);
+      return () => void all.delete(listener);
+    },
+    tell: (value) => [...all].forEach((listener) => listener(value)),
+  };
+}

@@ -1,0 +1,152 @@
+import type { Description, IceSettings, Signal } from '@voicematch/protocol';
+import { createPeer } from '../platform/webrtc';
+import { asTwoWay, isTwoWay, tuneOpus } from './sdp';
+import type { Peer, Signalling } from './types';
+
+function configuration({ iceServers, iceTransportPolicy }: IceSettings): RTCConfiguration {
+  // react-native-webrtc rewrites the servers that it is given.
+  const servers = iceServers.map((server) => ({ ...server }));
+  return { iceServers: servers, iceTransportPolicy, bundlePolicy: 'max-bundle' };
+}
+
+/**
+ * One peer connection. It carries no sound either way until `speak`. Its steps must not overlap;
+ * the negotiator runs them in turn.
+ */
+export class Link {
+  /** The latest offer, counted from 0. */
+  round = -1;
+  /** The latest round whose description from the partner is in place. */
+  settledRound = -1;
+  /** A step went wrong, so only a new connection will do. */
+  broken = false;
+
+  private readonly peer: Peer;
+  private remote: Description | null = null;
+  private closed = false;
+  private abandon: (() => void) | undefined;
+
+  constructor(
+    readonly name: string | undefined,
+    ice: IceSettings,
+    private readonly signalling: Signalling,
+    onFailure: () => void,
+  ) {
+    this.peer = createPeer(configuration(ice));
+    this.peer.onicecandidate = ({ candidate: found }) => {
+      if (!found?.candidate) return;
+      const { candidate, sdpMid, sdpMLineIndex } = found;
+      this.send({ candidate: { candidate, sdpMid, sdpMLineIndex } });
+    };
+    this.peer.onconnectionstatechange = () => {
+      if (!this.closed && this.failed) onFailure();
+    };
+  }
+
+  get failed(): boolean {
+    return this.broken || this.peer.connectionState === 'failed';
+  }
+
+  /** The latest offer has its answer. */
+  get settled(): boolean {
+    return this.round >= 0 && this.settledRound === this.round;
+  }
+
+  get partnerTrack(): MediaStreamTrack | undefined {
+    return this.peer.getTransceivers()[0]?.receiver.track;
+  }
+
+  /** The first offer, or an ICE restart. With a microphone, a first offer is two-way at once. */
+  async offer(ice: IceSettings, microphone: MediaStreamTrack | null): Promise<void> {
+    if (++this.round === 0) {
+      this.peer.addTransceiver('audio', { direction: 'inactive' });
+    } else {
+      this.peer.setConfiguration(configuration(ice));
+      this.peer.restartIce();
+    }
+    await this.setDirection(microphone);
+    await this.describe('offer');
+  }
+
+  async answer(
+    offer: Description,
+    round: number,
+    ice: IceSettings,
+    microphone: MediaStreamTrack | null,
+  ): Promise<void> {
+    if (this.remote) this.peer.setConfiguration(configuration(ice));
+    this.round = round;
+    await this.accept(offer);
+    await this.setDirection(microphone);
+    await this.describe('answer');
+  }
+
+  async accept({ type, sdp }: Description): Promise<void> {
+    this.remote = { type, sdp: tuneOpus(sdp) };
+    await this.peer.setRemoteDescription(this.remote);
+    this.settledRound = this.round;
+  }
+
+  async addCandidate(candidate: NonNullable<Signal['candidate']>): Promise<void> {
+    // A stale or malformed candidate only means one route fewer.
+    await this.peer.addIceCandidate(candidate).catch(() => {});
+  }
+
+  /**
+   * Turns a settled connection two-way without a round trip: each side replays the last exchange
+   * by itself, as though the partner had said `sendrecv`.
+   */
+  async speak(microphone: MediaStreamTrack): Promise<void> {
+    const { peer, remote } = this;
+    if (!remote) return;
+    await this.setDirection(microphone);
+    if (isTwoWay(remote.sdp) && isTwoWay(peer.localDescription?.sdp ?? '')) return;
+
+    this.remote = { type: remote.type, sdp: asTwoWay(remote.sdp) };
+    if (remote.type === 'answer') await peer.setLocalDescription();
+    await peer.setRemoteDescription(this.remote);
+    if (remote.type === 'offer') await peer.setLocalDescription();
+  }
+
+  stats(): Promise<RTCStatsReport | null> {
+    return this.unlessClosed(this.peer.getStats()).catch(() => null);
+  }
+
+  close(): void {
+    if (this.closed) return;
+    this.closed = true;
+    this.peer.close();
+    this.abandon?.();
+  }
+
+  /** A browser never settles what a closed connection was doing, which would stall our loop. */
+  private unlessClosed<T>(work: Promise<T>): Promise<T | null> {
+    return new Promise((resolve, reject) => {
+      this.abandon = () => resolve(null);
+      work.then(resolve, reject);
+    });
+  }
+
+  /** `sendrecv` without a track would start a phone's microphone and play what the partner sends. */
+  private async setDirection(microphone: MediaStreamTrack | null): Promise<void> {
+    for (const [index, transceiver] of this.peer.getTransceivers().entries()) {
+      const track = index === 0 ? microphone : null;
+      if (track && transceiver.sender.track !== track) {
+        await transceiver.sender.replaceTrack(track);
+        // react-native-webrtc swallows the error.
+        if (transceiver.sender.track !== track) throw new Error('The microphone was not attached');
+      }
+      transceiver.direction = track ? 'sendrecv' : 'inactive';
+    }
+  }
+
+  /** Sent at once: candidates follow as they are found. */
+  private async describe(type: Description['type']): Promise<void> {
+    await this.peer.setLocalDescription();
+    this.send({ description: { type, sdp: tuneOpus(this.peer.localDescription?.sdp ?? '') } });
+  }
+
+  private send(signal: Pick<Signal, 'description' | 'candidate'>): void {
+    if (!this.closed) this.signalling.send({ ...signal, connection: this.name, round: this.round });
+  }
+}

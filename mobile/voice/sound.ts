@@ -1,0 +1,105 @@
+import { startAudioSession } from '../platform/audioSession';
+import { holdCallService } from '../platform/callService';
+import { openMicrophone } from '../platform/microphone';
+import type { AudioSession, CallStatus, Microphone, MicrophoneProblem } from './types';
+
+export interface SoundListener {
+  changed(status: Partial<CallStatus>): void;
+  /** The microphone is open: for the first time, or again after it was unplugged. */
+  opened(): void;
+  failed(problem: MicrophoneProblem): void;
+}
+
+/** The microphone, the audio session and the foreground service: taken once, given back once. */
+export class Sound {
+  private microphone: Microphone | null = null;
+  private opening = false;
+  private session: AudioSession | null = null;
+  private releaseService: (() => void) | null = null;
+  private muted = false;
+  private interrupted = false;
+  private closed = false;
+
+  constructor(
+    private speaker: boolean,
+    private readonly listener: SoundListener,
+  ) {}
+
+  get track(): MediaStreamTrack | null {
+    return this.microphone?.track ?? null;
+  }
+
+  get silenced(): boolean {
+    return this.muted || this.interrupted;
+  }
+
+  async open(): Promise<void> {
+    if (this.microphone || this.opening || this.closed) return;
+    this.opening = true;
+    const result = await openMicrophone();
+    this.opening = false;
+    if (typeof result === 'string') return this.closed ? undefined : this.listener.failed(result);
+    if (this.closed) return result.release();
+
+    this.microphone = result;
+    this.applyMute();
+    result.track.onended = () => {
+      this.releaseMicrophone();
+      void this.open();
+    };
+    // Now, while the member is looking: Android refuses the service once the screen is locked.
+    this.releaseService ??= holdCallService();
+    this.listener.opened();
+  }
+
+  startSession(): void {
+    if (this.session || this.closed) return;
+    this.session = startAudioSession({
+      routed: (route) => this.listener.changed({ route }),
+      interrupted: (interrupted) => {
+        this.interrupted = interrupted;
+        this.applyMute();
+        if (!interrupted) this.session?.setSpeaker(this.speaker);
+        this.listener.changed({ interrupted });
+      },
+    });
+    this.session.setSpeaker(this.speaker);
+  }
+
+  play(partner: MediaStreamTrack): void {
+    this.session?.play(partner);
+  }
+
+  setMuted(muted: boolean): void {
+    this.muted = muted;
+    this.applyMute();
+    this.listener.changed({ muted });
+  }
+
+  setSpeaker(speaker: boolean): void {
+    this.speaker = speaker;
+    this.session?.setSpeaker(speaker);
+    this.listener.changed({ speaker });
+  }
+
+  close(): void {
+    if (this.closed) return;
+    this.closed = true;
+    this.releaseMicrophone();
+    this.session?.stop();
+    this.session = null;
+    this.releaseService?.();
+  }
+
+  /** The track stays attached, because iOS puts an app that stops recording to sleep. */
+  private applyMute(): void {
+    if (this.microphone) this.microphone.track.enabled = !this.silenced;
+  }
+
+  private releaseMicrophone(): void {
+    if (!this.microphone) return;
+    this.microphone.track.onended = null;
+    this.microphone.release();
+    this.microphone = null;
+  }
+}
