@@ -77,7 +77,6 @@ async function assemble(
   const hub = new Hub();
   const serverId = randomUUID();
   opened.defer(async () => {
-    hub.stop();
     io.engine.close();
     await http.close();
   });

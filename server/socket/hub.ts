@@ -47,10 +47,6 @@ export class Hub {
       .map(({ data }) => ({ kind: 'connect', userId: data.caller.userId, line: data.line }));
   }
 
-  stop(): void {
-    this.#pulse.stop();
-  }
-
   #handOver(socket: MemberSocket, { event, payload }: Letter): void {
     socket.emit(event, payload);
     if (event === 'session.ended') socket.disconnect(true);

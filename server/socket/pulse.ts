@@ -7,7 +7,7 @@ interface Pingable {
 }
 
 interface Watch {
-  missed: number;
+  timer: NodeJS.Timeout;
   onAnswer(): void;
 }
 
@@ -18,31 +18,26 @@ interface Watch {
  */
 export class Pulse {
   readonly #watched = new Map<MemberSocket, Watch>();
-  readonly #timer = setInterval(() => this.#beat(), PULSE_MS).unref();
 
   watch(socket: MemberSocket): void {
     if (this.#watched.has(socket)) return;
-    const watch: Watch = { missed: 0, onAnswer: () => void (watch.missed = 0) };
-    socket.conn.on('heartbeat', watch.onAnswer);
-    this.#watched.set(socket, watch);
+    // Counting beats rather than time means that a stall of our own drops nobody.
+    let missed = 0;
+    const onAnswer = (): void => void (missed = 0);
+    // A timer for each socket spreads the pings out, where one for all would stall the server.
+    const timer = setInterval(() => {
+      if (++missed * PULSE_MS > SILENCE_MS) socket.conn.close(true);
+      else (socket.conn as unknown as Pingable).sendPacket('ping');
+    }, PULSE_MS).unref();
+    socket.conn.on('heartbeat', onAnswer);
+    this.#watched.set(socket, { timer, onAnswer });
   }
 
   release(socket: MemberSocket): void {
     const watch = this.#watched.get(socket);
     if (!watch) return;
+    clearInterval(watch.timer);
     socket.conn.off('heartbeat', watch.onAnswer);
     this.#watched.delete(socket);
-  }
-
-  stop(): void {
-    clearInterval(this.#timer);
-  }
-
-  /** Counts beats rather than time, so that a stall of our own drops nobody. */
-  #beat(): void {
-    for (const [socket, watch] of this.#watched) {
-      if (++watch.missed * PULSE_MS > SILENCE_MS) socket.conn.close(true);
-      else (socket.conn as unknown as Pingable).sendPacket('ping');
-    }
   }
 }

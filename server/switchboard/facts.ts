@@ -2,7 +2,7 @@ import { REMATCH_MS } from '@voicematch/protocol';
 import { statusAt } from '../accounts/standing';
 import { isPremium } from '../billing/entitlement';
 import { inChunks } from '../db/chunks';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 import { toCard } from '../profiles/cards';
 import type { Facts } from './model';
 
@@ -81,6 +81,21 @@ async function readBlocks(db: Db, known: Known, { userIds }: FactsQuery): Promis
   }
 }
 
+/** Adds a proposal of the last day to the facts of whichever of its members are being read. */
+export function noteProposal(
+  factsOf: (userId: string) => Facts | undefined,
+  row: Pick<Tables['proposals'], 'userA' | 'userB' | 'ringId' | 'state' | 'createdAt'>,
+): void {
+  const { userA, userB, ringId, state, createdAt } = row;
+  if (ringId) {
+    const ring = { id: ringId, toId: userB, at: createdAt, answered: state === 'accepted' };
+    factsOf(userA)?.rings.push(ring);
+  } else {
+    factsOf(userA)?.met.set(userB, createdAt + REMATCH_MS);
+    factsOf(userB)?.met.set(userA, createdAt + REMATCH_MS);
+  }
+}
+
 async function readProposals(db: Db, known: Known, { userIds, now }: FactsQuery): Promise<void> {
   const recent = db
     .selectFrom('proposals')
@@ -91,15 +106,7 @@ async function readProposals(db: Db, known: Known, { userIds, now }: FactsQuery)
     .union(recent.where('userB', 'in', userIds))
     .orderBy('createdAt')
     .execute();
-  for (const { userA, userB, ringId, state, createdAt } of rows) {
-    if (ringId) {
-      const ring = { id: ringId, toId: userB, at: createdAt, answered: state === 'accepted' };
-      known.get(userA)?.rings.push(ring);
-    } else {
-      known.get(userA)?.met.set(userB, createdAt + REMATCH_MS);
-      known.get(userB)?.met.set(userA, createdAt + REMATCH_MS);
-    }
-  }
+  for (const row of rows) noteProposal((id) => known.get(id), row);
 }
 
 async function readUsedIds(db: Db, known: Known, { ticketIds }: FactsQuery): Promise<void> {

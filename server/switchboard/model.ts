@@ -1,6 +1,7 @@
-import type { Card, Description, EndReason, Gender, Origin, Seeker } from '@voicematch/protocol';
+import type { Card, Description, EndReason, Gender, Origin } from '@voicematch/protocol';
 import type { Decision, ProposalState, TicketState } from '../db/tables/calls';
 import type { GenderQuota } from './genderQuota';
+import type { Waiter } from './pool';
 
 /** What the database says of a member. Read when they start or ring, or are named in a `reread`. */
 export interface Facts {
@@ -36,12 +37,10 @@ export interface Member {
   wakeAt: number;
 }
 
-export interface Ticket extends Seeker {
+export interface Ticket extends Waiter {
   id: string;
   member: Member;
   deviceId: string;
-  /** Lower is older. */
-  rank: number;
   away: boolean;
   state: TicketState;
   createdAt: number;

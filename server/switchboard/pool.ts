@@ -1,6 +1,11 @@
 import { GENDERS, TYPE_CODES, type Filters, type Seeker } from '@voicematch/protocol';
 
-type Waiter = Seeker & { rank: number };
+export interface Waiter extends Seeker {
+  /** Lower is older. */
+  rank: number;
+  /** The pool's own: the item's place in its first queue, or null while it isn't waiting. */
+  place: Link<this> | null;
+}
 
 interface Link<T> {
   item: T;
@@ -8,6 +13,8 @@ interface Link<T> {
   queue: number;
   older: Link<T> | null;
   newer: Link<T> | null;
+  /** The same item's place in another queue. */
+  sibling: Link<T> | null;
 }
 
 const indexesOf = <Key extends string>(keys: readonly Key[]): Record<Key, number> =>
@@ -33,40 +40,42 @@ const EVERY_TYPE = TYPE_CODES.map((code) => TYPE[code]);
  * 192 queue heads, however many are waiting.
  */
 export class Pool<T extends Waiter> {
-  readonly #links = new Map<T, Link<T>[]>();
+  #size = 0;
   readonly #oldest = new Array<Link<T> | null>(QUEUES).fill(null);
   readonly #newest = new Array<Link<T> | null>(QUEUES).fill(null);
   /** Each queue's oldest rank, side by side, so that the search stays in the CPU's cache. */
   readonly #oldestRank = new Float64Array(QUEUES).fill(Infinity);
 
   get size(): number {
-    return this.#links.size;
+    return this.#size;
   }
 
   has(item: T): boolean {
-    return this.#links.has(item);
+    return item.place !== null;
   }
 
-  values(): Iterable<T> {
-    return this.#links.keys();
+  /** Everyone who is waiting, in no order. An item that wants several types comes once for each. */
+  *values(): Generator<T> {
+    for (const oldest of this.#oldest)
+      for (let link = oldest; link; link = link.newer) yield link.item;
   }
 
   add(item: T): void {
     const { types, gender } = item.wants;
     const kind = kindOf(TYPE[item.type], GENDER[item.gender]);
     const wantedGender = gender ? GENDER[gender] : ANY_GENDER;
-    const enqueue = (type: number): Link<T> => this.#link(item, shelfOf(type, wantedGender) + kind);
-    this.#links.set(
-      item,
-      types.length ? types.map((code) => enqueue(TYPE[code])) : [enqueue(ANY_TYPE)],
-    );
+    if (types.length === 0) this.#link(item, shelfOf(ANY_TYPE, wantedGender) + kind);
+    for (const code of types) this.#link(item, shelfOf(TYPE[code], wantedGender) + kind);
+    this.#size++;
   }
 
   remove(item: T): void {
-    const links = this.#links.get(item);
-    if (!links) return;
-    for (const link of links) this.#join(link.queue, link.older, link.newer);
-    this.#links.delete(item);
+    if (!item.place) return;
+    for (let link: Link<T> | null = item.place; link; link = link.sibling) {
+      this.#join(link.queue, link.older, link.newer);
+    }
+    item.place = null;
+    this.#size--;
   }
 
   /** The oldest other item that fits `seeker` both ways and is not excluded. */
@@ -100,7 +109,7 @@ export class Pool<T extends Waiter> {
   }
 
   /** A new ticket goes last at once. A returning one is usually among the oldest. */
-  #link(item: T, queue: number): Link<T> {
+  #link(item: T, queue: number): void {
     const { rank } = item;
     let older = this.#newest[queue] ?? null;
     let newer: Link<T> | null = null;
@@ -109,10 +118,10 @@ export class Pool<T extends Waiter> {
       while (newer.rank < rank) newer = newer.newer as Link<T>;
       older = newer.older;
     }
-    const link: Link<T> = { item, rank, queue, older, newer };
+    const link: Link<T> = { item, rank, queue, older, newer, sibling: item.place };
     this.#join(queue, older, link);
     this.#join(queue, link, newer);
-    return link;
+    item.place = link;
   }
 
   #join(queue: number, older: Link<T> | null, newer: Link<T> | null): void {

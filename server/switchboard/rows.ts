@@ -9,13 +9,21 @@ export type Rows = { [Table in keyof CallTables]: CallTables[Table][] };
 /** The rows of every search, preview and call that is going on, with each call's proposal. */
 export type LiveRows = Omit<Rows, 'genderSearches'>;
 
-function ticketRow({ member, wants, away, ...fields }: Ticket): CallTables['tickets'] {
+function ticketRow(ticket: Ticket): CallTables['tickets'] {
+  const { id, deviceId, rank, type, gender, state, createdAt, expiresAt } = ticket;
   return {
-    ...fields,
-    userId: member.id,
-    typeFilter: wants.types.join(),
-    genderFilter: wants.gender,
-    away: Number(away),
+    id,
+    userId: ticket.member.id,
+    deviceId,
+    rank,
+    type,
+    gender,
+    typeFilter: ticket.wants.types.join(),
+    genderFilter: ticket.wants.gender,
+    away: Number(ticket.away),
+    state,
+    createdAt,
+    expiresAt,
   };
 }
 
@@ -23,10 +31,19 @@ function proposalRow(meeting: Meeting): CallTables['proposals'] {
   const { id, origin, ringId, state, createdAt, expiresAt } = meeting;
   const [a, b] = meeting.seats;
   return {
-    ...{ id, origin, ringId, state, createdAt, expiresAt },
-    ...{ userA: a.member.id, deviceA: a.deviceId, decisionA: a.decision },
-    ...{ userB: b.member.id, deviceB: b.deviceId, decisionB: b.decision },
+    id,
+    origin,
+    ringId,
+    userA: a.member.id,
+    userB: b.member.id,
+    deviceA: a.deviceId,
+    deviceB: b.deviceId,
+    decisionA: a.decision,
+    decisionB: b.decision,
     connectEarly: Number(meeting.connectEarly),
+    state,
+    createdAt,
+    expiresAt,
   };
 }
 
@@ -59,7 +76,8 @@ export function restore(
   for (const { userId, typeFilter, genderFilter, away, ...fields } of rows.tickets) {
     const member = board.known(userId);
     const types = typeFilter ? (typeFilter.split(',') as TypeCode[]) : [];
-    member.ticket = { ...fields, member, wants: { types, gender: genderFilter }, away: away === 1 };
+    const wants = { types, gender: genderFilter };
+    member.ticket = { ...fields, member, wants, away: away === 1, place: null };
     board.lastRank = Math.max(board.lastRank, fields.rank);
   }
   const starts = new Map(rows.calls.map(({ id, startedAt }) => [id, startedAt]));

@@ -33,6 +33,7 @@ export function start(board: Board, command: Command<'start'>): void {
     member,
     deviceId,
     rank: ++board.lastRank,
+    place: null,
     type: facts.card.type,
     gender: facts.gender,
     wants: { types: [...new Set(command.types)], gender: command.gender },

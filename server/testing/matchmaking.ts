@@ -50,3 +50,17 @@ export async function callingPair(server: TestServer): Promise<Pair> {
   for (const { socket } of [a, b]) await socket.next('call.ready');
   return pair;
 }
+
+/** Closes a member's only socket, and waits until the switchboard knows. */
+export async function dropSocket(
+  server: TestServer,
+  { id, socket }: Pick<Searcher, 'id' | 'socket'>,
+): Promise<void> {
+  const offline = new Promise<void>((resolve) => {
+    server.context.happenings.on('presence', ({ userId, online }) => {
+      if (userId === id && !online) resolve();
+    });
+  });
+  socket.close();
+  await offline;
+}

@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { Simulation } from './simulation';
+
+const STEPS = Number(process.env.SIMULATION_STEPS ?? 100_000);
+const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
+const STEPS_PER_SEED = 25_000;
+const seeds = Array.from(
+  { length: Math.ceil(STEPS / STEPS_PER_SEED) },
+  (_, index) => FIRST_SEED + index,
+);
+
+test.each(seeds)(`every rule holds through ${STEPS_PER_SEED} random steps from seed %i`, (seed) => {
+  const simulation = new Simulation(seed);
+  simulation.run(STEPS_PER_SEED);
+  // A run that never reached these would prove little.
+  const reached = ['match', 'friend', 'invite', 'call.ready', 'hangup', 'network', 'restart'];
+  const refused = ['no_match', 'dropped', 'unavailable', 'replaced', 'busy', 'closed'];
+  expect(Object.keys(simulation.tally)).toEqual(expect.arrayContaining([...reached, ...refused]));
+});
+
+test.each([
+  ['blocks', (facts) => facts.blocked.clear(), /oracle|blocked/],
+  ['the 24 hour rule', (facts) => facts.met.clear(), /oracle|rebuilt/],
+  ['bans', (facts) => (facts.barred = null), /banned/],
+  ['the gender filter', (facts) => (facts.gender = 'other'), /oracle/],
+  ['the gender limit', (facts) => (facts.premium = true), /too many gender searches/],
+  ['used ticket ids', (facts) => facts.usedTicketIds.clear(), /repeated Start/],
+])('the checks notice a switchboard that ignores %s', (_, tamper, complaint) => {
+  expect(() => new Simulation(1, tamper).run(STEPS_PER_SEED)).toThrow(complaint);
+});
