@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from './fixtures';
 export * from './looks';
 export * from './steps';
+export * from './matching';

@@ -29,10 +29,12 @@ export type StackRoutes = {
   PastResults: undefined;
 
   // Calls
+  RecentCalls: undefined;
 
   // Board, friends and chat
 
   // Safety and premium
+  Premium: undefined;
 
   // Account
 };

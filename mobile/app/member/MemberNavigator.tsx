@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { Cover } from '../../components/ui';
 import { Navigation, Stack, stackOptions } from '../navigation';
 import { EditProfile } from './EditProfile';
+import { Live } from './live/Live';
+import { Premium } from './Premium';
 import { PastResults, Result, RetakeQuiz } from './Quiz';
+import { RecentCalls } from './RecentCalls';
 import { Tabs } from './Tabs';
 
 export function MemberNavigator(): ReactElement {
   return (
     <Navigation>
-      <Cover by={null}>
+      <Live>
         <Stack.Navigator screenOptions={stackOptions}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
 
@@ -27,14 +29,20 @@ export function MemberNavigator(): ReactElement {
           />
 
           {/* Calls */}
+          <Stack.Screen
+            name="RecentCalls"
+            component={RecentCalls}
+            options={{ title: 'Recent calls' }}
+          />
 
           {/* Board, friends and chat */}
 
           {/* Safety and premium */}
+          <Stack.Screen name="Premium" component={Premium} options={{ title: 'Premium' }} />
 
           {/* Account */}
         </Stack.Navigator>
-      </Cover>
+      </Live>
     </Navigation>
   );
 }

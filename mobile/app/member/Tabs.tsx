@@ -8,7 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/ui';
 import { space, typeScale } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
+import { haptics } from '../../platform/haptics';
 import type { TabRoutes } from '../routes';
+import { MatchTab, RecentCallsButton } from './MatchTab';
 import { ProfileTab } from './ProfileTab';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -35,6 +37,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenListeners={{ tabPress: haptics.tick }}
       screenOptions={({ route }) => ({
         title: route.name,
         headerShadowVisible: false,
@@ -54,7 +57,11 @@ export function Tabs(): ReactElement {
         ),
       })}
     >
-      {/* Match */}
+      <Tab.Screen
+        name="Match"
+        component={MatchTab}
+        options={{ headerRight: () => <RecentCallsButton /> }}
+      />
 
       {/* Board and Friends */}
 

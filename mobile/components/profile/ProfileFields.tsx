@@ -1,16 +1,11 @@
-import { LENGTHS, type Gender } from '@voicematch/protocol';
+import { LENGTHS } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ProfileEditor } from '../../hooks/useProfileForm';
+import { genderOptions } from '../../utils/gender';
 import { Choices, FieldError, FormField, Text } from '../ui';
 import { AvatarPicker } from './AvatarPicker';
-
-const genders: { value: Gender; label: string }[] = [
-  { value: 'male', label: 'Male' },
-  { value: 'female', label: 'Female' },
-  { value: 'other', label: 'Other' },
-];
 
 export function ProfileFields({ editor }: { editor: ProfileEditor }): ReactElement {
   const { control } = editor;
@@ -34,7 +29,7 @@ export function ProfileFields({ editor }: { editor: ProfileEditor }): ReactEleme
         </Text>
         <Choices
           label="Gender"
-          options={genders}
+          options={genderOptions}
           value={gender.field.value}
           onChange={gender.field.onChange}
         />

@@ -1,0 +1,63 @@
+import { isOwn, type Activity } from '@voicematch/protocol';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
+import { openPartnerSheet, PartnerSheets } from '../../../components/live/PartnerSheets';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { Cover, showToast, Stage } from '../../../components/ui';
+import { useLive } from '../../../hooks/useLive';
+import { useActivity } from '../../../stores/activity';
+import { dismissCause, dismissLastCall } from '../../../stores/intentions';
+import { Call } from './Call';
+import { Preview } from './Preview';
+import { Searching } from './Searching';
+import { Summary } from './Summary';
+
+function stageFor(activity: Activity): ReactElement | null {
+  if (!isOwn(activity)) return null;
+  if (activity.state === 'searching') return <Searching ticket={activity.ticket} />;
+  if (activity.state === 'in_call') {
+    const { call } = activity;
+    return <Call call={call} onSafety={() => openPartnerSheet('menu', call)} />;
+  }
+  const { proposal } = activity;
+  const onSafety = (): void => openPartnerSheet('menu', { partner: proposal.partner });
+  return <Preview key={proposal.proposalId} proposal={proposal} onSafety={onSafety} />;
+}
+
+/** Connects to the server, and covers the member's screens with whatever is live. */
+export function Live({ children }: { children: ReactNode }): ReactElement {
+  useLive();
+  const activity = useActivity((state) => state.activity);
+  const lastCall = useActivity((state) => state.lastCall);
+  const stage = stageFor(activity);
+  const cover = stage ? <Stage>{stage}</Stage> : lastCall && <Summary call={lastCall} />;
+  const covering = stage ? 'stage' : lastCall && 'summary';
+  const unavailable = activity.state === 'idle' && activity.cause === 'unavailable';
+
+  useEffect(() => {
+    if (!unavailable) return;
+    showToast('Unavailable');
+    dismissCause();
+  }, [unavailable]);
+
+  // Android's back button must neither end a call by accident nor move the screens beneath.
+  useEffect(() => {
+    if (!covering || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (covering === 'summary') dismissLastCall();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [covering]);
+
+  return (
+    <>
+      <Cover by={cover}>
+        <OfflineBanner>{children}</OfflineBanner>
+      </Cover>
+      <PartnerSheets />
+      <MicrophoneSheet />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { SECOND, type Outlook, type TicketView } from '@voicematch/protocol';
+import type { ReactElement } from 'react';
+import { useOwnProfile } from '../../../api/me';
+import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
+import { SearchRing, usePortraitSize } from '../../../components/live/Rings';
+import { Avatar, Button, Card, ErrorNotice, Text } from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import { useStayAwake } from '../../../hooks/useStayAwake';
+import { useActivity } from '../../../stores/activity';
+import { useConnection } from '../../../stores/connection';
+import { cancelSearch, fetchOutlook, widenSearch } from '../../../stores/intentions';
+import { genderOptions } from '../../../utils/gender';
+import { stopwatch } from '../../../utils/stopwatch';
+
+const outlooks: Record<Outlook, string> = {
+  alone: 'Nobody else is searching right now. We’ll ring as soon as someone does.',
+  wider_filters: 'Someone is searching now, outside your filters.',
+  met_everyone:
+    'You’ve already met everyone who is searching today. We’ll ring when someone new arrives.',
+  others_filters: 'Others are searching, but for someone else. We’ll ring when someone fits.',
+};
+
+function wishOf({ types, gender }: TicketView): string {
+  const wishes = [types.join(', '), genderOptions.find(({ value }) => value === gender)?.label];
+  return wishes.filter(Boolean).join(' · ') || 'Any type, any gender';
+}
+
+function Elapsed(): ReactElement {
+  const now = useNow();
+  return <ClockText>{stopwatch(now - (useActivity((state) => state.since) ?? now))}</ClockText>;
+}
+
+export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
+  useStayAwake();
+  const { nickname, avatarUrl } = useOwnProfile();
+  const size = usePortraitSize();
+  const online = useConnection((connection) => connection.online);
+  const wish = wishOf(ticket);
+  const widen = useMutation({ mutationFn: widenSearch });
+  const { data: outlook } = useQuery({
+    queryKey: ['outlook', ticket.id, wish],
+    queryFn: () => fetchOutlook(),
+    enabled: online,
+    refetchInterval: 4 * SECOND,
+    gcTime: 0,
+  });
+
+  return (
+    <LiveFrame
+      status={online ? 'Looking for someone' : 'Reconnecting…'}
+      clock={<Elapsed />}
+      footer={
+        <>
+          <ErrorNotice error={widen.error} />
+          <Button label="Cancel" variant="secondary" onPress={cancelSearch} />
+        </>
+      }
+    >
+      <SearchRing size={size}>
+        <Avatar nickname={nickname} url={avatarUrl} size={size} />
+      </SearchRing>
+      <Text strong center>
+        {wish}
+      </Text>
+      <Card style={{ alignSelf: 'stretch' }}>
+        <Text aria-live="polite" variant="small" center>
+          {outlook ? outlooks[outlook] : 'You’ll see who it is first, and can call or skip.'}
+        </Text>
+        {outlook === 'wider_filters' && (
+          <Button
+            compact
+            label="Search for anyone"
+            loading={widen.isPending}
+            disabled={!online}
+            onPress={widen.mutate}
+          />
+        )}
+      </Card>
+    </LiveFrame>
+  );
+}

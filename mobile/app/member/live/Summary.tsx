@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FriendButton } from '../../../components/friends/FriendButton';
+import { openPartnerSheet } from '../../../components/live/PartnerSheets';
+import { usePortraitSize } from '../../../components/live/Rings';
+import { Identity } from '../../../components/profile/Identity';
+import { Avatar, Button, ErrorNotice, IconButton, Screen, Text } from '../../../components/ui';
+import { space } from '../../../constants';
+import { useStartSearch } from '../../../hooks/useStartSearch';
+import type { EndedCall } from '../../../stores/activity';
+import { dismissLastCall } from '../../../stores/intentions';
+import { stopwatch } from '../../../utils/stopwatch';
+
+export function Summary({ call }: { call: EndedCall }): ReactElement {
+  const { partner, reason, durationMs } = call;
+  const { start, starting, disabled, error } = useStartSearch();
+  const size = usePortraitSize();
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <Text role="heading" variant="title">
+            {reason === 'network' ? 'Connection lost' : 'Call ended'}
+          </Text>
+          <IconButton icon="close" label="Done" onPress={dismissLastCall} />
+        </View>
+      }
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label="Match again"
+            icon="mic"
+            loading={starting}
+            disabled={disabled}
+            onPress={start}
+          />
+        </>
+      }
+    >
+      <View style={styles.partner}>
+        <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
+        <Identity card={partner} />
+        <Text tone="quiet">
+          {durationMs > 0 ? `You talked for ${stopwatch(durationMs)}` : 'The call didn’t connect'}
+        </Text>
+      </View>
+      {call.origin !== 'friend' && <FriendButton userId={partner.id} nickname={partner.nickname} />}
+      <View style={styles.row}>
+        <Button
+          compact
+          variant="quiet"
+          icon="ban"
+          label="Block"
+          onPress={() => openPartnerSheet('block', call)}
+        />
+        <Button
+          compact
+          variant="quiet"
+          icon="flag-outline"
+          label="Report"
+          onPress={() => openPartnerSheet('report', call)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -space.sm,
+  },
+  partner: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.lg },
+});

@@ -1,0 +1,103 @@
+import type { Card } from '@voicematch/protocol';
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+import { useBlock } from '../../api/safety';
+import { useActivity } from '../../stores/activity';
+import { channelOf } from '../../stores/call';
+import { decide, dismissLastCall, hangUp } from '../../stores/intentions';
+import { onSessionEnd } from '../../stores/session';
+import { ReportSheet } from '../safety/ReportSheet';
+import { ActionMenu, ConfirmSheet, showToast } from '../ui';
+
+interface Subject {
+  partner: Card;
+  /** Without one, a report is about the partner's card. */
+  callId?: string;
+}
+
+type Step = 'menu' | 'report' | 'block';
+
+// Kept apart from the live screens, so that a half-written report outlives the preview or call.
+const useSheets = create<{ open: (Subject & { step: Step }) | null }>(() => ({ open: null }));
+
+const close = (): void => useSheets.setState({ open: null });
+onSessionEnd(close);
+
+export function openPartnerSheet(step: Step, subject: Subject): void {
+  useSheets.setState({ open: { ...subject, step } });
+}
+
+/** Leaves the preview or call, if it is still the one with this partner. */
+function leave(partner: Card): void {
+  const { activity } = useActivity.getState();
+  if (channelOf(activity)?.partner.id !== partner.id) return;
+  if (activity.state === 'in_call') hangUp();
+  else decide('skip').catch(() => undefined);
+}
+
+export function PartnerSheets(): ReactElement | null {
+  const open = useSheets((sheets) => sheets.open);
+  return open && <OpenSheets key={open.partner.id} {...open} />;
+}
+
+function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElement {
+  const { partner, callId } = subject;
+  const together = useActivity(({ activity }) => channelOf(activity)?.partner.id === partner.id);
+  const block = useBlock();
+
+  function leaveAndBlock(): void {
+    leave(partner);
+    openPartnerSheet('block', subject);
+    block.mutate(partner.id, {
+      onSuccess() {
+        showToast(`${partner.nickname} is blocked`);
+        close();
+        dismissLastCall();
+      },
+    });
+  }
+
+  return (
+    <>
+      <ActionMenu
+        visible={step === 'menu'}
+        title={partner.nickname}
+        onClose={close}
+        actions={[
+          together
+            ? { label: 'Leave and block', icon: 'ban', danger: true, onPress: leaveAndBlock }
+            : {
+                label: 'Block',
+                icon: 'ban',
+                danger: true,
+                onPress: () => openPartnerSheet('block', subject),
+              },
+          {
+            label: 'Report',
+            icon: 'flag-outline',
+            onPress: () => openPartnerSheet('report', subject),
+          },
+        ]}
+      />
+      <ConfirmSheet
+        visible={step === 'block'}
+        title={`Block ${partner.nickname}?`}
+        message="You’ll never be matched again, and neither of you will see the other’s posts or messages. They aren’t told."
+        confirmLabel="Block"
+        danger
+        loading={block.isPending}
+        error={block.error}
+        onConfirm={leaveAndBlock}
+        onClose={close}
+      />
+      <ReportSheet
+        target={
+          step === 'report' ? { kind: callId ? 'call' : 'user', id: callId ?? partner.id } : null
+        }
+        nickname={partner.nickname}
+        onClose={close}
+        onReported={() => leave(partner)}
+      />
+    </>
+  );
+}
