@@ -73,6 +73,8 @@ export interface ServerEvents {
   'call.closed': { callId: string; reason: EndReason };
   /** Sent to both people. `from` is the sender's card. */
   'message.new': Message & { toId: string; from: Card };
+  /** The member has read a chat, on this device or another. */
+  'chat.read': { friendId: string };
   'friend.request': { id: string; from: Card };
   /** A friendship or request began or ended, or a block changed: lists are worth fetching again. */
   'friends.changed': Record<string, never>;

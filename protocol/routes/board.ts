@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LENGTHS } from '../limits';
 import { cardSchema, idSchema } from '../people';
 import { textField } from '../text';
-import { created, pageOf, pageQuery, type RouteSpecs } from './route';
+import { created, idParams, pageOf, pageQuery, type RouteSpecs } from './route';
 
 const postKindSchema = z.enum(['invite', 'post']);
 export type PostKind = z.infer<typeof postKindSchema>;
@@ -21,6 +21,8 @@ export const postDraftSchema = z.object({
   kind: postKindSchema,
   text: textField('A post', LENGTHS.post),
   parentId: idSchema.nullish(),
+  /** Sending the same draft again with the same key makes no second post. */
+  retryKey: idSchema.optional(),
 });
 
 export const boardRoutes = {
@@ -35,4 +37,12 @@ export const boardRoutes = {
     query: pageQuery.extend({ kind: postKindSchema }),
     reply: pageOf(postSchema),
   },
+  'GET /posts/:id': { summary: "A thread's opening post", params: idParams, reply: postSchema },
+  'GET /posts/:id/replies': {
+    summary: "A thread's replies",
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(postSchema),
+  },
+  'DELETE /posts/:id': { summary: "Delete one's own post or reply", params: idParams },
 } as const satisfies RouteSpecs;

@@ -4,10 +4,12 @@ import { idSchema } from '../people';
 import { textField } from '../text';
 import { pageOf, pageQuery, userParams, type RouteSpecs } from './route';
 
-const messageSchema = z.object({
+export const messageSchema = z.object({
+  /** Made by the sender, so unique only together with `senderId`. */
   id: z.string(),
   senderId: z.string(),
   text: z.string(),
+  /** Rises with every message of a chat, so it also gives their order. */
   sentAt: z.number(),
 });
 export type Message = z.infer<typeof messageSchema>;
@@ -24,5 +26,10 @@ export const chatRoutes = {
     params: userParams,
     query: pageQuery,
     reply: pageOf(messageSchema),
+  },
+  'POST /friends/:userId/read': {
+    summary: 'Mark the chat as read up to the message with that `sentAt`',
+    params: userParams,
+    body: z.object({ upTo: z.int().min(0) }),
   },
 } as const satisfies RouteSpecs;

@@ -1,5 +1,6 @@
 import type { Profile } from '@voicematch/protocol';
 import type { Updateable } from 'kysely';
+import { lockMembers } from '../db/lockMembers';
 import type { Db, Tables } from '../db/tables';
 import { Refusal } from '../refusal';
 import { toCard } from './cards';
@@ -18,15 +19,8 @@ export function changeAccount<Result>(
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    // SQLite has no `for update`; an update that changes nothing locks the row on both.
-    const held = await transaction
-      .updateTable('users')
-      .set((row) => ({ status: row.ref('status') }))
-      .where('id', '=', userId)
-      .where('status', '!=', 'deleted')
-      .returning('id')
-      .executeTakeFirst();
-    if (!held) throw new Refusal('unauthorized');
+    const status = (await lockMembers(transaction, userId)).get(userId);
+    if (!status || status === 'deleted') throw new Refusal('unauthorized');
     return work(transaction);
   });
 }

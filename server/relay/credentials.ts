@@ -29,7 +29,7 @@ export function iceSettings(
 ): IceSettings {
   const expiry = Math.floor((now + CREDENTIAL_MS) / SECOND);
   // Enough of each id for the relay to count allocations by, and too little to name anyone in its log.
-  const username = `${expiry}:${who.channelName.slice(0, 8)}${who.userId.slice(0, 8)}`;
+  const username = `${expiry}:${who.channelName.slice(-8)}${who.userId.slice(0, 8)}`;
   const credential = createHmac('sha1', relay.secret).update(username).digest('base64');
   const turn = { urls: relay.urls, username, credential };
   if (!direct) return { iceServers: [turn], iceTransportPolicy: 'relay' };

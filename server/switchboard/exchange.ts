@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomUUIDv7 } from 'node:crypto';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { RelayAccess } from '../relay/credentials';
@@ -21,7 +21,8 @@ export interface ExchangeParts extends Pick<
 }
 
 export function rulesFrom({ relay, settings }: ExchangeParts): Rules {
-  return { relay, directFriendCalls: settings.directFriendCalls, newId: randomUUID };
+  // Ids in order of time go to the end of their indexes, so a commit writes fewer pages.
+  return { relay, directFriendCalls: settings.directFriendCalls, newId: randomUUIDv7 };
 }
 
 /** Makes `send`, which throws refusals, from a function that returns them. */

@@ -1,6 +1,7 @@
 import { DAY, type Page, type RecentCall } from '@voicematch/protocol';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
+import { stillHere } from '../friends/pair';
 import { CARD_COLUMNS, toCard } from '../profiles/cards';
 import { unblocked } from '../safety/unblocked';
 
@@ -24,9 +25,8 @@ export async function recentCalls(
   const query = db
     .selectFrom(own.as('own'))
     .innerJoin('profiles', 'profiles.userId', 'partnerId')
-    .innerJoin('users', 'users.id', 'partnerId')
     .select(['own.id', 'startedAt', 'endedAt', 'endReason', ...CARD_COLUMNS])
-    .where('users.status', 'not in', ['banned', 'deleted'])
+    .where(stillHere('partnerId'))
     .where(unblocked(userId, 'partnerId'));
   const { items, next } = await readPage(
     query,

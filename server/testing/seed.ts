@@ -2,6 +2,7 @@ import type { Gender, Role, TypeCode } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { issueToken } from '../accounts/sessions';
 import type { Context } from '../context';
+import { pairOf } from '../friends/pair';
 
 export interface Traits {
   nickname?: string;
@@ -58,6 +59,8 @@ export async function seedMember(context: Needs, traits: Traits = {}): Promise<S
 }
 
 export async function seedFriendship({ db, clock }: Needs, a: string, b: string): Promise<void> {
-  const [userLow, userHigh] = a < b ? [a, b] : [b, a];
-  await db.insertInto('friendships').values({ userLow, userHigh, since: clock.now() }).execute();
+  await db
+    .insertInto('friendships')
+    .values({ ...pairOf(a, b), since: clock.now() })
+    .execute();
 }

@@ -12,6 +12,8 @@ export interface SafetyTables {
     note: string | null;
     /** JSON: a copy of what was reported. */
     evidence: string | null;
+    /** The reported member's avatar at the time. */
+    avatar: Buffer | null;
     state: 'open' | 'actioned' | 'dismissed';
     action: 'remove' | 'suspend' | 'ban' | 'none' | null;
     resolvedBy: string | null;

@@ -20,8 +20,17 @@ export interface SocialTables {
     state: 'pending' | 'accepted' | 'declined' | 'cancelled';
     createdAt: number;
   };
-  friendships: { userLow: string; userHigh: string; since: number };
+  friendships: {
+    userLow: string;
+    userHigh: string;
+    since: number;
+    /** The `sentAt` of the pair's newest message, and of the newest that each has read. */
+    lastMessageAt: Generated<number>;
+    readByLow: Generated<number>;
+    readByHigh: Generated<number>;
+  };
   messages: {
+    /** Made by the client, so unique only for one sender. */
     id: string;
     /** The two user ids in order, joined by a colon. */
     conversationId: string;

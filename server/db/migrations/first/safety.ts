@@ -20,14 +20,15 @@ export async function createSafetyTables(schema: Schema): Promise<void> {
     .addColumn('reason', 'text', required)
     .addColumn('note', 'text')
     .addColumn('evidence', 'text')
+    .addColumn('avatar', 'bytea')
     .addColumn('state', 'text', required)
     .addColumn('action', 'text')
     .addColumn('resolvedBy', 'text')
     .addColumn('resolvedAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
     .execute();
-  await addIndex(schema, 'reports', ['state', 'createdAt']);
-  await addIndex(schema, 'reports', ['targetUserId']);
+  await addIndex(schema, 'reports', ['state', 'createdAt', 'id']);
+  await addIndex(schema, 'reports', ['targetUserId', 'createdAt']);
 
   await schema
     .createTable('entitlements')

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addIndex, orElse, primary, required, type Schema } from '../columns';
 
 export async function createSocialTables(schema: Schema): Promise<void> {
@@ -12,8 +13,20 @@ export async function createSocialTables(schema: Schema): Promise<void> {
     .addColumn('state', 'text', orElse('visible'))
     .addColumn('createdAt', 'bigint', required)
     .execute();
-  await addIndex(schema, 'posts', ['parentId', 'state', 'kind', 'createdAt', 'id']);
-  await addIndex(schema, 'posts', ['authorId']);
+  // Partial, because PostgreSQL won't read an index in order behind an `is null` column.
+  await schema
+    .createIndex('posts_threads')
+    .on('posts')
+    .columns(['kind', 'state', 'createdAt', 'id'])
+    .where(sql.ref('parentId'), 'is', null)
+    .execute();
+  await schema
+    .createIndex('posts_replies')
+    .on('posts')
+    .columns(['parentId', 'state', 'createdAt', 'id'])
+    .where('parentId', 'is not', null)
+    .execute();
+  await addIndex(schema, 'posts', ['authorId', 'state', 'parentId']);
 
   await schema
     .createTable('friendRequests')
@@ -24,7 +37,7 @@ export async function createSocialTables(schema: Schema): Promise<void> {
     .addColumn('state', 'text', required)
     .addColumn('createdAt', 'bigint', required)
     .execute();
-  await addIndex(schema, 'friendRequests', ['toId', 'state']);
+  await addIndex(schema, 'friendRequests', ['toId', 'state', 'createdAt', 'id']);
   await addIndex(schema, 'friendRequests', ['fromId', 'toId']);
 
   await schema
@@ -32,19 +45,23 @@ export async function createSocialTables(schema: Schema): Promise<void> {
     .addColumn('userLow', 'text', required)
     .addColumn('userHigh', 'text', required)
     .addColumn('since', 'bigint', required)
+    .addColumn('lastMessageAt', 'bigint', orElse(0))
+    .addColumn('readByLow', 'bigint', orElse(0))
+    .addColumn('readByHigh', 'bigint', orElse(0))
     .addPrimaryKeyConstraint('friendships_key', ['userLow', 'userHigh'])
     .execute();
   await addIndex(schema, 'friendships', ['userHigh']);
 
   await schema
     .createTable('messages')
-    .addColumn('id', 'text', primary)
+    .addColumn('id', 'text', required)
     .addColumn('conversationId', 'text', required)
     .addColumn('senderId', 'text', required)
     .addColumn('text', 'text', required)
     .addColumn('state', 'text', required)
     .addColumn('sentAt', 'bigint', required)
+    .addPrimaryKeyConstraint('messages_key', ['id', 'senderId'])
     .execute();
-  await addIndex(schema, 'messages', ['conversationId', 'sentAt']);
+  await addIndex(schema, 'messages', ['conversationId', 'state', 'sentAt', 'id']);
   await addIndex(schema, 'messages', ['senderId']);
 }

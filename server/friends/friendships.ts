@@ -1,0 +1,54 @@
+import { sql, type RawBuilder } from 'kysely';
+import { newestMessage } from '../chat/messages';
+import { lockMembers } from '../db/lockMembers';
+import type { Db } from '../db/tables';
+import type { Letter } from '../socket/letters';
+import { isPair, pairOf, stillHere } from './pair';
+
+/** Tells members' apps to fetch their friends, requests and board again. */
+export function friendsChanged(userIds: string[]): Letter[] {
+  return userIds.map((userId) => ({ to: { userId }, event: 'friends.changed', payload: {} }));
+}
+
+/** A condition for `where` on `friendRequests`: sent by either of the two to the other. */
+export function between(a: string, b: string): RawBuilder<boolean> {
+  return sql`(("fromId" = ${a} and "toId" = ${b}) or ("fromId" = ${b} and "toId" = ${a}))`;
+}
+
+/** A condition for `where` on `friendships`: the pair's row, unless one of them is banned. */
+export function isLivePair(a: string, b: string): RawBuilder<boolean> {
+  return sql`(${isPair(a, b)} and ${stillHere('userLow')} and ${stillHere('userHigh')})`;
+}
+
+export async function areFriends(db: Db, a: string, b: string): Promise<boolean> {
+  const query = db.selectFrom('friendships').select('since').where(isLivePair(a, b));
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** Call with both members locked. Messages from an earlier friendship come back as read. */
+export async function beginFriendship(db: Db, a: string, b: string, now: number): Promise<void> {
+  const lastMessageAt = (await newestMessage(db, a, b))?.sentAt ?? 0;
+  const marks = { lastMessageAt, readByLow: lastMessageAt, readByHigh: lastMessageAt };
+  await db
+    .insertInto('friendships')
+    .values({ ...pairOf(a, b), since: now, ...marks })
+    .execute();
+  await db
+    .updateTable('friendRequests')
+    .set({ state: 'accepted' })
+    .where(between(a, b))
+    .where('state', 'in', ['pending', 'declined'])
+    .execute();
+}
+
+/** Also cancels the pair's pending requests. Call it inside a transaction. */
+export async function endFriendship(db: Db, a: string, b: string): Promise<void> {
+  await lockMembers(db, a, b);
+  await db.deleteFrom('friendships').where(isPair(a, b)).execute();
+  await db
+    .updateTable('friendRequests')
+    .set({ state: 'cancelled' })
+    .where(between(a, b))
+    .where('state', '=', 'pending')
+    .execute();
+}
