@@ -14,3 +14,27 @@ export const timeZoneSchema = z
   .trim()
   .max(64)
   .refine(isTimeZone, 'That time zone is unknown. Use a name such as Europe/Paris.');
+
+export const EARLIEST_BIRTH_DATE = '1900-01-01';
+export const FUTURE_BIRTH_DATE = 'That date is in the future.';
+
+/** A calendar date, never an instant. Such strings sort as their days do. */
+export const birthDateSchema = z
+  .string('The birth date is missing.')
+  .trim()
+  .regex(/^\d{4}-\d\d-\d\d$/, 'Write the birth date as YYYY-MM-DD, such as 1990-05-04.')
+  .pipe(z.iso.date("That date doesn't exist. Check the day and the month."))
+  .refine((date) => date >= EARLIEST_BIRTH_DATE, 'That date is before 1900. Check the year.');
+
+/** The calendar date in a time zone at an instant. */
+export function dateIn(timeZone: string, instant: number): string {
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Whole years. A 29 February birthday comes on 1 March in other years. */
+export function ageOn(today: string, birthDate: string): number {
+  const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return today.slice(5) < birthDate.slice(5) ? years - 1 : years;
+}

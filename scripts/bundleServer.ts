@@ -1,5 +1,4 @@
 import { build } from 'esbuild';
-import { existsSync } from 'node:fs';
 import { cp, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { root } from './run';
@@ -24,6 +23,5 @@ export async function bundleServer(outdir: string): Promise<void> {
     },
     logLevel: 'warning',
   });
-  const texts = join(root, 'server/legal/texts');
-  if (existsSync(texts)) await cp(texts, join(outdir, 'texts'), { recursive: true });
+  await cp(join(root, 'server/legal/texts'), join(outdir, 'texts'), { recursive: true });
 }

@@ -13,6 +13,8 @@ export interface RateRule {
 export interface RateLimit {
   /** Counts one use, and throws a refusal if it is one too many. */
   take(key: string): Promise<void>;
+  /** Takes back one use, for a limit that counts only failures. */
+  giveBack(key: string): Promise<void>;
   /** Forgets the uses so far. */
   clear(key: string): Promise<void>;
 }
@@ -29,6 +31,7 @@ export function createRateLimit({ name, max, perMs, message }: RateRule): RateLi
         throw new Refusal('rate_limited', message, { retryAfterMs: outcome.msBeforeNext });
       }
     },
+    giveBack: async (key) => void (await limiter.reward(disguise(key))),
     clear: async (key) => void (await limiter.delete(disguise(key))),
   };
 }

@@ -5,9 +5,24 @@ import { textField, tidyLine } from '../text';
 import { profileSchema } from './profiles';
 import type { RouteSpecs } from './route';
 
+const passwordField = (label: string): z.ZodString =>
+  textField(label, LENGTHS.password, (typed) => typed.normalize('NFKC'));
+
 export const credentialsSchema = z.object({
   username: textField('Username', LENGTHS.username, tidyLine),
-  password: textField('Password', LENGTHS.password, (typed) => typed.normalize('NFKC')),
+  password: passwordField('Password'),
+});
+
+export const passwordChangeSchema = z.object({
+  current: passwordField('Current password'),
+  password: passwordField('New password'),
+});
+
+export const passwordOnlySchema = credentialsSchema.pick({ password: true });
+
+export const recoverySchema = credentialsSchema.extend({
+  code: textField('Recovery code', { min: 1, max: 60 }, tidyLine),
+  password: passwordField('New password'),
 });
 
 const userSchema = z.object({ id: z.string(), role: roleSchema, status: statusSchema });
@@ -35,5 +50,19 @@ export const accountRoutes = {
   },
   'DELETE /auth/session': { summary: 'Sign out', access: 'token' },
   'GET /me': { summary: 'The signed-in account', access: 'account', reply: meSchema },
+  'PUT /me/password': {
+    summary: 'Change the password, and sign out every other device',
+    body: passwordChangeSchema,
+  },
+  'POST /me/recovery-code': {
+    summary: 'Make a single-use recovery code, in place of any earlier one',
+    body: passwordOnlySchema,
+    reply: z.object({ code: z.string() }),
+  },
+  'POST /auth/recovery': {
+    summary: 'Set a new password with a recovery code, and sign out every device',
+    access: 'public',
+    body: recoverySchema,
+  },
   'DELETE /me': { summary: 'Delete the account', access: 'token' },
 } as const satisfies RouteSpecs;

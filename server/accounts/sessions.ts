@@ -58,3 +58,18 @@ export async function findCaller({ db, clock }: Needs, token: string): Promise<C
   }
   return { ...user, deviceId, deletionOnly: user.deletionOnly === 1, status: statusAt(user, now) };
 }
+
+/** Closes the sockets of a member's revoked tokens: those of the given devices, or all. */
+export function closeSockets(
+  context: Pick<Context, 'post'>,
+  userId: string,
+  deviceIds?: string[],
+): void {
+  context.post(
+    (deviceIds ?? [undefined]).map((deviceId) => ({
+      to: { userId, deviceId },
+      event: 'session.ended',
+      payload: { cause: 'revoked' },
+    })),
+  );
+}

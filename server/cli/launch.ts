@@ -4,7 +4,8 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
-const NODE_MAJOR = 24;
+/** The first with Argon2. */
+const OLDEST_NODE = '24.7';
 
 /** npm starts commands through a shell that dies of a signal without passing it on. */
 function stopWithParent(): void {
@@ -28,7 +29,7 @@ function handOver(): void {
   child.on('exit', (code) => process.exit(code ?? 1));
   child.on('error', () => {
     console.error(
-      `Voice Match needs Node ${NODE_MAJOR}, and the copy that comes with it was not installed. ` +
+      `Voice Match needs Node ${OLDEST_NODE} or later, and the copy that comes with it was not installed. ` +
         `Allow the install script of the "node" package and run "npm rebuild node", or upgrade Node.`,
     );
     process.exit(1);
@@ -36,5 +37,5 @@ function handOver(): void {
 }
 
 if (process.env.npm_lifecycle_event || process.env.VOICEMATCH_HANDED_OVER) stopWithParent();
-if (parseInt(process.versions.node) < NODE_MAJOR) handOver();
+if (process.versions.node.localeCompare(OLDEST_NODE, 'en', { numeric: true }) < 0) handOver();
 else await import('./main');

@@ -3,6 +3,12 @@ import type { Db } from './tables';
 
 /** A random secret that is made once and kept in the database, where every server finds it. */
 export async function keptSecret(db: Db, name: string): Promise<string> {
+  const kept = await db
+    .selectFrom('secrets')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirst();
+  if (kept) return kept.value;
   const { value } = await db
     .insertInto('secrets')
     .values({ name, value: randomBytes(32).toString('base64url') })

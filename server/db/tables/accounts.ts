@@ -8,6 +8,7 @@ export interface AccountTables {
     /** The folded username; null once the account is deleted. */
     username: string | null;
     passwordHash: string | null;
+    recoveryHash: string | null;
     /** `YYYY-MM-DD`. Set once, together with the first acceptance of the terms. */
     birthDate: string | null;
     /** The newest terms that the member has accepted; null until registration. */
@@ -20,6 +21,16 @@ export interface AccountTables {
     /** 1 if the device had been refused for age before this registration. */
     refusedBefore: Generated<number>;
     createdAt: number;
+  };
+  /** Every version of the terms that was ever in force, as Markdown. */
+  termsTexts: { version: string; text: string; publishedAt: number };
+  acceptances: { userId: string; version: string; acceptedAt: number };
+  /** Usernames that can't be taken, although their accounts are gone. */
+  heldNames: {
+    /** The username's keyed hash. */
+    id: string;
+    cause: 'age' | 'sanction';
+    heldUntil: number;
   };
   sessions: {
     /** The token's hash. A token is a device, so this is also the device's id. */

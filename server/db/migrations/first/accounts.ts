@@ -12,6 +12,7 @@ export async function createAccountTables(schema: Schema): Promise<void> {
     .addColumn('id', 'text', primary)
     .addColumn('username', 'text')
     .addColumn('passwordHash', 'text')
+    .addColumn('recoveryHash', 'text')
     .addColumn('birthDate', 'text')
     .addColumn('termsVersion', 'text')
     .addColumn('timeZone', 'text', orElse('UTC'))
@@ -24,6 +25,7 @@ export async function createAccountTables(schema: Schema): Promise<void> {
     .addUniqueConstraint('users_username', ['username'])
     .execute();
   await addIndex(schema, 'users', ['role']);
+  await addIndex(schema, 'users', ['status', 'termsVersion', 'createdAt']);
 
   await schema
     .createTable('sessions')
@@ -33,4 +35,28 @@ export async function createAccountTables(schema: Schema): Promise<void> {
     .addColumn('lastUsedAt', 'bigint', required)
     .execute();
   await addIndex(schema, 'sessions', ['userId']);
+  await addIndex(schema, 'sessions', ['lastUsedAt']);
+
+  await schema
+    .createTable('termsTexts')
+    .addColumn('version', 'text', primary)
+    .addColumn('text', 'text', required)
+    .addColumn('publishedAt', 'bigint', required)
+    .execute();
+
+  await schema
+    .createTable('acceptances')
+    .addColumn('userId', 'text', required)
+    .addColumn('version', 'text', required)
+    .addColumn('acceptedAt', 'bigint', required)
+    .addPrimaryKeyConstraint('acceptances_key', ['userId', 'acceptedAt', 'version'])
+    .execute();
+
+  await schema
+    .createTable('heldNames')
+    .addColumn('id', 'text', primary)
+    .addColumn('cause', 'text', required)
+    .addColumn('heldUntil', 'bigint', required)
+    .execute();
+  await addIndex(schema, 'heldNames', ['heldUntil']);
 }

@@ -1,0 +1,172 @@
+import { HOUR } from '@voicematch/protocol';
+import { hash, randomInt, randomUUID } from 'node:crypto';
+import type { Feature } from '../doors';
+import { changeAccount } from '../profiles/queries';
+import { Refusal } from '../refusal';
+import { sanctionNotice } from './gate';
+import { networkOf, throttleGuesses } from './guesses';
+import { hashPassword, passwordMatches, refuseWeakPassword } from './passwords';
+import { closeSockets, issueToken } from './sessions';
+import { statusAt } from './standing';
+import { findUser, foldUsername, isHeld, type User } from './usernames';
+
+/** Without the letters and digits that look alike. */
+const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTVWXYZ23456789';
+
+function newRecoveryCode(): string {
+  const letter = (): string => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
+  return Array.from({ length: 5 }, () => Array.from({ length: 4 }, letter).join('')).join('-');
+}
+
+const hashOfCode = (typed: string): string =>
+  hash(
+    'sha256',
+    typed
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[^A-Z\d]/g, ''),
+  );
+
+const wrongPassword = (): Refusal =>
+  new Refusal('unauthorized', "That password isn't right for this username.", {
+    field: 'password',
+  });
+
+/** Signing in, and everything else that takes a password or a recovery code. */
+export const credentialsFeature: Feature = ({ route }, context) => {
+  const { db, clock, settings } = context;
+  const guess = throttleGuesses(context);
+  const signups = context.rateLimit({
+    name: 'signups',
+    max: settings.signupsPerHour,
+    perMs: HOUR,
+    message: 'Too many new accounts have come from your network. Please try again in an hour.',
+  });
+
+  /** Undefined if another request has just taken the name. */
+  async function createUser(
+    ip: string,
+    username: string,
+    password: string,
+  ): Promise<User | undefined> {
+    if (await isHeld(db, username, clock.now())) {
+      throw new Refusal('name_unavailable', undefined, { field: 'username' });
+    }
+    refuseWeakPassword(password, username);
+    await signups.take(networkOf(ip));
+    const passwordHash = await hashPassword(password);
+    return db
+      .insertInto('users')
+      .values({ id: randomUUID(), username, passwordHash, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.column('username').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+  }
+
+  async function identify(ip: string, username: string, password: string): Promise<User> {
+    const user = await findUser(db, username);
+    if (!user)
+      return (await createUser(ip, username, password)) ?? identify(ip, username, password);
+    if (await guess(ip, username, () => passwordMatches(password, user.passwordHash))) return user;
+    throw wrongPassword();
+  }
+
+  /** The signed-in account, if `password` is its own. */
+  async function confirm(
+    ip: string,
+    userId: string,
+    password: string,
+    field: string,
+  ): Promise<User> {
+    const user = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (await guess(ip, user.username ?? '', () => passwordMatches(password, user.passwordHash)))
+      return user;
+    throw new Refusal('wrong_password', undefined, { field });
+  }
+
+  route('POST /auth/session', async ({ ip, body }) => {
+    const { id, passwordHash } = await identify(ip, foldUsername(body.username), body.password);
+    // Read again under the lock: a ban or a new password may have come during the slow check.
+    const { user, token } = await changeAccount(db, id, async (db) => {
+      const row = await db
+        .selectFrom('users')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      if (row.passwordHash !== passwordHash) throw wrongPassword();
+      const status = statusAt(row, clock.now());
+      return {
+        user: { ...row, status },
+        token: await issueToken({ db, clock }, id, status !== 'active'),
+      };
+    });
+    if (user.status === 'suspended' || user.status === 'banned') {
+      throw new Refusal(user.status, undefined, { notice: sanctionNotice(context, user), token });
+    }
+    return { token, user };
+  });
+
+  route('PUT /me/password', async ({ ip, caller: { userId, deviceId }, body }) => {
+    const { username } = await confirm(ip, userId, body.current, 'current');
+    refuseWeakPassword(body.password, username ?? '');
+    const passwordHash = await hashPassword(body.password);
+    const others = await changeAccount(db, userId, async (db) => {
+      await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+      return db
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('id', '!=', deviceId)
+        .returning('id')
+        .execute();
+    });
+    closeSockets(
+      context,
+      userId,
+      others.map(({ id }) => id),
+    );
+  });
+
+  route('POST /me/recovery-code', async ({ ip, caller: { userId }, body }) => {
+    await confirm(ip, userId, body.password, 'password');
+    const code = newRecoveryCode();
+    await changeAccount(db, userId, (db) =>
+      db
+        .updateTable('users')
+        .set({ recoveryHash: hashOfCode(code) })
+        .where('id', '=', userId)
+        .execute(),
+    );
+    return { code };
+  });
+
+  route('POST /auth/recovery', async ({ ip, body }) => {
+    const username = foldUsername(body.username);
+    const recoveryHash = hashOfCode(body.code);
+    const wrong = new Refusal(
+      'wrong_password',
+      "That code doesn't fit this username, or was already used.",
+      { field: 'code' },
+    );
+    const user = await findUser(db, username);
+    const right = await guess(ip, username, async () => user?.recoveryHash === recoveryHash);
+    if (!user || !right) throw wrong;
+    refuseWeakPassword(body.password, username);
+    const passwordHash = await hashPassword(body.password);
+    await db.transaction().execute(async (db) => {
+      const spent = await db
+        .updateTable('users')
+        .set({ passwordHash, recoveryHash: null })
+        .where('id', '=', user.id)
+        .where('recoveryHash', '=', recoveryHash)
+        .returning('id')
+        .executeTakeFirst();
+      if (!spent) throw wrong;
+      await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+    });
+    closeSockets(context, user.id);
+  });
+};
