@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export * from './audio';
 export * from './fixtures';
 export * from './looks';
 export * from './steps';

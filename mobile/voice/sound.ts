@@ -1,5 +1,5 @@
 import { startAudioSession } from '../platform/audioSession';
-import { holdCallService } from '../platform/callService';
+import { holdCallService } from '../platform/foregroundHold';
 import { openMicrophone } from '../platform/microphone';
 import type { AudioSession, CallStatus, Microphone, MicrophoneProblem } from './types';
 
