@@ -1,4 +1,10 @@
-import { FREE_GENDER_SEARCHES, HOUR, REMATCH_MS, TICKET_MS } from '@voicematch/protocol';
+import {
+  FREE_GENDER_SEARCHES,
+  HOUR,
+  PROPOSAL_MS,
+  REMATCH_MS,
+  TICKET_MS,
+} from '@voicematch/protocol';
 import {
   bothCall,
   button,
@@ -145,6 +151,9 @@ test('a denied microphone blocks matching until it is allowed', async ({ openMem
 
 test('offline, a banner shows and Start is disabled', async ({ openMember }) => {
   const { page } = await openMember(juniper);
+  // A search shows that the socket is up before it is cut.
+  await button(page, 'Start').click();
+  await button(page, 'Cancel').click();
   await page.context().setOffline(true);
   await expect(page.getByText('You’re offline')).toBeVisible();
   await expect(button(page, 'Start')).toBeDisabled();
@@ -152,4 +161,35 @@ test('offline, a banner shows and Start is disabled', async ({ openMember }) => 
   await page.context().setOffline(false);
   await expect(button(page, 'Start')).toBeEnabled();
   await expect(page.getByText('You’re offline')).toBeHidden();
+});
+
+test('“Leave and block” ends the call, and the partner sees an ordinary hang-up', async ({
+  openMember,
+}) => {
+  const [a, b] = [await openMember(juniper), await openMember(theo)];
+  await meet(a, b);
+  await bothCall(a, b);
+  await button(a.page, 'Block or report').click();
+  await button(a.page, 'Leave and block').click();
+  await expect(button(a.page, 'Start')).toBeVisible();
+  await expect(b.page.getByRole('heading', { name: 'Call ended' })).toBeVisible();
+  expect((await a.request('GET /blocks')).body.items).toMatchObject([{ id: b.id }]);
+});
+
+test('a report begun in a preview outlives it', async ({ server, openMember }) => {
+  const [a, b] = [await openMember(juniper), await openMember(theo)];
+  const moderator = await server.member({ role: 'moderator' });
+  await meet(a, b);
+  await button(a.page, 'Block or report').click();
+  await button(a.page, 'Report').click();
+  await a.page.getByRole('radio', { name: 'Spam' }).click();
+  await a.page.getByLabel('Note').fill('An advert in the bio');
+  server.clock.advance(PROPOSAL_MS);
+  await expectSearching(b.page);
+  await checkScreen(a.page, 'report');
+  await button(a.page, 'Send report').click();
+  await expect(a.page.getByText(/Report sent/)).toBeVisible();
+  expect((await moderator.request('GET /moderation/reports')).body.items).toMatchObject([
+    { reason: 'spam' },
+  ]);
 });

@@ -1,13 +1,9 @@
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import type { Page, RecentCall } from '@voicematch/protocol';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { RecentCall } from '@voicematch/protocol';
 import { request } from './http';
-import { paging } from './queryClient';
+import { type PagedQuery, paging } from './queryClient';
 
-export function useRecentCalls(): UseInfiniteQueryResult<InfiniteData<Page<RecentCall>>> {
+export function useRecentCalls(): PagedQuery<RecentCall> {
   return useInfiniteQuery({
     ...paging,
     queryKey: ['calls'],

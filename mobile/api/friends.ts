@@ -1,10 +1,80 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Friend, FriendRequest, Relation, RouteReply } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
-import { queryClient } from './queryClient';
+import { paging, queryClient, type PagedQuery } from './queryClient';
+
+const meta = { persist: true };
+
+export function refreshFriends(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['friends'] });
+}
+
+export function useFriends(): PagedQuery<Friend> {
+  return useInfiniteQuery({
+    ...paging,
+    meta,
+    queryKey: ['friends', 'list'],
+    queryFn: ({ pageParam }) => request('GET /friends', { query: { cursor: pageParam } }),
+  });
+}
+
+export function useFriend(userId: string): UseQueryResult<Friend> {
+  return useQuery({
+    meta,
+    queryKey: ['friends', 'one', userId],
+    queryFn: () => request('GET /friends/:userId', { params: { userId } }),
+  });
+}
+
+export function useFriendRequests(): PagedQuery<FriendRequest> {
+  return useInfiniteQuery({
+    ...paging,
+    queryKey: ['friends', 'requests'],
+    queryFn: ({ pageParam }) => request('GET /friend-requests', { query: { cursor: pageParam } }),
+  });
+}
+
+export function useInbox(): UseQueryResult<RouteReply<'GET /inbox'>> {
+  return useQuery({ queryKey: ['friends', 'inbox'], queryFn: () => request('GET /inbox') });
+}
+
+export function useRelation(userId: string, enabled = true): UseQueryResult<Relation> {
+  return useQuery({
+    enabled,
+    gcTime: 0,
+    queryKey: ['friends', 'relation', userId],
+    queryFn: () => request('GET /relations/:userId', { params: { userId } }),
+  });
+}
 
 export function useAskToBeFriends(): UseMutationResult<unknown, ApiError, string> {
   return useMutation({
     mutationFn: (toId: string) => request('POST /friend-requests', { body: { toId } }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['friends'] }),
+    onSuccess: refreshFriends,
+  });
+}
+
+export function useAnswerRequest(): UseMutationResult<
+  void,
+  ApiError,
+  { id: string; answer: 'accept' | 'decline' }
+> {
+  return useMutation({
+    mutationFn: ({ id, answer }) =>
+      request(`POST /friend-requests/:id/${answer}`, { params: { id } }),
+    onSuccess: refreshFriends,
+  });
+}
+
+export function useUnfriend(): UseMutationResult<void, ApiError, string> {
+  return useMutation({
+    mutationFn: (userId: string) => request('DELETE /friends/:userId', { params: { userId } }),
+    onSuccess: () => void refreshFriends(),
   });
 }

@@ -1,4 +1,10 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import type { Page } from '@voicematch/protocol';
 import { AppState } from 'react-native';
 
 focusManager.setEventListener((setFocused) => {
@@ -21,3 +27,5 @@ export const paging = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: (page: { next: string | null }): string | undefined => page.next ?? undefined,
 };
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;

@@ -2,15 +2,13 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Page, QuizResult, Statement } from '@voicematch/protocol';
+import type { QuizResult, Statement } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { updateMe } from './me';
-import { paging, queryClient } from './queryClient';
+import { type PagedQuery, paging, queryClient } from './queryClient';
 
 const resultsKey = ['quiz', 'results'];
 
@@ -22,7 +20,7 @@ export function useStatements(): UseQueryResult<Statement[]> {
   });
 }
 
-export function useQuizResults(): UseInfiniteQueryResult<InfiniteData<Page<QuizResult>>> {
+export function useQuizResults(): PagedQuery<QuizResult> {
   return useInfiniteQuery({
     ...paging,
     queryKey: resultsKey,

@@ -1,10 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { QuizResult } from '@voicematch/protocol';
+import type { PostKind, QuizResult } from '@voicematch/protocol';
 
 export type TabRoutes = {
   Match: undefined;
-  Board: undefined;
+  Board: { kind: PostKind } | undefined;
   Friends: undefined;
   Profile: undefined;
 };
@@ -32,9 +32,16 @@ export type StackRoutes = {
   RecentCalls: undefined;
 
   // Board, friends and chat
+  Thread: { id: string };
+  Compose: { kind: PostKind };
+  Chat: { userId: string };
+  Notifications: undefined;
 
   // Safety and premium
   Premium: undefined;
+  Blocked: undefined;
+  Reports: undefined;
+  Report: { id: string };
 
   // Account
 };

@@ -33,6 +33,15 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key: string) => void keychain.delete(key)),
   };
 });
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('../api/transport', () => ({ dialServer: require('./fakeSocket').fakeSocket.dial }));
 jest.mock('react-native-webrtc', () => require('./fakeWebrtc'));
 jest.mock('react-native-incall-manager', () => ({

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Navigation, Stack, stackOptions } from '../navigation';
+import { Blocked } from './Blocked';
+import { Compose } from './board/Compose';
+import { Thread } from './board/Thread';
 import { EditProfile } from './EditProfile';
+import { Chat } from './friends/Chat';
 import { Live } from './live/Live';
+import { Report } from './moderation/Report';
+import { Reports } from './moderation/Reports';
+import { Notifications } from './Notifications';
 import { Premium } from './Premium';
 import { PastResults, Result, RetakeQuiz } from './Quiz';
 import { RecentCalls } from './RecentCalls';
@@ -36,8 +43,24 @@ export function MemberNavigator(): ReactElement {
           />
 
           {/* Board, friends and chat */}
+          <Stack.Screen name="Thread" component={Thread} options={{ title: 'Thread' }} />
+          <Stack.Screen name="Compose" component={Compose} options={{ title: 'New post' }} />
+          <Stack.Screen
+            name="Chat"
+            component={Chat}
+            getId={({ params }) => params.userId}
+            options={{ title: 'Chat', headerShown: false }}
+          />
+          <Stack.Screen
+            name="Notifications"
+            component={Notifications}
+            options={{ title: 'Notifications' }}
+          />
 
           {/* Safety and premium */}
+          <Stack.Screen name="Blocked" component={Blocked} options={{ title: 'Blocked members' }} />
+          <Stack.Screen name="Reports" component={Reports} options={{ title: 'Reports' }} />
+          <Stack.Screen name="Report" component={Report} options={{ title: 'Report' }} />
           <Stack.Screen name="Premium" component={Premium} options={{ title: 'Premium' }} />
 
           {/* Account */}

@@ -2,6 +2,7 @@ import { FREE_GENDER_SEARCHES } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../api/me';
+import { PlanActions } from '../../components/PlanActions';
 import { Card, IconDisc, Notice, Screen, Text } from '../../components/ui';
 import { space } from '../../constants';
 
@@ -17,7 +18,7 @@ const benefits = [
 export function Premium(): ReactElement {
   const { genderSearchesLeft } = useMe();
   return (
-    <Screen>
+    <Screen footer={<PlanActions />}>
       {genderSearchesLeft === 0 && (
         <Notice
           tone="accent"

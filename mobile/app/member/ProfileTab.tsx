@@ -36,9 +36,33 @@ export function ProfileTab(): ReactElement {
       </MenuSection>
 
       <MenuSection title="Settings">
-        {/* Premium, blocked members, moderation */}
-
-        {/* Notifications */}
+        {me.user.role === 'moderator' && (
+          <MenuRow
+            icon="flag-outline"
+            title="Moderation"
+            hint="Open reports"
+            onPress={() => navigate('Reports')}
+          />
+        )}
+        <MenuRow
+          icon="star-outline"
+          tone="accent"
+          title="Premium"
+          hint={me.premium ? 'Your plan' : 'No ads, unlimited gender filter'}
+          onPress={() => navigate('Premium')}
+        />
+        <MenuRow
+          icon="notifications-outline"
+          title="Notifications"
+          hint="Messages, requests and calls"
+          onPress={() => navigate('Notifications')}
+        />
+        <MenuRow
+          icon="ban-outline"
+          title="Blocked members"
+          hint="See and unblock them"
+          onPress={() => navigate('Blocked')}
+        />
       </MenuSection>
 
       <MenuSection title="Account">{/* Password, terms, deletion */}</MenuSection>

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecentCalls } from '../../api/calls';
 import { FriendButton } from '../../components/friends/FriendButton';
-import { openPartnerSheet } from '../../components/live/PartnerSheets';
-import { Avatar, IconButton, PagedList, Screen, Text, TypeBadge } from '../../components/ui';
+import { NameLine } from '../../components/NameLine';
+import { openMemberSheet } from '../../components/safety/MemberSheets';
+import { Avatar, IconButton, PagedList, Screen, Text } from '../../components/ui';
 import { space } from '../../constants';
 import { stopwatch } from '../../utils/stopwatch';
+import { when } from '../../utils/when';
 
 function Row({
   call: { id, partner, startedAt, endedAt, endReason },
@@ -14,11 +16,7 @@ function Row({
   call: RecentCall;
 }): ReactElement {
   const facts = [
-    new Date(startedAt).toLocaleString(undefined, {
-      weekday: 'short',
-      hour: 'numeric',
-      minute: '2-digit',
-    }),
+    when(startedAt),
     endedAt !== null && `lasted ${stopwatch(endedAt - startedAt)}`,
     endReason === 'network' && 'dropped',
   ];
@@ -26,21 +24,16 @@ function Row({
     <View style={styles.row}>
       <Avatar nickname={partner.nickname} url={partner.avatarUrl} />
       <View style={styles.words}>
-        <View style={styles.name}>
-          <Text strong numberOfLines={1} style={styles.shrink}>
-            {partner.nickname}
-          </Text>
-          {partner.type && <TypeBadge type={partner.type} />}
-        </View>
+        <NameLine card={partner} />
         <Text variant="small" tone="quiet">
           {facts.filter(Boolean).join(' · ')}
         </Text>
-        <FriendButton userId={partner.id} nickname={partner.nickname} compact />
+        <FriendButton userId={partner.id} compact />
       </View>
       <IconButton
         icon="ellipsis-horizontal"
         label={`Block or report ${partner.nickname}`}
-        onPress={() => openPartnerSheet('menu', { partner, callId: id })}
+        onPress={() => openMemberSheet('menu', { partner, callId: id })}
       />
     </View>
   );
@@ -72,7 +65,5 @@ const styles = StyleSheet.create({
     padding: space.lg,
     paddingRight: space.sm,
   },
-  words: { flex: 1, gap: space.xs },
-  name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  shrink: { flexShrink: 1 },
+  words: { flex: 1, gap: 6 },
 });

@@ -5,11 +5,15 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInbox } from '../../api/friends';
+import { AdBanner } from '../../components/AdBanner';
 import { Icon } from '../../components/ui';
 import { space, typeScale } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { haptics } from '../../platform/haptics';
 import type { TabRoutes } from '../routes';
+import { BoardTab, ComposeButton } from './board/BoardTab';
+import { FriendsTab } from './friends/FriendsTab';
 import { MatchTab, RecentCallsButton } from './MatchTab';
 import { ProfileTab } from './ProfileTab';
 
@@ -25,7 +29,7 @@ const icons = {
 function TabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
-      {/* Ad banner */}
+      <AdBanner />
       <BottomTabBar {...props} />
     </>
   );
@@ -34,6 +38,8 @@ function TabBar(props: BottomTabBarProps): ReactElement {
 export function Tabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const inbox = useInbox().data;
+  const waiting = inbox && inbox.requests + inbox.unreadChats;
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -63,7 +69,21 @@ export function Tabs(): ReactElement {
         options={{ headerRight: () => <RecentCallsButton /> }}
       />
 
-      {/* Board and Friends */}
+      <Tab.Screen
+        name="Board"
+        component={BoardTab}
+        options={({ route }) => ({
+          headerRight: () => <ComposeButton kind={route.params?.kind} />,
+        })}
+      />
+      <Tab.Screen
+        name="Friends"
+        component={FriendsTab}
+        options={{
+          tabBarBadge: waiting || undefined,
+          tabBarBadgeStyle: { backgroundColor: palette.danger, color: palette.onDanger },
+        }}
+      />
 
       <Tab.Screen name="Profile" component={ProfileTab} options={{ headerShown: false }} />
     </Tab.Navigator>

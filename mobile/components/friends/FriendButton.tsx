@@ -1,28 +1,35 @@
 import type { ReactElement } from 'react';
-import { useAskToBeFriends } from '../../api/friends';
+import { useAnswerRequest, useAskToBeFriends, useRelation } from '../../api/friends';
+import { useConnection } from '../../stores/connection';
 import { Button, ErrorNotice, Notice } from '../ui';
 
 interface Props {
   userId: string;
-  nickname: string;
   compact?: boolean;
 }
 
-export function FriendButton({ userId, nickname, compact }: Props): ReactElement {
+/** The next step towards a friendship, or where it stands. */
+export function FriendButton({ userId, compact }: Props): ReactElement | null {
+  const relation = useRelation(userId).data;
+  const online = useConnection((connection) => connection.online);
   const ask = useAskToBeFriends();
-  if (ask.isSuccess)
-    return <Notice tone="success" message={`Friend request sent to ${nickname}`} />;
-  if (ask.error?.code === 'duplicate') return <Notice message={ask.error.message} />;
+  const answer = useAnswerRequest();
+  if (relation?.state === 'none') return null;
+  if (relation?.state === 'friends') return <Notice tone="success" message="You’re friends" />;
+  if (relation?.state === 'asked') return <Notice tone="success" message="Friend request sent" />;
+
+  const id = relation?.state === 'asked_me' && relation.requestId;
   return (
     <>
-      <ErrorNotice error={ask.error} />
+      <ErrorNotice error={ask.error ?? answer.error} />
       <Button
-        label="Send friend request"
+        label={id ? 'Accept friend request' : 'Send friend request'}
         icon="person-add-outline"
         variant="secondary"
         compact={compact}
-        loading={ask.isPending}
-        onPress={() => ask.mutate(userId)}
+        disabled={!online}
+        loading={ask.isPending || answer.isPending}
+        onPress={() => (id ? answer.mutate({ id, answer: 'accept' }) : ask.mutate(userId))}
       />
     </>
   );

@@ -3,19 +3,21 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOwnProfile } from '../../api/me';
 import { radius, space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
+import { useFilters } from '../../stores/filters';
 import { Avatar, Icon, IconDisc, Text } from '../ui';
 
-/** The top of the Match tab. On a short screen it gives its room to the filters. */
+/** The top of the Match tab. It gives way when the filters need its room. */
 export function Invitation(): ReactElement | null {
   const { nickname, avatarUrl } = useOwnProfile();
   const palette = usePalette();
-  if (useWindowDimensions().height < 640) return null;
+  const choosing = useFilters((filters) => filters.typeMode === 'chosen');
+  if (useWindowDimensions().height < (choosing ? 1000 : 740)) return null;
   return (
     <View style={[styles.card, { backgroundColor: palette.card }]}>
       <View style={styles.pair}>
-        <Avatar nickname={nickname} url={avatarUrl} size={72} />
+        <Avatar nickname={nickname} url={avatarUrl} size={96} />
         <Icon name="pulse" size={32} tone="primary" />
-        <IconDisc name="help" size={72} tone="accent" />
+        <IconDisc name="help" size={96} tone="accent" />
       </View>
       <Text variant="heading" center>
         Who will you meet?

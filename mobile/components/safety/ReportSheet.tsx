@@ -4,14 +4,9 @@ import { View } from 'react-native';
 import { useReport } from '../../api/safety';
 import { space } from '../../constants';
 import { Button, ChoiceRow, ErrorNotice, Sheet, showToast, TextField } from '../ui';
+import { reasonLabels } from './reportWords';
 
-const reasons: { reason: ReportDraft['reason']; label: string }[] = [
-  { reason: 'harassment', label: 'Harassment' },
-  { reason: 'sexual', label: 'Sexual content' },
-  { reason: 'spam', label: 'Spam' },
-  { reason: 'underage', label: 'Seems under 18' },
-  { reason: 'other', label: 'Something else' },
-];
+const reasons = Object.keys(reasonLabels) as ReportDraft['reason'][];
 
 export interface ReportTarget {
   kind: ReportDraft['targetKind'];
@@ -51,10 +46,10 @@ function ReportForm({
       <View role="radiogroup" aria-label="Reason" style={{ gap: space.sm }}>
         {reasons.map((option) => (
           <ChoiceRow
-            key={option.reason}
-            label={option.label}
-            selected={option.reason === reason}
-            onPress={() => setReason(option.reason)}
+            key={option}
+            label={reasonLabels[option]}
+            selected={option === reason}
+            onPress={() => setReason(option)}
           />
         ))}
       </View>

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { familyColors, radius } from '../../constants';
-import { usePalette, useScheme } from '../../hooks/usePalette';
+import { radius } from '../../constants';
+import { usePalette } from '../../hooks/usePalette';
+import { useSwatches } from '../../hooks/useTypeColors';
 import { absoluteUrl } from '../../utils/absoluteUrl';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,7 +22,7 @@ function initialsOf(nickname: string): string {
 
 export function Avatar({ nickname, url, size = 50, online }: Props): ReactElement {
   const palette = usePalette();
-  const swatches = Object.values(familyColors[useScheme()]);
+  const swatches = Object.values(useSwatches());
   const [brokenUrl, setBrokenUrl] = useState<string>();
   const initials = initialsOf(nickname);
   const swatch = swatches[(initials.codePointAt(0) ?? 2) % swatches.length];

@@ -2,10 +2,11 @@ import { isOwn, type Activity } from '@voicematch/protocol';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
-import { openPartnerSheet, PartnerSheets } from '../../../components/live/PartnerSheets';
+import { openMemberSheet, MemberSheets } from '../../../components/safety/MemberSheets';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Cover, showToast, Stage } from '../../../components/ui';
 import { useLive } from '../../../hooks/useLive';
+import { useServerNews } from '../../../hooks/useServerNews';
 import { useActivity } from '../../../stores/activity';
 import { dismissCause, dismissLastCall } from '../../../stores/intentions';
 import { Call } from './Call';
@@ -18,16 +19,17 @@ function stageFor(activity: Activity): ReactElement | null {
   if (activity.state === 'searching') return <Searching ticket={activity.ticket} />;
   if (activity.state === 'in_call') {
     const { call } = activity;
-    return <Call call={call} onSafety={() => openPartnerSheet('menu', call)} />;
+    return <Call call={call} onSafety={() => openMemberSheet('menu', call)} />;
   }
   const { proposal } = activity;
-  const onSafety = (): void => openPartnerSheet('menu', { partner: proposal.partner });
+  const onSafety = (): void => openMemberSheet('menu', { partner: proposal.partner });
   return <Preview key={proposal.proposalId} proposal={proposal} onSafety={onSafety} />;
 }
 
 /** Connects to the server, and covers the member's screens with whatever is live. */
 export function Live({ children }: { children: ReactNode }): ReactElement {
   useLive();
+  useServerNews();
   const activity = useActivity((state) => state.activity);
   const lastCall = useActivity((state) => state.lastCall);
   const stage = stageFor(activity);
@@ -56,7 +58,7 @@ export function Live({ children }: { children: ReactNode }): ReactElement {
       <Cover by={cover}>
         <OfflineBanner>{children}</OfflineBanner>
       </Cover>
-      <PartnerSheets />
+      <MemberSheets />
       <MicrophoneSheet />
     </>
   );

@@ -23,7 +23,7 @@ const outlooks: Record<Outlook, string> = {
 
 function wishOf({ types, gender }: TicketView): string {
   const wishes = [types.join(', '), genderOptions.find(({ value }) => value === gender)?.label];
-  return wishes.filter(Boolean).join(' · ') || 'Any type, any gender';
+  return `Searching for ${wishes.filter(Boolean).join(' · ') || 'anyone'}`;
 }
 
 function Elapsed(): ReactElement {

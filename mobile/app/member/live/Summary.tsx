@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FriendButton } from '../../../components/friends/FriendButton';
-import { openPartnerSheet } from '../../../components/live/PartnerSheets';
+import { openMemberSheet } from '../../../components/safety/MemberSheets';
 import { usePortraitSize } from '../../../components/live/Rings';
 import { Identity } from '../../../components/profile/Identity';
 import { Avatar, Button, ErrorNotice, IconButton, Screen, Text } from '../../../components/ui';
@@ -45,21 +45,21 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
           {durationMs > 0 ? `You talked for ${stopwatch(durationMs)}` : 'The call didn’t connect'}
         </Text>
       </View>
-      {call.origin !== 'friend' && <FriendButton userId={partner.id} nickname={partner.nickname} />}
+      {call.origin !== 'friend' && <FriendButton userId={partner.id} />}
       <View style={styles.row}>
         <Button
           compact
           variant="quiet"
           icon="ban"
           label="Block"
-          onPress={() => openPartnerSheet('block', call)}
+          onPress={() => openMemberSheet('block', call)}
         />
         <Button
           compact
           variant="quiet"
           icon="flag-outline"
           label="Report"
-          onPress={() => openPartnerSheet('report', call)}
+          onPress={() => openMemberSheet('report', call)}
         />
       </View>
     </Screen>

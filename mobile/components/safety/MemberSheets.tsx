@@ -1,18 +1,22 @@
 import type { Card } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
+import { useAskToBeFriends, useRelation } from '../../api/friends';
 import { useBlock } from '../../api/safety';
 import { useActivity } from '../../stores/activity';
 import { channelOf } from '../../stores/call';
 import { decide, dismissLastCall, hangUp } from '../../stores/intentions';
 import { onSessionEnd } from '../../stores/session';
-import { ReportSheet } from '../safety/ReportSheet';
-import { ActionMenu, ConfirmSheet, showToast } from '../ui';
+import { ReportSheet, type ReportTarget } from './ReportSheet';
+import { ActionMenu, ConfirmSheet, showToast, type MenuAction } from '../ui';
 
 interface Subject {
   partner: Card;
-  /** Without one, a report is about the partner's card. */
+  /** A report is about this call, or this post or message, or else the member's card. */
   callId?: string;
+  content?: ReportTarget;
+  /** Listed first in the menu. */
+  actions?: MenuAction[];
 }
 
 type Step = 'menu' | 'report' | 'block';
@@ -23,7 +27,7 @@ const useSheets = create<{ open: (Subject & { step: Step }) | null }>(() => ({ o
 const close = (): void => useSheets.setState({ open: null });
 onSessionEnd(close);
 
-export function openPartnerSheet(step: Step, subject: Subject): void {
+export function openMemberSheet(step: Step, subject: Subject): void {
   useSheets.setState({ open: { ...subject, step } });
 }
 
@@ -35,19 +39,35 @@ function leave(partner: Card): void {
   else decide('skip').catch(() => undefined);
 }
 
-export function PartnerSheets(): ReactElement | null {
+export function MemberSheets(): ReactElement | null {
   const open = useSheets((sheets) => sheets.open);
   return open && <OpenSheets key={open.partner.id} {...open} />;
 }
 
 function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElement {
-  const { partner, callId } = subject;
+  const { partner, callId, content, actions = [] } = subject;
+  const target: ReportTarget = content ?? {
+    kind: callId ? 'call' : 'user',
+    id: callId ?? partner.id,
+  };
+  const mayAsk = useRelation(partner.id, content?.kind === 'post').data?.state === 'may_ask';
+  const ask = useAskToBeFriends();
   const together = useActivity(({ activity }) => channelOf(activity)?.partner.id === partner.id);
   const block = useBlock();
 
+  const befriend: MenuAction = {
+    label: 'Send friend request',
+    icon: 'person-add-outline',
+    onPress: () =>
+      void ask.mutateAsync(partner.id).then(
+        () => showToast('Friend request sent'),
+        (error: Error) => showToast(error.message),
+      ),
+  };
+
   function leaveAndBlock(): void {
     leave(partner);
-    openPartnerSheet('block', subject);
+    openMemberSheet('block', subject);
     block.mutate(partner.id, {
       onSuccess() {
         showToast(`${partner.nickname} is blocked`);
@@ -64,18 +84,20 @@ function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElemen
         title={partner.nickname}
         onClose={close}
         actions={[
+          ...actions,
+          ...(mayAsk && content ? [befriend] : []),
           together
             ? { label: 'Leave and block', icon: 'ban', danger: true, onPress: leaveAndBlock }
             : {
                 label: 'Block',
                 icon: 'ban',
                 danger: true,
-                onPress: () => openPartnerSheet('block', subject),
+                onPress: () => openMemberSheet('block', subject),
               },
           {
             label: 'Report',
             icon: 'flag-outline',
-            onPress: () => openPartnerSheet('report', subject),
+            onPress: () => openMemberSheet('report', subject),
           },
         ]}
       />
@@ -91,9 +113,7 @@ function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElemen
         onClose={close}
       />
       <ReportSheet
-        target={
-          step === 'report' ? { kind: callId ? 'call' : 'user', id: callId ?? partner.id } : null
-        }
+        target={step === 'report' ? target : null}
         nickname={partner.nickname}
         onClose={close}
         onReported={() => leave(partner)}

@@ -1,0 +1,62 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Post, PostKind, RouteInput } from '@voicematch/protocol';
+import { useRetryKey } from '../hooks/useRetryKey';
+import { request, type ApiError } from './http';
+import { paging, queryClient, type PagedQuery } from './queryClient';
+
+const meta = { persist: true };
+
+export function refreshBoard(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['board'] });
+}
+
+export function useThreads(kind: PostKind): PagedQuery<Post> {
+  return useInfiniteQuery({
+    ...paging,
+    meta,
+    queryKey: ['board', kind],
+    queryFn: ({ pageParam }) => request('GET /posts', { query: { kind, cursor: pageParam } }),
+  });
+}
+
+export function usePost(id: string): UseQueryResult<Post> {
+  return useQuery({
+    meta,
+    queryKey: ['board', 'post', id],
+    queryFn: () => request('GET /posts/:id', { params: { id } }),
+  });
+}
+
+export function useReplies(id: string): PagedQuery<Post> {
+  return useInfiniteQuery({
+    ...paging,
+    meta,
+    queryKey: ['board', 'replies', id],
+    queryFn: ({ pageParam }) =>
+      request('GET /posts/:id/replies', { params: { id }, query: { cursor: pageParam } }),
+  });
+}
+
+type Draft = Omit<RouteInput<'POST /posts'>['body'], 'retryKey'>;
+
+export function useCreatePost(): UseMutationResult<unknown, ApiError, Draft> {
+  const withKey = useRetryKey();
+  return useMutation({
+    mutationFn: (draft: Draft) =>
+      withKey(draft, (retryKey) => request('POST /posts', { body: { ...draft, retryKey } })),
+    onSuccess: () => void refreshBoard(),
+  });
+}
+
+export function useDeletePost(): UseMutationResult<void, ApiError, string> {
+  return useMutation({
+    mutationFn: (id: string) => request('DELETE /posts/:id', { params: { id } }),
+    onSuccess: () => void refreshBoard(),
+  });
+}

@@ -1,0 +1,65 @@
+import { LENGTHS } from '@voicematch/protocol';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCreatePost, usePost, useReplies } from '../../../api/board';
+import { PostView } from '../../../components/board/PostView';
+import { Composer } from '../../../components/Composer';
+import { EmptyState, PagedList, QueryState, Screen } from '../../../components/ui';
+import { usePalette } from '../../../hooks/usePalette';
+import type { ScreenProps } from '../../routes';
+
+export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactElement {
+  const { id } = route.params;
+  const opener = usePost(id);
+  const replies = useReplies(id);
+  const create = useCreatePost();
+  const { card } = usePalette();
+
+  if (opener.error?.code === 'not_found') {
+    return (
+      <Screen>
+        <EmptyState
+          icon="trash-outline"
+          title="This thread is gone"
+          message="It was deleted, or is hidden from you."
+          action={{ label: 'Back to the board', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  const kind = opener.data?.kind;
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        kind && (
+          <Composer
+            label="Write a reply"
+            length={LENGTHS.post}
+            onSend={(text) => create.mutateAsync({ kind, text, parentId: id })}
+          />
+        )
+      }
+    >
+      <QueryState query={opener}>
+        {(post) => (
+          <PagedList
+            query={replies}
+            divided
+            ListHeaderComponent={
+              <View style={{ backgroundColor: card }}>
+                <PostView post={post} />
+              </View>
+            }
+            empty={{
+              icon: 'chatbubble-outline',
+              title: 'No replies yet',
+              message: 'Write the first one below.',
+            }}
+            renderItem={(reply) => <PostView reply post={reply} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Activity, ProposalView } from '@voicematch/protocol';
+import InCallManager from 'react-native-incall-manager';
+import { beginSession, endSession } from '../../../stores/session';
+import { fakeSocket } from '../../../testing/fakeSocket';
+import { webrtc } from '../../../testing/fakeWebrtc';
+import { renderScreen } from '../../../testing/renderScreen';
+import { stubServer } from '../../../testing/stubServer';
+import { MatchTab } from '../MatchTab';
+import { Live } from './Live';
+
+const proposal: ProposalView = {
+  proposalId: 'one',
+  channelName: 'one',
+  origin: 'match',
+  role: 'match',
+  saidCall: false,
+  expiresInMs: 15_000,
+  partner: {
+    id: 'theo',
+    nickname: 'Theo',
+    avatarUrl: null,
+    type: 'ENTP',
+    bio: 'First line\nSecond line',
+  },
+  offerer: true,
+  connectEarly: true,
+  ice: { iceServers: [], iceTransportPolicy: 'relay' },
+};
+
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = (name: string, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
+const become = (activity: Activity) =>
+  act(async () => fakeSocket.emit('activity.changed', activity));
+const preview = (change?: Partial<ProposalView>) =>
+  become({ state: 'previewing', elsewhere: false, proposal: { ...proposal, ...change } });
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  stubServer({});
+  await beginSession({ token: 'token', userId: 'own-id' });
+  await renderScreen(
+    <Live>
+      <MatchTab />
+    </Live>,
+  );
+  await pass(0);
+});
+afterEach(() => act(endSession));
+
+test('Start sends the chosen filters, of at most four types', async () => {
+  await press('Choose', 'radio');
+  for (const type of ['INTJ', 'INTP', 'ENTJ', 'ENTP', 'INFJ']) {
+    await fireEvent.press(screen.getByRole('checkbox', { name: new RegExp(type) }));
+  }
+  await press('Male', 'radio');
+  await press('Start');
+  await pass(0);
+  expect(fakeSocket.sentAs('ticket.start')).toMatchObject([
+    { types: ['INTJ', 'INTP', 'ENTJ', 'ENTP'], gender: 'male' },
+  ]);
+});
+
+test('a preview ignores its first moment, then leads to a call and its summary', async () => {
+  await preview();
+  expect(screen.getByText('First line')).toBeOnTheScreen();
+  expect(InCallManager.startRingtone).toHaveBeenCalled();
+  await press('Call');
+  await pass(700);
+  expect(fakeSocket.sentAs('proposal.decide')).toEqual([]);
+
+  jest.mocked(InCallManager.stopRingtone).mockClear();
+  await press('Call');
+  await pass(0);
+  expect(InCallManager.stopRingtone).toHaveBeenCalled();
+  expect(fakeSocket.sentAs('proposal.decide')).toEqual([{ proposalId: 'one', decision: 'call' }]);
+
+  const call = {
+    ...proposal,
+    callId: 'one',
+    elapsedMs: 0,
+    partnerMuted: true,
+    partnerReturnsInMs: null,
+  };
+  await become({ state: 'in_call', elsewhere: false, call });
+  await pass(200);
+  expect(screen.getByText('Theo is muted')).toBeOnTheScreen();
+  await press('Mute', 'switch');
+  expect(screen.getByRole('switch', { name: 'Mute' })).toBeChecked();
+  await press('Hang up');
+  expect(screen.getByRole('heading', { name: 'Call ended' })).toBeOnTheScreen();
+  expect(webrtc.tracks.size).toBe(0);
+});
+
+test('accepting a ring without the microphone offers Settings and starts nothing', async () => {
+  webrtc.permitted = false;
+  await preview({ role: 'callee', origin: 'friend' });
+  await pass(700);
+  await press('Accept');
+  await pass(0);
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(fakeSocket.sentAs('proposal.decide')).toEqual([]);
+});
+
+test('a search on another device can be ended from here', async () => {
+  await become({ state: 'searching', elsewhere: true });
+  expect(screen.getByText('Active on another device')).toBeOnTheScreen();
+  await press('End that search');
+  await pass(0);
+  expect(fakeSocket.sentAs('activity.end')).toHaveLength(1);
+});

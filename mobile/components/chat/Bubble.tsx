@@ -1,0 +1,51 @@
+import type { Message } from '@voicematch/protocol';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../../constants';
+import { usePalette } from '../../hooks/usePalette';
+import { when } from '../../utils/when';
+import { Text, Touchable } from '../ui';
+
+interface Props {
+  message: Message;
+  /** Given for the friend's messages, which can be reported. */
+  onOptions?: () => void;
+}
+
+export function Bubble({ message, onOptions }: Props): ReactElement {
+  const palette = usePalette();
+  const words = (
+    <>
+      <Text tone={onOptions ? 'text' : 'onPrimary'}>{message.text}</Text>
+      <Text variant="caption" tone={onOptions ? 'quiet' : 'onPrimary'} style={styles.time}>
+        {when(message.sentAt)}
+      </Text>
+    </>
+  );
+  if (!onOptions)
+    return (
+      <View style={[styles.bubble, styles.own, { backgroundColor: palette.primary }]}>{words}</View>
+    );
+  return (
+    <Touchable
+      accessibilityHint="Block or report"
+      onPress={onOptions}
+      style={[styles.bubble, styles.theirs, { backgroundColor: palette.card }]}
+    >
+      {words}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '80%',
+    marginVertical: 3,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sheet,
+  },
+  own: { alignSelf: 'flex-end', borderBottomRightRadius: space.xs },
+  theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: space.xs },
+  time: { alignSelf: 'flex-end' },
+});

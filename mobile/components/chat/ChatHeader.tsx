@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Friend } from '@voicematch/protocol';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants';
+import { usePalette } from '../../hooks/usePalette';
+import { useRing } from '../../hooks/useRing';
+import { UnfriendSheet } from '../friends/UnfriendSheet';
+import { openMemberSheet } from '../safety/MemberSheets';
+import { Avatar, IconButton, Text } from '../ui';
+
+function About({ friend }: { friend: Friend }): ReactElement {
+  const call = useRing(friend.id);
+  const [unfriending, setUnfriending] = useState(false);
+  const unfriend = {
+    label: 'Unfriend',
+    icon: 'person-remove-outline',
+    onPress: () => setUnfriending(true),
+  } as const;
+  return (
+    <>
+      <Avatar nickname={friend.nickname} url={friend.avatarUrl} size={40} />
+      <View style={styles.words}>
+        <Text role="heading" strong numberOfLines={1}>
+          {friend.nickname}
+        </Text>
+        <Text variant="caption" tone={friend.online ? 'success' : 'quiet'}>
+          {friend.online ? 'Online' : 'Offline'}
+        </Text>
+      </View>
+      <IconButton icon="call" variant="tinted" label={`Call ${friend.nickname}`} {...call} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Chat options"
+        onPress={() => openMemberSheet('menu', { partner: friend, actions: [unfriend] })}
+      />
+      <UnfriendSheet friend={friend} visible={unfriending} onClose={() => setUnfriending(false)} />
+    </>
+  );
+}
+
+export function ChatHeader({ friend }: { friend: Friend | undefined }): ReactElement {
+  const { goBack } = useNavigation();
+  return (
+    <View style={[styles.header, { borderColor: usePalette().hairline }]}>
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      {friend && <About friend={friend} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -space.lg,
+    paddingHorizontal: space.xs,
+    paddingBottom: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  words: { flex: 1, marginHorizontal: space.md },
+});

@@ -1,0 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
+import { showToast } from '../components/ui';
+import { useConnection } from '../stores/connection';
+import { ring } from '../stores/intentions';
+
+/** Props for a button that rings a friend, or the author of an invite. */
+export function useRing(toId: string, postId?: string): { onPress: () => void; disabled: boolean } {
+  const online = useConnection((connection) => connection.online);
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => ring(toId, postId),
+    onError: (error) => showToast(error.message),
+  });
+  return { onPress: () => mutate(), disabled: !online || isPending };
+}
