@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TypeCode } from '@voicematch/protocol';
 import { answersFor } from '../../server/testing/quizAnswers';
+import { PASSWORD } from '../../server/testing/signUp';
 
-export const PASSWORD = 'quiet otters row upstream';
+export { PASSWORD };
 
 const SCALE = ['Strongly disagree', 'Disagree', 'In between', 'Agree', 'Strongly agree'];
 
@@ -40,4 +41,20 @@ export async function takeQuiz(page: Page, type: TypeCode): Promise<void> {
     await page.getByRole('radio', { name: SCALE[answer - 1], exact: true }).click();
     await button(page, index < answers.length - 1 ? 'Continue' : 'See my type').click();
   }
+}
+
+export async function enterBirthDate(page: Page, date: string): Promise<void> {
+  const [year = '', month = '', day = ''] = date.split('-');
+  await page.getByLabel('Day').fill(day);
+  await page.getByLabel('Month').selectOption(String(Number(month)));
+  await page.getByLabel('Year').fill(year);
+}
+
+export const agreeBox = (page: Page): Locator => page.getByRole('checkbox', { name: 'I agree' });
+
+/** From Age & Terms to Profile Setup. */
+export async function passAgeAndTerms(page: Page): Promise<void> {
+  await enterBirthDate(page, '1990-05-04');
+  await agreeBox(page).click();
+  await button(page, 'Continue').click();
 }

@@ -10,6 +10,7 @@ import {
   type RouteSpec,
 } from '@voicematch/protocol';
 import { serverUrl } from '../platform/serverUrl';
+import { remindOfTerms } from '../stores/notices';
 import { currentToken, endSession, showSanction } from '../stores/session';
 import { ApiError, OFFLINE, TIMEOUT } from './ApiError';
 import { queryClient } from './queryClient';
@@ -83,7 +84,10 @@ export function heedRefusal(refusal: ErrorBody): ApiError {
   const { code } = refusal;
   if (code === 'unauthorized' && currentToken()) void endSession();
   if (code === 'suspended' || code === 'banned') showSanction(refusal);
-  if (code === 'terms_required') void queryClient.invalidateQueries({ queryKey: ['me'] });
+  if (code === 'terms_required') {
+    remindOfTerms();
+    void queryClient.invalidateQueries({ queryKey: ['me'] });
+  }
   return new ApiError(refusal);
 }
 

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { MeContext, signOut, useMeQuery } from '../api/me';
 import { Button, ErrorState, LoadingState, QueryState, Screen } from '../components/ui';
+import { useNotices } from '../stores/notices';
 import { useQuiz } from '../stores/quiz';
 import { restoreSession, useSession } from '../stores/session';
+import { DeleteAccount } from './account/DeleteAccount';
+import { Sanction } from './account/Sanction';
+import { UnderAge } from './account/UnderAge';
 import { MemberNavigator } from './member/MemberNavigator';
 import { RegisteringNavigator } from './registering/RegisteringNavigator';
 import { SignedOutNavigator } from './signedOut/SignedOutNavigator';
@@ -15,7 +19,8 @@ const wayOut = <Button variant="quiet" label="Sign out" onPress={signOut} />;
 
 /** The one place that decides which group of screens is shown. */
 export function Gate(): ReactElement {
-  const { phase, session } = useSession();
+  const { phase, session, sanction } = useSession();
+  const { underAge, deleting } = useNotices();
   if (phase === 'restoring') return <LoadingState />;
   if (phase === 'unreadable') {
     return (
@@ -24,12 +29,15 @@ export function Gate(): ReactElement {
       </Screen>
     );
   }
+  if (underAge) return <UnderAge />;
+  if (sanction) return deleting ? <DeleteAccount /> : <Sanction sanction={sanction} />;
   return session ? <AccountGate key={session.userId} /> : <SignedOutNavigator />;
 }
 
 function AccountGate(): ReactElement {
   const query = useMeQuery();
   const readingResult = useQuiz((quiz) => quiz.firstResult !== null);
+  const deleting = useNotices((notices) => notices.deleting);
   const me = query.data;
   if (!me) {
     return (
@@ -39,7 +47,6 @@ function AccountGate(): ReactElement {
     );
   }
   const member = me.user.registered && me.profile?.type && !readingResult;
-  return (
-    <MeContext value={me}>{member ? <MemberNavigator /> : <RegisteringNavigator />}</MeContext>
-  );
+  const screens = member ? <MemberNavigator /> : <RegisteringNavigator />;
+  return <MeContext value={me}>{deleting ? <DeleteAccount /> : screens}</MeContext>;
 }

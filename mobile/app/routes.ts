@@ -14,6 +14,7 @@ export type StackRoutes = {
   // Signed out
   Welcome: undefined;
   SignIn: undefined;
+  Recover: { username: string };
 
   // Registering
   AgeAndTerms: undefined;
@@ -44,6 +45,11 @@ export type StackRoutes = {
   Report: { id: string };
 
   // Account
+  NewTerms: undefined;
+  TermsReceipt: undefined;
+  ChangePassword: undefined;
+  RecoveryCode: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

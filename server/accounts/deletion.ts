@@ -1,22 +1,18 @@
 import type { Context } from '../context';
+import { eraseSocial } from '../friends/erase';
+import { friendsChanged } from '../friends/friendships';
 import { changeAccount } from '../profiles/queries';
+import { eraseSafety } from '../safety/erase';
 import { closeSockets } from './sessions';
 import { statusAt } from './standing';
 import { holdName } from './usernames';
 
-const OWN_TABLES = [
-  'sessions',
-  'acceptances',
-  'avatars',
-  'quizResults',
-  'entitlements',
-  'genderSearches',
-] as const;
+const OWN_TABLES = ['sessions', 'acceptances', 'avatars', 'quizResults', 'genderSearches'] as const;
 
 /** Erases a member. A blank account and profile stay, for the calls and reports that name them. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const now = context.clock.now();
-  await changeAccount(context.db, userId, async (db) => {
+  const acquaintances = await changeAccount(context.db, userId, async (db) => {
     const user = await db
       .selectFrom('users')
       .selectAll()
@@ -58,15 +54,14 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
       .execute();
     for (const table of OWN_TABLES)
       await db.deleteFrom(table).where('userId', '=', userId).execute();
-    await db
-      .deleteFrom('blocks')
-      .where((is) => is('blockerId', '=', userId).or('blockedId', '=', userId))
-      .execute();
+    await eraseSafety(db, userId);
+    return eraseSocial(db, userId);
   });
   try {
     await context.switchboard.send({ kind: 'reread', userIds: [userId] });
   } finally {
     closeSockets(context, userId);
+    context.post(friendsChanged(acquaintances));
     await context.scrub();
   }
 }

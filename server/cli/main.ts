@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { readEnvironment } from './envFile';
 import { version } from './installation';
+import type { MemberCommandName } from './members';
 import { readSettings, type Settings } from './settings';
 
 // Each command imports only what it uses, so that the short ones start quickly.
@@ -33,6 +34,23 @@ program
   .command('check')
   .description('check the settings and print them, without their secrets')
   .action(async () => console.log((await import('./announce')).describeSettings(settings())));
+
+const onMember = (name: MemberCommandName) => async (username: string) =>
+  console.log(await (await import('./members')).runOnMember(name, username, settings()));
+
+const moderator = program.command('moderator').description('appoint or remove a moderator');
+moderator.command('add <username>').description('appoint one').action(onMember('appoint'));
+moderator.command('remove <username>').description('remove one').action(onMember('dismiss'));
+
+program
+  .command('unban <username>')
+  .description('lift a ban or a suspension')
+  .action(onMember('unban'));
+
+program
+  .command('acceptances <username>')
+  .description('print which terms a member accepted, and when')
+  .action(onMember('acceptances'));
 
 program
   .command('backup <file>')

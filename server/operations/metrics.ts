@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
+import { oldestOpenReportAt } from '../safety/queue';
 
 const END_REASONS: EndReason[] = ['hangup', 'network', 'report'];
 
@@ -50,14 +51,8 @@ function measure({ db, clock, happenings, switchboard }: Context): () => Promise
   return async () => {
     const census = await switchboard.send({ kind: 'census' });
     for (const [name, gauge] of gauges) gauge.set(census[name]);
-    const oldest = await db
-      .selectFrom('reports')
-      .select('createdAt')
-      .where('state', '=', 'open')
-      .orderBy('createdAt')
-      .limit(1)
-      .executeTakeFirst();
-    reportAge.set(oldest ? (clock.now() - oldest.createdAt) / SECOND : 0);
+    const now = clock.now();
+    reportAge.set((now - ((await oldestOpenReportAt(db)) ?? now)) / SECOND);
     return registry.metrics();
   };
 }

@@ -1,4 +1,9 @@
 import type { ReactElement } from 'react';
+import { ChangePassword } from '../account/ChangePassword';
+import { DeleteAccount } from '../account/DeleteAccount';
+import { NewTerms, TermsReminder } from '../account/NewTerms';
+import { RecoveryCode } from '../account/RecoveryCode';
+import { TermsReceipt } from '../account/TermsReceipt';
 import { Navigation, Stack, stackOptions } from '../navigation';
 import { Blocked } from './Blocked';
 import { Compose } from './board/Compose';
@@ -64,7 +69,29 @@ export function MemberNavigator(): ReactElement {
           <Stack.Screen name="Premium" component={Premium} options={{ title: 'Premium' }} />
 
           {/* Account */}
+          <Stack.Screen name="NewTerms" component={NewTerms} options={{ title: 'New terms' }} />
+          <Stack.Screen
+            name="TermsReceipt"
+            component={TermsReceipt}
+            options={{ title: 'Terms and privacy' }}
+          />
+          <Stack.Screen
+            name="ChangePassword"
+            component={ChangePassword}
+            options={{ title: 'Change password' }}
+          />
+          <Stack.Screen
+            name="RecoveryCode"
+            component={RecoveryCode}
+            options={{ title: 'Recovery code' }}
+          />
+          <Stack.Screen
+            name="DeleteAccount"
+            component={DeleteAccount}
+            options={{ title: 'Delete account' }}
+          />
         </Stack.Navigator>
+        <TermsReminder />
       </Live>
     </Navigation>
   );

@@ -65,7 +65,31 @@ export function ProfileTab(): ReactElement {
         />
       </MenuSection>
 
-      <MenuSection title="Account">{/* Password, terms, deletion */}</MenuSection>
+      <MenuSection title="Account">
+        <MenuRow
+          icon="key-outline"
+          title="Change password"
+          onPress={() => navigate('ChangePassword')}
+        />
+        <MenuRow
+          icon="help-buoy-outline"
+          title="Recovery code"
+          hint="In case you forget your password"
+          onPress={() => navigate('RecoveryCode')}
+        />
+        <MenuRow
+          icon="document-text-outline"
+          title="Terms and privacy"
+          hint="What you agreed to, and how to contact us"
+          onPress={() => navigate('TermsReceipt')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          tone="danger"
+          title="Delete account"
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </MenuSection>
 
       <Button
         variant="dangerSoft"

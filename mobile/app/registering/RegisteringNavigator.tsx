@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { useMe } from '../../api/me';
 import { useQuiz } from '../../stores/quiz';
 import { Navigation, Stack } from '../navigation';
+import { AgeAndTerms } from './AgeAndTerms';
 import { FirstQuiz, FirstResult } from './FirstQuiz';
 import { ProfileSetup } from './ProfileSetup';
 
 /** Only the step that is due exists, so no gesture or link can skip one. */
 export function RegisteringNavigator(): ReactElement {
-  const { profile } = useMe();
+  const { user, profile } = useMe();
   const scored = useQuiz((quiz) => quiz.firstResult !== null);
 
   function dueStep(): ReactElement {
+    if (!user.registered) return <Stack.Screen name="AgeAndTerms" component={AgeAndTerms} />;
     if (!profile) return <Stack.Screen name="ProfileSetup" component={ProfileSetup} />;
     if (!scored) return <Stack.Screen name="FirstQuiz" component={FirstQuiz} />;
     return <Stack.Screen name="FirstResult" component={FirstResult} />;

@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { credentialsSchema, LENGTHS } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ApiErrorCode } from '../../api/ApiError';
 import { useSignIn } from '../../api/me';
-import { Button, ErrorNotice, FormField, PasswordField, Screen, Text } from '../../components/ui';
+import { FormScreen } from '../../components/FormScreen';
+import { Button, FormField, PasswordField } from '../../components/ui';
+import { useNotices } from '../../stores/notices';
 import { showRefusal } from '../../utils/formErrors';
 
 const fieldAtFault: Partial<Record<ApiErrorCode, 'username' | 'password'>> = {
@@ -13,6 +16,8 @@ const fieldAtFault: Partial<Record<ApiErrorCode, 'username' | 'password'>> = {
 };
 
 export function SignIn(): ReactElement {
+  const { navigate } = useNavigation();
+  const deleting = useNotices((notices) => notices.deleting);
   const signIn = useSignIn();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
@@ -26,18 +31,17 @@ export function SignIn(): ReactElement {
   });
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={form.formState.errors.root} />
-          <Button label="Continue" loading={signIn.isPending} onPress={submit} />
-        </>
+    <FormScreen
+      intro={
+        deleting
+          ? 'Sign in to the account that you want to delete.'
+          : 'Enter your username and password. If you’re new, make them up now and we’ll start your account.'
       }
+      action="Continue"
+      error={form.formState.errors.root}
+      busy={signIn.isPending}
+      onSubmit={submit}
     >
-      <Text tone="quiet">
-        Enter your username and password. If you’re new, make them up now and we’ll start your
-        account.
-      </Text>
       <FormField
         control={form.control}
         name="username"
@@ -59,6 +63,11 @@ export function SignIn(): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
-    </Screen>
+      <Button
+        variant="quiet"
+        label="Forgot your password?"
+        onPress={() => navigate('Recover', { username: form.getValues('username') })}
+      />
+    </FormScreen>
   );
 }

@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
+import { useNotices } from '../../stores/notices';
 import { Navigation, Stack, stackOptions } from '../navigation';
+import { Recover } from './Recover';
 import { SignIn } from './SignIn';
 import { Welcome } from './Welcome';
 
 export function SignedOutNavigator(): ReactElement {
+  const deleting = useNotices((notices) => notices.deleting);
   return (
     <Navigation>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator
+        initialRouteName={deleting ? 'SignIn' : 'Welcome'}
+        screenOptions={stackOptions}
+      >
         <Stack.Screen name="Welcome" component={Welcome} options={{ headerShown: false }} />
         <Stack.Screen name="SignIn" component={SignIn} options={{ title: 'Sign in' }} />
+        <Stack.Screen name="Recover" component={Recover} options={{ title: 'Forgot password' }} />
       </Stack.Navigator>
     </Navigation>
   );

@@ -1,0 +1,73 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { RouteReply } from '@voicematch/protocol';
+import { noteRefusal, wasRefusedBefore } from '../stores/notices';
+import { endSession } from '../stores/session';
+import { deviceTimeZone } from '../utils/timeZone';
+import { ApiError, request } from './http';
+import { updateMe } from './me';
+import { queryClient } from './queryClient';
+
+export type Terms = RouteReply<'GET /terms'> & { html: string };
+
+const queryKey = ['terms'];
+
+/** The text comes with its version, so what is agreed to is always what was shown. */
+export function useTerms(): UseQueryResult<Terms> {
+  return useQuery({
+    queryKey,
+    queryFn: async () => {
+      const terms = await request('GET /terms');
+      const { html } = await request('GET /terms/:version', { params: { version: terms.version } });
+      return { ...terms, html };
+    },
+  });
+}
+
+export function useAcceptances(): UseQueryResult<RouteReply<'GET /me/acceptances'>> {
+  return useQuery({ queryKey: ['acceptances'], queryFn: () => request('GET /me/acceptances') });
+}
+
+async function settle(acceptance: Promise<void>): Promise<void> {
+  try {
+    await acceptance;
+  } catch (error) {
+    const code = error instanceof ApiError ? error.code : undefined;
+    if (code === 'terms_outdated') await queryClient.invalidateQueries({ queryKey });
+    if (code === 'under_age') await Promise.all([noteRefusal(), endSession()]);
+    // An earlier try got through, and only its answer was lost.
+    if (code !== 'already_registered') throw error;
+  }
+  await updateMe((me) => ({ ...me, user: { ...me.user, registered: true, termsCurrent: true } }));
+  void queryClient.invalidateQueries({ queryKey: ['acceptances'] });
+}
+
+interface Registration {
+  birthDate: string;
+  /** Empty if the box is not ticked, which can lead only to a refusal. */
+  termsVersion: string;
+}
+
+export function useRegister(): UseMutationResult<void, ApiError, Registration> {
+  return useMutation({
+    mutationFn: async (registration: Registration) => {
+      const body = {
+        ...registration,
+        timeZone: deviceTimeZone(),
+        refusedBefore: await wasRefusedBefore(),
+      };
+      await settle(request('POST /me/registration', { body }));
+    },
+  });
+}
+
+export function useAcceptTerms(): UseMutationResult<void, ApiError, string> {
+  return useMutation({
+    mutationFn: (termsVersion: string) =>
+      settle(request('POST /me/acceptances', { body: { termsVersion } })),
+  });
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { use, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useDeleteAccount } from '../../api/account';
+import { MeContext } from '../../api/me';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FormField,
+  Notice,
+  Screen,
+  showToast,
+  Text,
+} from '../../components/ui';
+import { stopDeleting, useNotices } from '../../stores/notices';
+
+const confirmation = z.object({
+  word: z.string().regex(/^\s*delete\s*$/i, 'Type DELETE to confirm.'),
+});
+
+/** Reached from Profile, or shown alone: at its web address, and to a sanctioned account. */
+export function DeleteAccount(): ReactElement {
+  const alone = useNotices((notices) => notices.deleting);
+  const user = use(MeContext)?.user;
+  const deletion = useDeleteAccount(() => showToast('Your account has been deleted.'));
+  const form = useForm({
+    defaultValues: { word: '' },
+    resolver: zodResolver(confirmation),
+  });
+  const submit = form.handleSubmit(() => deletion.isPending || deletion.mutate());
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={deletion.error} />
+          <Button
+            variant="danger"
+            label="Delete my account"
+            loading={deletion.isPending}
+            onPress={submit}
+          />
+          {alone && <Button variant="quiet" label="Keep my account" onPress={stopDeleting} />}
+        </>
+      }
+    >
+      {alone && (
+        <Text role="heading" variant="title">
+          Delete account
+        </Text>
+      )}
+      {user?.registered === false && (
+        <Notice
+          tone="accent"
+          message={`Nobody has registered as ${user.username}. If you meant another account, check the name and sign in again.`}
+        />
+      )}
+      <Card>
+        <Text strong>{`Deleting ${user?.username ?? 'your account'} can’t be undone.`}</Text>
+        <Text>
+          We erase your profile, photo, quiz results, posts, messages and friendships, and sign you
+          out everywhere.
+        </Text>
+        <Text>Anything that was reported is kept until 90 days after the report is resolved.</Text>
+      </Card>
+      <Notice
+        tone="accent"
+        message="This doesn’t cancel Premium. If you subscribe, cancel in the App Store or Google Play first."
+      />
+      <FormField
+        control={form.control}
+        name="word"
+        label="Type DELETE"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        onSubmitEditing={() => submit()}
+      />
+    </Screen>
+  );
+}

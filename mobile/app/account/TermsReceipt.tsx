@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useMe } from '../../api/me';
+import { useAcceptances, useTerms } from '../../api/terms';
+import { Fact } from '../../components/Fact';
+import { MenuSection } from '../../components/profile/MenuSection';
+import { Card, MenuRow, Notice, QueryState, Screen } from '../../components/ui';
+import { absoluteUrl } from '../../utils/absoluteUrl';
+import { momentInWords } from '../../utils/calendar';
+
+const open = (path: string) => (): void => void Linking.openURL(absoluteUrl(path));
+
+export function TermsReceipt(): ReactElement {
+  const { navigate } = useNavigation();
+  const { termsCurrent } = useMe().user;
+  const acceptances = useAcceptances();
+  const operator = useTerms().data?.operator;
+  return (
+    <Screen>
+      {!termsCurrent && (
+        <Notice
+          tone="accent"
+          message="The terms have changed since you last agreed."
+          action={{ label: 'Read the new terms', onPress: () => navigate('NewTerms') }}
+        />
+      )}
+      <MenuSection title="What you agreed to">
+        <QueryState query={acceptances}>
+          {({ items }) =>
+            items.map(({ version, url, acceptedAt }) => (
+              <MenuRow
+                key={acceptedAt}
+                icon="document-text-outline"
+                title={`Terms ${version}`}
+                hint={`Accepted ${momentInWords(acceptedAt)}`}
+                onPress={open(url)}
+              />
+            ))
+          }
+        </QueryState>
+      </MenuSection>
+      <MenuSection title="How we look after you">
+        <MenuRow
+          icon="lock-closed-outline"
+          title="Privacy notice"
+          onPress={open('/legal/privacy')}
+        />
+        <MenuRow
+          icon="shield-checkmark-outline"
+          title="Child safety standards"
+          onPress={open('/legal/child-safety')}
+        />
+      </MenuSection>
+      {operator && (
+        <Card>
+          <Fact name="Voice Match is run by" value={operator.name} />
+          <Fact name="Contact" value={operator.contact} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

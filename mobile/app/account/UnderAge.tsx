@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Button, EmptyState, Screen } from '../../components/ui';
+import { useNotices } from '../../stores/notices';
+
+export function UnderAge(): ReactElement {
+  return (
+    <Screen footer={<Button label="OK" onPress={() => useNotices.setState({ underAge: false })} />}>
+      <EmptyState
+        icon="hourglass-outline"
+        title="Voice Match is for adults"
+        message="Sorry, you need to be 18 or older. We’ve signed you out and erased the account, and we haven’t kept your birth date."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { ADULT_AGE } from '@voicematch/protocol';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDeleteAccount } from '../../api/account';
+import { useMe } from '../../api/me';
+import { useRegister } from '../../api/terms';
+import { StepHeader } from '../../components/StepHeader';
+import { AgreeBox, TermsView } from '../../components/terms/TermsView';
+import { Button, ErrorNotice, FieldError, Screen, Text } from '../../components/ui';
+import { space } from '../../constants';
+import { useAgreement } from '../../hooks/useAgreement';
+import { DateField } from '../../platform/DateField';
+import { dateInWords, readBirthDate } from '../../utils/calendar';
+
+export function AgeAndTerms(): ReactElement {
+  const { username } = useMe().user;
+  const agreement = useAgreement();
+  const register = useRegister();
+  const discard = useDeleteAccount();
+  const [birthDate, setBirthDate] = useState('');
+  const { age, fault } = readBirthDate(birthDate);
+  // Someone who is too young is never asked to agree to anything.
+  const ready = age !== undefined && (age < ADULT_AGE || agreement.version !== '');
+
+  return (
+    <Screen
+      header={<StepHeader step={1} />}
+      footer={
+        <>
+          <AgreeBox agreement={agreement} error={register.error} />
+          <Button
+            label="Continue"
+            disabled={!ready}
+            loading={register.isPending}
+            onPress={() => register.mutate({ birthDate, termsVersion: agreement.version })}
+          />
+        </>
+      }
+    >
+      <View>
+        <Text role="heading" variant="title">
+          Age & terms
+        </Text>
+        <View style={styles.account}>
+          <Text tone="quiet" style={styles.name}>
+            New account: <Text strong>{username}</Text>
+          </Text>
+          <Button
+            compact
+            variant="quiet"
+            label="Wrong name?"
+            loading={discard.isPending}
+            onPress={() => discard.mutate()}
+          />
+        </View>
+        <ErrorNotice error={discard.error} />
+      </View>
+      <View style={styles.date}>
+        <DateField label="Date of birth" value={birthDate} onChange={setBirthDate} />
+        <FieldError message={fault} />
+        {!fault && (
+          <Text variant="small" tone={age === undefined ? 'quiet' : 'text'} aria-live="polite">
+            {age === undefined
+              ? 'Other members never see this.'
+              : `${dateInWords(birthDate)}. You are ${age}. This can’t be changed later.`}
+          </Text>
+        )}
+      </View>
+      <TermsView query={agreement.query} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  account: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -space.md,
+    marginBottom: -space.sm,
+  },
+  name: { flex: 1 },
+  date: { gap: 6 },
+});

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LENGTHS, recoverySchema } from '@voicematch/protocol';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useRecover } from '../../api/account';
+import { FormScreen } from '../../components/FormScreen';
+import { FormField, PasswordField, showToast } from '../../components/ui';
+import { showRefusal } from '../../utils/formErrors';
+import type { ScreenProps } from '../routes';
+
+export function Recover({ navigation, route }: ScreenProps<'Recover'>): ReactElement {
+  const recover = useRecover();
+  const form = useForm({
+    resolver: zodResolver(recoverySchema),
+    defaultValues: { username: route.params.username, code: '', password: '' },
+  });
+  const submit = form.handleSubmit((recovery) => {
+    if (recover.isPending) return;
+    recover.mutate(recovery, {
+      onError: (error) => showRefusal(form, error),
+      onSuccess() {
+        showToast('Now sign in with your new password.');
+        navigation.goBack();
+      },
+    });
+  });
+
+  return (
+    <FormScreen
+      intro="Enter the recovery code that you made in Profile. Without one, an account can’t be recovered."
+      action="Set password"
+      error={form.formState.errors.root}
+      busy={recover.isPending}
+      onSubmit={submit}
+    >
+      <FormField
+        control={form.control}
+        name="username"
+        label="Username"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormField
+        control={form.control}
+        name="code"
+        label="Recovery code"
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={`At least ${LENGTHS.password.min} characters.`}
+        autoComplete="new-password"
+        onSubmitEditing={() => submit()}
+      />
+    </FormScreen>
+  );
+}

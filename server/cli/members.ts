@@ -1,0 +1,64 @@
+import type { Role } from '@voicematch/protocol';
+import { findUser, foldUsername, heldNameId, type User } from '../accounts/usernames';
+import { openExistingStorage } from '../db/storage';
+import type { Db } from '../db/tables';
+import { createLog } from '../operations/log';
+import { acceptancesOf } from '../registration/acceptances';
+import { liftBan, setRole } from '../safety/operator';
+import type { Settings } from './settings';
+
+/** A command about one member. It resolves to what to print. */
+type MemberCommand = (db: Db, username: string) => Promise<string>;
+
+async function requireUser(db: Db, username: string): Promise<User> {
+  const user = await findUser(db, username);
+  if (user) return user;
+  throw new Error(
+    `No account has the username "${username}". That is the name to sign in with, not the nickname.`,
+  );
+}
+
+const giveRole =
+  (role: Role, outcome: string): MemberCommand =>
+  async (db, username) => {
+    const user = await requireUser(db, username);
+    if (user.termsVersion === null)
+      throw new Error(`${user.username} has not finished registering.`);
+    await setRole(db, user.id, role);
+    return `${user.username} ${outcome}.`;
+  };
+
+const commands = {
+  appoint: giveRole('moderator', 'is a moderator'),
+  dismiss: giveRole('member', 'is not a moderator'),
+
+  async unban(db, username) {
+    const released = await db
+      .deleteFrom('heldNames')
+      .where('id', '=', await heldNameId(db, foldUsername(username)))
+      .where('cause', '=', 'sanction')
+      .executeTakeFirst();
+    if (released.numDeletedRows > 0) return 'That account was deleted. Its username is free again.';
+    const user = await requireUser(db, username);
+    return `${user.username} ${(await liftBan(db, user.id)) ? 'can sign in again' : 'was not banned or suspended'}.`;
+  },
+
+  async acceptances(db, username) {
+    const user = await requireUser(db, username);
+    const lines = (await acceptancesOf(db, user.id)).map(
+      ({ acceptedAt, version, url }) => `${new Date(acceptedAt).toISOString()}  ${version}  ${url}`,
+    );
+    return lines.join('\n') || `${user.username} has accepted no terms.`;
+  },
+} satisfies Record<string, MemberCommand>;
+
+export type MemberCommandName = keyof typeof commands;
+
+export async function runOnMember(
+  name: MemberCommandName,
+  username: string,
+  settings: Settings,
+): Promise<string> {
+  const { db } = await openExistingStorage(settings.database, createLog('silent'));
+  return commands[name](db, username).finally(() => db.destroy());
+}
