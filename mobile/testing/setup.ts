@@ -36,7 +36,9 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),

@@ -1,71 +1,97 @@
-import { useQuery, useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import type { PushPermission } from '../../alerts/types';
 import { useMe } from '../../api/me';
-import { Button, Card, Checkbox, Notice, Screen, Text } from '../../components/ui';
-import { pushService } from '../../platform/pushService';
-import { turnOnNotifications, useNotificationChoices } from '../../stores/notifications';
+import { queryClient } from '../../api/queryClient';
+import { Card, Checkbox, ErrorNotice, Notice, QueryState, Screen, Text } from '../../components/ui';
+import { push } from '../../platform/push';
+import { useAlertChoices, type AlertKind } from '../../stores/alertChoices';
 
-const kinds = [
-  { kind: 'messages', label: 'Messages from friends' },
+const kinds: { kind: AlertKind; label: string }[] = [
+  { kind: 'messages', label: 'Messages' },
   { kind: 'requests', label: 'Friend requests' },
-  { kind: 'calls', label: 'Incoming calls' },
+  { kind: 'rings', label: 'Incoming calls' },
   { kind: 'reports', label: 'New reports' },
-] as const;
+];
 
-export function Notifications(): ReactElement {
-  const moderator = useMe().user.role === 'moderator';
-  const { token, muted } = useNotificationChoices();
-  // Asked again on each return to the app, because the system's settings can take it away.
-  const permission = useQuery({
-    queryKey: ['pushPermission'],
-    queryFn: () => pushService.register(),
-  });
-  const turnOn = useMutation({
-    mutationFn: turnOnNotifications,
-    onSettled: () => permission.refetch(),
-  });
-  const refused = permission.data === null && (token !== null || turnOn.data === false);
-  const on = token !== null && !refused;
+const queryKey = ['pushPermission'];
 
-  return (
-    <Screen
-      footer={
-        !on && (
-          <Button
-            label="Turn on notifications"
-            loading={turnOn.isPending}
-            onPress={turnOn.mutate}
-          />
-        )
-      }
-    >
-      {refused && (
+function Standing({
+  permission,
+  ask,
+}: {
+  permission: PushPermission;
+  ask: () => void;
+}): ReactElement {
+  const { openSettings } = push;
+  switch (permission) {
+    case 'granted':
+      return <Notice tone="success" message="Notifications are on for this device." />;
+    case 'unasked':
+      return (
+        <Notice
+          icon="notifications-off"
+          title="Notifications are off"
+          message="Turn them on to know when a friend writes or calls."
+          action={{ label: 'Turn on notifications', onPress: ask }}
+        />
+      );
+    case 'refused':
+      return (
         <Notice
           tone="accent"
-          message="Permission was refused. Allow notifications for Voice Match in your device’s or browser’s settings."
+          title="Permission was refused"
+          message={
+            openSettings
+              ? 'Allow notifications for Voice Match in your phone’s settings.'
+              : 'Allow notifications for this site from the icon beside your browser’s address.'
+          }
+          action={openSettings ? { label: 'Open settings', onPress: openSettings } : undefined}
         />
-      )}
-      <Card>
-        {kinds
-          .filter(({ kind }) => moderator || kind !== 'reports')
-          .map(({ kind, label }) => (
-            <Checkbox
-              key={kind}
-              label={label}
-              disabled={!on}
-              checked={on && !muted.includes(kind)}
-              onChange={(wanted) =>
-                useNotificationChoices.setState({
-                  muted: wanted ? muted.filter((other) => other !== kind) : [...muted, kind],
-                })
-              }
-            />
-          ))}
-      </Card>
-      <Text variant="small" tone="quiet">
-        Notifications arrive while Voice Match is running in the background. A closed app is not
-        woken; you’ll see what you missed when you open it.
-      </Text>
+      );
+    case 'unsupported':
+      return <Notice tone="accent" message="This browser can’t show notifications." />;
+  }
+}
+
+export function Notifications(): ReactElement {
+  const choices = useAlertChoices();
+  const moderator = useMe().user.role === 'moderator';
+  const offered = kinds.filter(({ kind }) => moderator || kind !== 'reports');
+  // As a query, it is read again when the member returns from the system's settings.
+  const permission = useQuery({ queryKey, queryFn: push.permission });
+  const ask = useMutation({
+    mutationFn: push.requestPermission,
+    onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
+  });
+
+  return (
+    <Screen>
+      <QueryState query={permission}>
+        {(standing) => (
+          <>
+            <Standing permission={standing} ask={ask.mutate} />
+            <ErrorNotice error={ask.error} />
+            {standing === 'granted' && (
+              <Card role="group" aria-label="Notify me of">
+                <Text strong>Notify me of</Text>
+                {offered.map(({ kind, label }) => (
+                  <Checkbox
+                    key={kind}
+                    label={label}
+                    checked={choices[kind]}
+                    onChange={(wanted) => useAlertChoices.setState({ [kind]: wanted })}
+                  />
+                ))}
+              </Card>
+            )}
+            <Text variant="small" tone="quiet">
+              Notifications arrive only while Voice Match is running. A closed app is not woken, and
+              a phone pauses an app soon after you leave it. Messages and requests wait for you.
+            </Text>
+          </>
+        )}
+      </QueryState>
     </Screen>
   );
 }

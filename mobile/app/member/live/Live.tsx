@@ -5,6 +5,7 @@ import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
 import { openMemberSheet, MemberSheets } from '../../../components/safety/MemberSheets';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Cover, showToast, Stage } from '../../../components/ui';
+import { useAlerts } from '../../../hooks/useAlerts';
 import { useLive } from '../../../hooks/useLive';
 import { useServerNews } from '../../../hooks/useServerNews';
 import { useActivity } from '../../../stores/activity';
@@ -30,6 +31,7 @@ function stageFor(activity: Activity): ReactElement | null {
 export function Live({ children }: { children: ReactNode }): ReactElement {
   useLive();
   useServerNews();
+  useAlerts();
   const activity = useActivity((state) => state.activity);
   const lastCall = useActivity((state) => state.lastCall);
   const stage = stageFor(activity);

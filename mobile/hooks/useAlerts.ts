@@ -1,0 +1,36 @@
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import { followAlerts } from '../alerts/followAlerts';
+import type { Topic } from '../alerts/types';
+import { useMe } from '../api/me';
+import type { StackRoutes } from '../app/routes';
+import { push } from '../platform/push';
+
+/** Raises notifications while mounted, and opens the screen that a tapped one is about. */
+export function useAlerts(): void {
+  const ownId = useMe().user.id;
+  const container = use(NavigationContainerRefContext);
+  const { navigate } = useNavigation();
+
+  useEffect(() => {
+    function onScreen(): Topic | undefined {
+      const route = container?.getCurrentRoute();
+      if (route?.name === 'Friends') return 'requests';
+      if (route?.name === 'Chat') return `chat/${(route.params as StackRoutes['Chat']).userId}`;
+      return undefined;
+    }
+    return followAlerts(ownId, onScreen);
+  }, [ownId, container]);
+
+  useEffect(
+    () =>
+      push.onNotification((topic) => {
+        // A ring needs no screen opened: it already covers them all.
+        const [subject, userId] = topic.split('/');
+        if (subject === 'requests') navigate('Tabs', { screen: 'Friends' }, { pop: true });
+        if (subject === 'reports') navigate('Reports');
+        if (subject === 'chat' && userId) navigate('Chat', { userId });
+      }),
+    [navigate],
+  );
+}

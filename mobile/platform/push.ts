@@ -1,0 +1,65 @@
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { LOCAL_TOKEN, type PushPermission, type PushService, type Topic } from '../alerts/types';
+
+// Without a handler nothing shows while the app is in front. Each alert decides its own sound.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** On Android the channel decides the sound, and the prompt appears only once one exists. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync('audible', {
+    name: 'Messages and friend requests',
+    importance,
+  });
+  await Notifications.setNotificationChannelAsync('silent', {
+    name: 'Calls, and alerts during a call',
+    importance,
+    sound: null,
+  });
+}
+
+function toPermission(answer: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (answer.granted) return 'granted';
+  return answer.canAskAgain ? 'unasked' : 'refused';
+}
+
+export const push: PushService = {
+  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    await createChannels();
+    return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'refused';
+  },
+  async register() {
+    if ((await push.permission()) !== 'granted') return null;
+    await createChannels();
+    return LOCAL_TOKEN;
+  },
+  onNotification(handler) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
+      handler(notification.request.identifier as Topic),
+    );
+    return () => subscription.remove();
+  },
+  async show({ topic, title, body, silent }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: topic,
+      content: { title, body, sound: !silent },
+      trigger: { channelId: silent ? 'silent' : 'audible' },
+    });
+  },
+  dismiss: (topic) =>
+    topic
+      ? Notifications.dismissNotificationAsync(topic)
+      : Notifications.dismissAllNotificationsAsync(),
+  openSettings,
+};
