@@ -1,39 +1,50 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Entitlement } from '@voicematch/protocol';
-import { createListeners } from '../utils/listeners';
-import { ApiError, request } from './http';
+import type { BillingService, Plan } from '../billing/BillingService';
+import { localBilling } from '../billing/localBilling';
+import { request } from './http';
+import { refreshMe } from './me';
+import { queryClient } from './queryClient';
 
-export interface BillingService {
-  /** Null where nothing is on sale. */
-  getPlan(): Promise<{ priceText: string } | null>;
-  /** `confirm` stands where a store would show its own sheet. Cancelling changes nothing. */
-  purchase(confirm: () => Promise<boolean>): Promise<'purchased' | 'cancelled'>;
-  restore(): Promise<Entitlement>;
-  /** Returns a function that unsubscribes. */
-  onEntitlementChange(handler: (entitlement: Entitlement) => void): () => void;
+const billing: BillingService = localBilling;
+const queryKey = ['subscription'];
+
+export interface Subscription extends Entitlement {
+  plan: Plan | null;
 }
 
-const changes = createListeners<Entitlement>();
+export function useSubscription(): UseQueryResult<Subscription> {
+  return useQuery({
+    queryKey,
+    queryFn: async () => {
+      const [plan, { premium, expiresAt }] = await Promise.all([
+        billing.getPlan(),
+        request('GET /me/entitlement'),
+        // Keeps the ads and the counter in step with a plan that has just run out.
+        refreshMe(),
+      ]);
+      return { plan, premium, expiresAt };
+    },
+  });
+}
 
-/** Sells nothing: it asks the server for a test entitlement, which the server may refuse. */
-export const billing: BillingService = {
-  async getPlan() {
-    const { testPurchases } = await request('GET /me/entitlement');
-    return testPurchases ? { priceText: 'Free for 30 days (test purchase)' } : null;
-  },
-  async purchase(confirm) {
-    if (!(await confirm())) return 'cancelled';
-    try {
-      changes.tell(await request('POST /me/entitlement/test'));
-      return 'purchased';
-    } catch (error) {
-      if (error instanceof ApiError && error.code === 'forbidden') return 'cancelled';
-      throw error;
-    }
-  },
-  async restore() {
-    const entitlement = await request('GET /me/entitlement');
-    changes.tell(entitlement);
-    return entitlement;
-  },
-  onEntitlementChange: changes.add,
-};
+/** Asks the server again whenever the store reports a change. Returns a function that stops. */
+export function followEntitlement(): () => void {
+  return billing.onEntitlementChange(() => {
+    void refreshMe();
+    void queryClient.invalidateQueries({ queryKey });
+  });
+}
+
+export type StoreOutcome = Awaited<ReturnType<BillingService['purchase' | 'restore']>>;
+
+export function useStoreAction(): UseMutationResult<StoreOutcome, Error, 'purchase' | 'restore'> {
+  return useMutation({
+    mutationFn: (action: 'purchase' | 'restore'): Promise<StoreOutcome> => billing[action](),
+  });
+}

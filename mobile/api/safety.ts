@@ -1,17 +1,5 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import {
-  MINUTE,
-  type QueuedReport,
-  type ReportDetail,
-  type ReportDraft,
-  type Verdict,
-} from '@voicematch/protocol';
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ReportDraft, RouteReply } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
 
@@ -34,42 +22,12 @@ export function useUnblock(): UseMutationResult<void, ApiError, string> {
   });
 }
 
-export function useBlocked(): PagedQuery<{ id: string; nickname: string }> {
+export type BlockedMember = RouteReply<'GET /blocks'>['items'][number];
+
+export function useBlocked(): PagedQuery<BlockedMember> {
   return useInfiniteQuery({
     ...paging,
     queryKey: ['blocks'],
     queryFn: ({ pageParam }) => request('GET /blocks', { query: { cursor: pageParam } }),
-  });
-}
-
-export function refreshReports(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['reports'] });
-}
-
-export function useReportQueue(): PagedQuery<QueuedReport> {
-  return useInfiniteQuery({
-    ...paging,
-    queryKey: ['reports'],
-    queryFn: ({ pageParam }) =>
-      request('GET /moderation/reports', { query: { cursor: pageParam } }),
-    // The hours remaining come from the server's clock.
-    refetchInterval: MINUTE,
-  });
-}
-
-export function useReportDetail(id: string): UseQueryResult<ReportDetail> {
-  return useQuery({
-    queryKey: ['reports', id],
-    gcTime: 0,
-    queryFn: () => request('GET /moderation/reports/:id', { params: { id } }),
-  });
-}
-
-export function useResolveReport(id: string): UseMutationResult<void, ApiError, Verdict> {
-  return useMutation({
-    mutationFn: (verdict: Verdict) =>
-      request('POST /moderation/reports/:id/resolve', { params: { id }, body: { verdict } }),
-    // Also after a refusal: another moderator may have been first.
-    onSettled: () => void queryClient.invalidateQueries(),
   });
 }

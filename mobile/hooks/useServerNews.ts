@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { billing } from '../api/billing';
+import { followEntitlement } from '../api/billing';
 import { refreshBoard } from '../api/board';
 import { addMessage } from '../api/chat';
 import { refreshFriends } from '../api/friends';
-import { refreshMe, useMe } from '../api/me';
+import { useMe } from '../api/me';
+import { refreshReports } from '../api/moderation';
 import { queryClient } from '../api/queryClient';
-import { refreshReports } from '../api/safety';
 import { onConnected, onServerEvent } from '../api/socket';
 import { showToast } from '../components/ui';
 
@@ -35,7 +35,7 @@ export function useServerNews(): void {
       }),
       onServerEvent('presence.changed', refreshFriends),
       onServerEvent('chat.read', refreshFriends),
-      billing.onEntitlementChange(refreshMe),
+      followEntitlement(),
     ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
   }, [ownId]);

@@ -1,39 +1,73 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBlocked, useUnblock } from '../../api/safety';
-import { Avatar, Button, ErrorNotice, PagedList, Screen, Text } from '../../components/ui';
+import { useBlocked, useUnblock, type BlockedMember } from '../../api/safety';
+import {
+  Avatar,
+  Button,
+  ConfirmSheet,
+  PagedList,
+  Screen,
+  showToast,
+  Text,
+} from '../../components/ui';
 import { space } from '../../constants';
 
-export function Blocked(): ReactElement {
+function UnblockSheet({
+  member: { id, nickname },
+  onClose,
+}: {
+  member: BlockedMember;
+  onClose: () => void;
+}): ReactElement {
   const unblock = useUnblock();
+  function done(): void {
+    showToast(`${nickname} is unblocked.`);
+    onClose();
+  }
   return (
-    <Screen scroll={false} footer={unblock.error && <ErrorNotice error={unblock.error} />}>
+    <ConfirmSheet
+      visible
+      title={`Unblock ${nickname}?`}
+      message="You’ll see each other’s posts and can be matched again. If you were friends, that doesn’t come back."
+      confirmLabel="Unblock"
+      loading={unblock.isPending}
+      error={unblock.error}
+      onConfirm={() => unblock.mutate(id, { onSuccess: done })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function Blocked(): ReactElement {
+  const [chosen, setChosen] = useState<BlockedMember>();
+  return (
+    <Screen scroll={false}>
       <PagedList
         query={useBlocked()}
         divided
         refreshable={false}
-        empty={{
-          icon: 'shield-checkmark-outline',
-          title: 'Nobody is blocked',
-          message: 'You can block someone from a call, a post or a chat.',
-        }}
-        renderItem={({ id, nickname }) => (
+        renderItem={(member) => (
           <View style={styles.row}>
-            <Avatar nickname={nickname} size={40} />
-            <Text strong style={styles.name}>
-              {nickname}
+            <Avatar nickname={member.nickname} />
+            <Text strong numberOfLines={2} style={styles.name}>
+              {member.nickname}
             </Text>
             <Button
               compact
               variant="secondary"
               label="Unblock"
-              aria-label={`Unblock ${nickname}`}
-              loading={unblock.isPending && unblock.variables === id}
-              onPress={() => unblock.mutate(id)}
+              aria-label={`Unblock ${member.nickname}`}
+              onPress={() => setChosen(member)}
             />
           </View>
         )}
+        empty={{
+          icon: 'ban-outline',
+          title: 'Nobody is blocked',
+          message: 'You can block someone from a call, a post or a chat. They aren’t told.',
+        }}
       />
+      {chosen && <UnblockSheet member={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 }

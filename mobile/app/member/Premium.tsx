@@ -1,10 +1,22 @@
 import { FREE_GENDER_SEARCHES } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStoreAction, useSubscription, type Subscription } from '../../api/billing';
 import { useMe } from '../../api/me';
-import { PlanActions } from '../../components/PlanActions';
-import { Card, IconDisc, Notice, Screen, Text } from '../../components/ui';
+import { TestCheckout } from '../../components/billing/TestCheckout';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  IconDisc,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { space } from '../../constants';
+import { useConnection } from '../../stores/connection';
+import { momentInWords } from '../../utils/calendar';
 
 const benefits = [
   {
@@ -12,13 +24,23 @@ const benefits = [
     title: 'Unlimited gender filter',
     text: `Free members get ${FREE_GENDER_SEARCHES} gender searches a day.`,
   },
-  { icon: 'eye-off', title: 'No ads', text: 'The banner under the tabs goes away.' },
+  { icon: 'eye-off', title: 'No ads', text: 'No banner above the tabs.' },
 ] as const;
 
-export function Premium(): ReactElement {
+/** A purchase needs no message: the screen turns into the current plan. */
+const outcomes = {
+  purchased: null,
+  restored: 'Your plan is restored.',
+  none: 'This account has no plan to restore.',
+  cancelled: 'Purchase cancelled. Nothing has changed.',
+};
+
+function Offer({ premium, expiresAt, plan }: Subscription): ReactElement {
   const { genderSearchesLeft } = useMe();
+  const ending = expiresAt === null ? 'No end date' : `Until ${momentInWords(expiresAt)}`;
+  const subtitle = premium ? ending : plan?.priceText;
   return (
-    <Screen footer={<PlanActions />}>
+    <>
       {genderSearchesLeft === 0 && (
         <Notice
           tone="accent"
@@ -26,10 +48,19 @@ export function Premium(): ReactElement {
         />
       )}
       <View style={styles.hero}>
-        <IconDisc name="star" size={88} tone="accent" />
-        <Text variant="title" center>
-          Talk without limits
+        <IconDisc
+          name={premium ? 'checkmark' : 'star'}
+          size={88}
+          tone={premium ? 'success' : 'accent'}
+        />
+        <Text role="heading" aria-level={2} aria-live="polite" variant="title" center>
+          {premium ? 'You have Premium' : 'Talk without limits'}
         </Text>
+        {subtitle && (
+          <Text variant={premium ? 'body' : 'subtitle'} tone={premium ? 'quiet' : 'accent'} center>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {benefits.map(({ icon, title, text }) => (
         <Card key={title} style={styles.benefit}>
@@ -42,12 +73,47 @@ export function Premium(): ReactElement {
           </View>
         </Card>
       ))}
+      {plan && (
+        <Text variant="small" tone="quiet" center>
+          {plan.terms}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function StoreButtons({ premium, plan }: Subscription): ReactElement {
+  const store = useStoreAction();
+  const online = useConnection((state) => state.online);
+  const message = store.data && outcomes[store.data];
+  const buttonFor = (action: 'purchase' | 'restore') => ({
+    loading: store.isPending && store.variables === action,
+    disabled: !online || store.isPending,
+    onPress: () => store.mutate(action),
+  });
+  return (
+    <>
+      <ErrorNotice error={store.error} />
+      {message && <Notice message={message} />}
+      {!premium && plan && <Button label="Subscribe" {...buttonFor('purchase')} />}
+      {!premium && !plan && !message && <Notice message="Purchases are unavailable right now." />}
+      <Button label="Restore purchases" variant="quiet" {...buttonFor('restore')} />
+    </>
+  );
+}
+
+export function Premium(): ReactElement {
+  const subscription = useSubscription();
+  return (
+    <Screen footer={subscription.data && <StoreButtons {...subscription.data} />}>
+      <QueryState query={subscription}>{(data) => <Offer {...data} />}</QueryState>
+      <TestCheckout />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  hero: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInbox } from '../../api/friends';
-import { AdBanner } from '../../components/AdBanner';
+import { AdBanner } from '../../components/billing/AdBanner';
 import { Icon } from '../../components/ui';
 import { space, typeScale } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';

@@ -1,4 +1,4 @@
-import { HOUR, type QueuedReport, type ReportDraft } from '@voicematch/protocol';
+import { HOUR, MINUTE, type ReportDraft } from '@voicematch/protocol';
 
 export const reasonLabels: Record<ReportDraft['reason'], string> = {
   harassment: 'Harassment',
@@ -15,8 +15,9 @@ export const targetLabels: Record<ReportDraft['targetKind'], string> = {
   call: 'Call',
 };
 
-/** Rounded down while time remains, so that it never promises more than there is. */
-export function timeLeft({ remainingMs }: Pick<QueuedReport, 'remainingMs'>): string {
-  if (remainingMs < 0) return `${Math.ceil(-remainingMs / HOUR)} h overdue`;
-  return remainingMs < HOUR ? 'Under 1 h left' : `${Math.floor(remainingMs / HOUR)} h left`;
+/** Rounds down, so that it never promises more time than there is. */
+export function timeLeftInWords(remainingMs: number): string {
+  const ms = Math.abs(remainingMs);
+  const span = ms < HOUR ? `${Math.floor(ms / MINUTE)} min` : `${Math.floor(ms / HOUR)} h`;
+  return `${span} ${remainingMs < 0 ? 'overdue' : 'left'}`;
 }

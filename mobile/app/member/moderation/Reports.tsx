@@ -1,10 +1,26 @@
+import type { QueuedReport } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReportQueue } from '../../../api/safety';
-import { reasonLabels, targetLabels, timeLeft } from '../../../components/safety/reportWords';
-import { Badge, PagedList, Screen, Text, Touchable } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { useReportQueue } from '../../../api/moderation';
+import { ReportHeading } from '../../../components/safety/ReportHeading';
+import { PagedList, Screen, Text, Touchable } from '../../../components/ui';
 import { space } from '../../../constants';
+import { targetLabels } from '../../../components/safety/reportWords';
 import type { ScreenProps } from '../../routes';
+
+function Row({ report, onPress }: { report: QueuedReport; onPress: () => void }): ReactElement {
+  const { targetKind, evidence } = report;
+  const excerpt = targetKind === 'user' ? evidence?.bio : evidence?.text;
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      <ReportHeading report={report} />
+      <Text variant="small" tone="quiet" numberOfLines={1}>
+        {targetLabels[targetKind]} · {evidence?.nickname}
+      </Text>
+      {excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
+    </Touchable>
+  );
+}
 
 export function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
   return (
@@ -12,36 +28,26 @@ export function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
       scroll={false}
       header={
         <Text variant="small" tone="quiet">
-          Oldest first. The target is to resolve each within 24 hours.
+          Oldest first. Resolve each report within 24 hours.
         </Text>
       }
     >
       <PagedList
         query={useReportQueue()}
         divided
+        refreshable={false}
+        renderItem={(report) => (
+          <Row report={report} onPress={() => navigation.navigate('Report', { id: report.id })} />
+        )}
         empty={{
-          icon: 'checkmark-done',
+          icon: 'shield-checkmark-outline',
           tone: 'success',
           title: 'No open reports',
-          message: 'New ones appear here as they arrive.',
+          message: 'New reports appear here as they arrive.',
         }}
-        renderItem={({ id, reason, targetKind, evidence, urgent, remainingMs }) => (
-          <Touchable style={styles.row} onPress={() => navigation.navigate('Report', { id })}>
-            <View style={styles.words}>
-              <Text strong>{`${reasonLabels[reason]} · ${targetLabels[targetKind]}`}</Text>
-              <Text variant="small" tone="quiet" numberOfLines={2}>
-                {[evidence?.nickname, evidence?.text].filter(Boolean).join(': ')}
-              </Text>
-            </View>
-            <Badge label={timeLeft({ remainingMs })} tone={urgent ? 'danger' : 'primary'} />
-          </Touchable>
-        )}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
-  words: { flex: 1, gap: 2 },
-});
+const styles = StyleSheet.create({ row: { padding: space.lg, gap: space.xs } });

@@ -1,0 +1,47 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { MINUTE, type QueuedReport, type ReportDetail, type Verdict } from '@voicematch/protocol';
+import { request, type ApiError } from './http';
+import { paging, queryClient, type PagedQuery } from './queryClient';
+
+const queryKey = ['moderation'];
+
+// The time left is the server's, and other moderators work the same queue.
+const current = { refetchInterval: MINUTE };
+
+export function useReportQueue(): PagedQuery<QueuedReport> {
+  return useInfiniteQuery({
+    ...paging,
+    ...current,
+    queryKey: [...queryKey, 'queue'],
+    queryFn: ({ pageParam }) =>
+      request('GET /moderation/reports', { query: { cursor: pageParam } }),
+  });
+}
+
+export function useReportDetail(id: string): UseQueryResult<ReportDetail> {
+  return useQuery({
+    ...current,
+    queryKey: [...queryKey, id],
+    gcTime: 0,
+    queryFn: () => request('GET /moderation/reports/:id', { params: { id } }),
+  });
+}
+
+export function useVerdict(id: string): UseMutationResult<void, ApiError, Verdict> {
+  return useMutation({
+    mutationFn: (verdict: Verdict) =>
+      request('POST /moderation/reports/:id/resolve', { params: { id }, body: { verdict } }),
+    // Removed content can be in any list, and a refusal may mean that someone else was first.
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+export function refreshReports(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey });
+}
