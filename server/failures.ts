@@ -17,9 +17,23 @@ export function checked<Schema extends z.ZodType>(
   throw new Refusal('invalid', unnamed ? `${field}: ${issue?.message}` : issue?.message, { field });
 }
 
+/** SQLite's and PostgreSQL's words for a full disk, a lock, a shutdown or a lost connection. */
+const PASSING_CODE =
+  /^(SQLITE_(FULL|IOERR|BUSY)|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)|08|40|53|57P)/;
+const PASSING_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered a connection error)/;
+
+function willPass(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return (
+    PASSING_CODE.test('code' in error ? String(error.code) : '') ||
+    PASSING_MESSAGE.test(error.message)
+  );
+}
+
 /** What to tell a caller about anything thrown. A fault of ours is logged, and never described. */
 export function explain(error: unknown, log: Pick<Logger, 'error'>): ErrorBody {
   if (error instanceof Refusal) return error.body;
   log.error({ err: error }, 'request failed');
-  return new Refusal('internal').body;
+  return new Refusal(willPass(error) ? 'try_again' : 'internal').body;
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
 import { Refusal } from './refusal';
 
 export interface RateRule {
@@ -19,8 +19,20 @@ export interface RateLimit {
   clear(key: string): Promise<void>;
 }
 
-export function createRateLimit({ name, max, perMs, message }: RateRule): RateLimit {
-  const limiter = new RateLimiterMemory({ keyPrefix: name, points: max, duration: perMs / 1000 });
+/** Where the uses are counted. */
+export type LimitStore = (options: {
+  keyPrefix: string;
+  points: number;
+  duration: number;
+}) => RateLimiterAbstract;
+
+export const inMemory: LimitStore = (options) => new RateLimiterMemory(options);
+
+export function createRateLimit(
+  store: LimitStore,
+  { name, max, perMs, message }: RateRule,
+): RateLimit {
+  const limiter = store({ keyPrefix: name, points: max, duration: perMs / 1000 });
   const disguise = (key: string): string => createHash('sha256').update(key).digest('base64url');
   return {
     async take(key) {

@@ -7,6 +7,8 @@ import type { Logger } from 'pino';
 import { startChores, type Chore } from './chores';
 import type { Settings } from './cli/settings';
 import { systemClock, type Clock } from './clock';
+import { openClusterExchange } from './cluster/exchange';
+import { openSharedLimits } from './cluster/sharedLimits';
 import type { Context } from './context';
 import { claimSqlite } from './db/claim';
 import { openStorage } from './db/storage';
@@ -21,7 +23,7 @@ import { addSecurityHeaders } from './operations/headers';
 import { createLog } from './operations/log';
 import { serveMetrics } from './operations/metrics';
 import { describeRoutes } from './operations/openApi';
-import { createRateLimit } from './rateLimits';
+import { createRateLimit, inMemory } from './rateLimits';
 import { openRelay } from './relay/open';
 import { createSocketServer, guardSockets } from './socket/door';
 import { EventTable } from './socket/events';
@@ -80,8 +82,12 @@ async function assemble(
     io.engine.close();
     await http.close();
   });
-  const exchange = await openSoloExchange({ ...basics, legal, relay: relay.access, hub });
+  const parts = { ...basics, legal, relay: relay.access, hub, io, serverId };
+  const exchange = await (database.kind === 'postgres'
+    ? openClusterExchange({ ...parts, url: database.url })
+    : openSoloExchange(parts));
   opened.defer(exchange.stop);
+  const limitStore = storage.pool ? await openSharedLimits(storage.pool) : inMemory;
 
   const context: Context = {
     ...basics,
@@ -89,7 +95,7 @@ async function assemble(
     filter: createContentFilter(settings),
     switchboard: exchange,
     post: exchange.post,
-    rateLimit: createRateLimit,
+    rateLimit: (rule) => createRateLimit(limitStore, rule),
   };
   const events = new EventTable(context);
   const routes: RunningServer['served']['routes'] = [];

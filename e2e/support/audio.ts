@@ -71,7 +71,9 @@ interface MediaSummary {
   openPeers: number;
   /** Of the open connections. */
   connected: number;
+  /** Sent and received. */
   audioPackets: number;
+  sentPackets: number;
   /** The types of the candidates in use, ours and the partner's. */
   route: string[];
 }
@@ -80,12 +82,12 @@ interface MediaSummary {
 export function mediaSummary(page: Page): Promise<MediaSummary> {
   return page.evaluate(async () => {
     const open = window.media.peers.filter(({ signalingState }) => signalingState !== 'closed');
-    let audioPackets = 0;
+    let [received, sentPackets] = [0, 0];
     const route: string[] = [];
     for (const report of await Promise.all(open.map((peer) => peer.getStats()))) {
       report.forEach((stat) => {
-        if (stat.type === 'inbound-rtp') audioPackets += stat.packetsReceived;
-        if (stat.type === 'outbound-rtp') audioPackets += stat.packetsSent;
+        if (stat.type === 'inbound-rtp') received += stat.packetsReceived;
+        if (stat.type === 'outbound-rtp') sentPackets += stat.packetsSent;
         const pair = stat.type === 'transport' && report.get(stat.selectedCandidatePairId);
         if (pair)
           route.push(
@@ -100,7 +102,8 @@ export function mediaSummary(page: Page): Promise<MediaSummary> {
         .length,
       openPeers: open.length,
       connected: open.filter(({ connectionState }) => connectionState === 'connected').length,
-      audioPackets,
+      audioPackets: received + sentPackets,
+      sentPackets,
       route,
     };
   });

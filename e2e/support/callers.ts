@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expectToHear, watchMedia } from './audio';
-import { FaultProxy } from './faultProxy';
+import { FaultProxy } from '../../server/testing/faultProxy';
 import { test as base, type Person } from './fixtures';
 
 export interface Caller extends Person {

@@ -72,6 +72,15 @@ program
     );
   });
 
+program
+  .command('move-to-postgres <url>')
+  .description('copy the SQLite database into an empty PostgreSQL one; stop the server first')
+  .action(async (url: string) => {
+    const { moveToPostgres } = await import('../cluster/move');
+    const rows = await moveToPostgres(settings().database, url);
+    console.log(`Copied ${rows} rows. Now set DATABASE_URL to that address and start the server.`);
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,5 +1,5 @@
 import type { Command } from '../switchboard/commands';
-import type { Letter } from './letters';
+import type { Address, Letter } from './letters';
 import type { MemberSocket } from './memberSocket';
 import { Pulse } from './pulse';
 
@@ -40,11 +40,27 @@ export class Hub {
     }
   }
 
-  /** The commands that tell a new switchboard who is connected here. */
-  rollCall(): Command[] {
-    return [...this.#byMember.values()]
-      .flat()
-      .map(({ data }) => ({ kind: 'connect', userId: data.caller.userId, line: data.line }));
+  /** Whether the address is that of one socket, and it is here. */
+  holdsSocket({ userId, socketId }: Address): boolean {
+    return this.socketsOf(userId).some(({ id }) => id === socketId);
+  }
+
+  /** The commands that tell a switchboard exactly who is connected here. */
+  rollCall(serverId: string): Command[] {
+    const sockets = [...this.#byMember.values()].flat();
+    return [
+      ...sockets.map(({ data }): Command => ({
+        kind: 'connect',
+        userId: data.caller.userId,
+        line: data.line,
+      })),
+      { kind: 'serverLost', serverId, except: sockets.map(({ id }) => id) },
+    ];
+  }
+
+  /** Closes every connection in a way that makes its client reconnect. */
+  dropAll(): void {
+    for (const socket of [...this.#byMember.values()].flat()) socket.conn.close();
   }
 
   #handOver(socket: MemberSocket, { event, payload }: Letter): void {

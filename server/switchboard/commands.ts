@@ -28,8 +28,8 @@ interface Sender {
 export interface CommandFields {
   connect: { userId: string; line: Line };
   disconnect: { userId: string; socketId: string };
-  /** Every socket of that server is gone. */
-  serverLost: { serverId: string };
+  /** Every socket of that server is gone, but for those named. */
+  serverLost: { serverId: string; except?: string[] };
   presence: Sender & { away: boolean };
   start: Sender & ClientPayload<'ticket.start'>;
   cancel: Sender & ClientPayload<'ticket.cancel'>;

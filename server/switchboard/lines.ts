@@ -41,9 +41,10 @@ export function disconnect(board: Board, { userId, socketId }: Command<'disconne
   dropLines(board, userId, (line) => line.socketId === socketId);
 }
 
-export function serverLost(board: Board, { serverId }: Command<'serverLost'>): void {
+export function serverLost(board: Board, { serverId, except }: Command<'serverLost'>): void {
+  const kept = new Set(except);
   for (const userId of board.lines.keys()) {
-    dropLines(board, userId, (line) => line.serverId === serverId);
+    dropLines(board, userId, (line) => line.serverId === serverId && !kept.has(line.socketId));
   }
 }
 

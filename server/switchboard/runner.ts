@@ -24,7 +24,7 @@ interface Job {
 
 const BATCH_SIZE = 500;
 const RETRY_MS = SECOND / 2;
-const FAILED: Outcome = { refused: new Refusal('try_again').body };
+export const FAILED: Outcome = { refused: new Refusal('try_again').body };
 
 /** Nobody sends these twice, so they wait out a database failure instead of being refused. */
 const ABOUT_LINES = new Set<CommandKind>(['connect', 'disconnect', 'serverLost', 'presence']);

@@ -10,6 +10,12 @@ const fromSource = [
   join(import.meta.dirname, '../cli/main.ts'),
 ];
 
+/** The shipped command. It starts faster than the source, but has to be built first. */
+export const built = [
+  process.execPath,
+  join(import.meta.dirname, '../../dist/server/voicematch.js'),
+];
+
 export interface CommandOptions {
   /** The whole of its settings: none are inherited. Ports are free ones unless they are given. */
   env: Environment;

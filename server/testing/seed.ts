@@ -1,8 +1,13 @@
 import type { Gender, Role, TypeCode } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
+import { pino } from 'pino';
 import { issueToken } from '../accounts/sessions';
+import { readSettings } from '../cli/settings';
+import { systemClock } from '../clock';
 import type { Context } from '../context';
+import { openStorage } from '../db/storage';
 import { pairOf } from '../friends/pair';
+import { publishLegal } from '../legal/publish';
 
 export interface Traits {
   nickname?: string;
@@ -22,10 +27,21 @@ export interface Seeded {
   nickname: string;
 }
 
-type Needs = Pick<Context, 'db' | 'clock' | 'legal'>;
+export type Seeding = Pick<Context, 'db' | 'clock' | 'legal'>;
+
+/** Opens the database that these settings name, for seeding it from outside any server. */
+export async function openSeeding(env: Record<string, string | undefined>): Promise<Seeding> {
+  const settings = readSettings(env);
+  const { db } = await openStorage(settings.database, pino({ level: 'silent' }));
+  return {
+    db,
+    clock: systemClock,
+    legal: await publishLegal({ db, clock: systemClock, settings }),
+  };
+}
 
 /** Writes a registered member straight to the tables. They have a token and no password. */
-export async function seedMember(context: Needs, traits: Traits = {}): Promise<Seeded> {
+export async function seedMember(context: Seeding, traits: Traits = {}): Promise<Seeded> {
   const { nickname = 'Robin', gender = 'other', type = 'INFP', bio = '', role, timeZone } = traits;
   const id = randomUUID();
   const username = `member-${id.slice(-12)}`;
@@ -58,7 +74,7 @@ export async function seedMember(context: Needs, traits: Traits = {}): Promise<S
   });
 }
 
-export async function seedFriendship({ db, clock }: Needs, a: string, b: string): Promise<void> {
+export async function seedFriendship({ db, clock }: Seeding, a: string, b: string): Promise<void> {
   await db
     .insertInto('friendships')
     .values({ ...pairOf(a, b), since: clock.now() })

@@ -1,5 +1,6 @@
 import { answersFor } from './quizAnswers';
-import type { Reply, TestServer } from './testServer';
+import type { Reply } from './request';
+import type { TestServer } from './testServer';
 
 export const PASSWORD = 'quiet otters row upstream';
 

@@ -2,6 +2,7 @@ import type { Handshake } from '@voicematch/protocol';
 import { readSettings, type Settings } from '../cli/settings';
 import type { Context } from '../context';
 import { startServer, type RunningServer } from '../server';
+import { requestAt, type Reply, type Sent } from './request';
 import { seedMember, type Seeded, type Traits } from './seed';
 import { createTestClock, type TestClock } from './testClock';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
@@ -14,13 +15,6 @@ export interface TestServerOptions {
   settings?: Partial<Settings>;
   /** By default, one that keeps real time between jumps. */
   clock?: TestClock;
-}
-
-export interface Reply {
-  status: number;
-  headers: Headers;
-  /** Parsed, if it is JSON. */
-  body: ReturnType<typeof JSON.parse>;
 }
 
 export interface TestMember extends Seeded {
@@ -55,22 +49,8 @@ export class TestServer {
     return this.running.context;
   }
 
-  async request(
-    route: string,
-    { token, body }: { token?: string; body?: unknown } = {},
-  ): Promise<Reply> {
-    const [method, path] = route.split(' ');
-    const response = await fetch(this.url + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    const isJson = response.headers.get('content-type')?.includes('json');
-    const { status, headers } = response;
-    return { status, headers, body: await (isJson ? response.json() : response.text()) };
+  request(route: string, sent?: Sent): Promise<Reply> {
+    return requestAt(this.url, route, sent);
   }
 
   async connect(auth: Partial<Handshake>): Promise<TestSocket> {

@@ -1,7 +1,7 @@
 import { createSocket, type Socket as Datagrams } from 'node:dgram';
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { Dice } from '../../server/testing/dice';
+import { Dice } from './dice';
 
 const HOST = '127.0.0.1';
 
@@ -21,6 +21,7 @@ export class FaultProxy implements AsyncDisposable {
   /** UDP traffic so far, both ways, without IP and UDP headers. */
   readonly relayed = { packets: 0, bytes: 0 };
   #isCut = false;
+  #refusing = false;
   readonly #dice = new Dice(1);
   readonly #streams = new Set<Socket>();
   readonly #dead = new WeakSet<Socket>();
@@ -53,7 +54,14 @@ export class FaultProxy implements AsyncDisposable {
     for (const stream of this.#streams) this.#dead.add(stream);
   }
 
+  /** Breaks every TCP connection at once, and refuses new ones, as a program that has stopped does. */
+  refuse(): void {
+    this.#refusing = true;
+    for (const stream of this.#streams) stream.destroy();
+  }
+
   restore(): void {
+    this.#refusing = false;
     this.#isCut = false;
   }
 
@@ -70,6 +78,7 @@ export class FaultProxy implements AsyncDisposable {
   }
 
   #carryStream(device: Socket): void {
+    if (this.#refusing) return void device.destroy();
     const { port, from } = this.targets;
     const server = connect({ host: HOST, port, localAddress: from, noDelay: true });
     for (const [source, sink] of [

@@ -1,0 +1,58 @@
+import { sql, type Kysely } from 'kysely';
+import { pino } from 'pino';
+import { claimSqlite } from '../db/claim';
+import {
+  openExistingStorage,
+  openStorage,
+  requireSqliteFile,
+  type DatabaseAddress,
+} from '../db/storage';
+
+type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
+
+const ROWS_AT_ONCE = 500;
+
+async function copyTable(source: AnyDb, target: AnyDb, table: string): Promise<number> {
+  // A server that has only been started leaves secrets and texts of its own.
+  await target.deleteFrom(table).execute();
+  let [copied, after] = [0, 0];
+  for (;;) {
+    const { rows } = await sql<{ place: number }>`
+      select rowid as place, * from ${sql.table(table)}
+      where rowid > ${after} order by rowid limit ${ROWS_AT_ONCE}`.execute(source);
+    const last = rows.at(-1);
+    if (!last) return copied;
+    await target
+      .insertInto(table)
+      .values(rows.map(({ place, ...row }) => row))
+      .execute();
+    copied += rows.length;
+    after = last.place;
+  }
+}
+
+/** Copies every table, all or nothing, and leaves the SQLite file as it is. Resolves to the count. */
+export async function moveToPostgres(from: DatabaseAddress, url: string): Promise<number> {
+  if (from.kind !== 'sqlite')
+    throw new Error('Run this with DATABASE_URL unset, so that it reads SQLite.');
+  if (!/^postgres(ql)?:\/\//.test(url))
+    throw new Error('Give an address such as postgres://user:password@host/database.');
+  requireSqliteFile(from.file);
+  await using opened = new AsyncDisposableStack();
+  opened.use(claimSqlite(from.file));
+  const log = pino({ level: 'silent' });
+  const keep = ({ db }: { db: unknown }): AnyDb =>
+    opened.adopt(db as AnyDb, (held) => held.destroy());
+  const source = keep(await openExistingStorage(from, log));
+  const target = keep(await openStorage({ kind: 'postgres', url }, log));
+
+  return await target.transaction().execute(async (transaction) => {
+    if (await transaction.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+      throw new Error('That PostgreSQL database already has accounts. Nothing was copied.');
+    }
+    let copied = 0;
+    for (const { name } of await source.introspection.getTables())
+      copied += await copyTable(source, transaction, name);
+    return copied;
+  });
+}
