@@ -7,7 +7,7 @@ const recentCallSchema = z.object({
   partner: cardSchema,
   startedAt: z.number(),
   endedAt: z.number().nullable(),
-  endReason: z.enum(['hangup', 'network', 'report']).nullable(),
+  endReason: z.enum(['hangup', 'network']).nullable(),
 });
 export type RecentCall = z.infer<typeof recentCallSchema>;
 

@@ -33,7 +33,13 @@ export async function recentCalls(
     { columns: ['startedAt', 'own.id'], keyOf: ({ startedAt, id }) => [startedAt, id] },
     cursor,
   );
-  return { items: items.map((row) => ({ ...row, partner: toCard(row) })), next };
+  // Whoever was reported must not learn it here.
+  const calls = items.map(({ endReason, ...row }) => ({
+    ...row,
+    partner: toCard(row),
+    endReason: endReason === 'report' ? ('hangup' as const) : endReason,
+  }));
+  return { items: calls, next };
 }
 
 export async function forgetOldSearches({ db, clock }: Context): Promise<void> {

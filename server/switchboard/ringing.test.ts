@@ -2,20 +2,18 @@ import { MAX_RINGS, RING_MS, RING_WINDOW_MS, TICKET_MS } from '@voicematch/proto
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { issueToken } from '../accounts/sessions';
-import { dropSocket, search, searcher } from '../testing/matchmaking';
-import { seedFriendship } from '../testing/seed';
+import {
+  connectedFriends,
+  connectedMember,
+  dropSocket,
+  search,
+  searcher,
+} from '../testing/matchmaking';
 import { serverForTest } from '../testing/serverForTest';
-
-async function connected(server) {
-  const member = await server.member();
-  return { ...member, socket: await member.connect() };
-}
 
 async function friends(options) {
   const server = await serverForTest(options);
-  const [a, b] = [await connected(server), await connected(server)];
-  await seedFriendship(server.context, a.id, b.id);
-  return { server, a, b };
+  return { server, ...(await connectedFriends(server)) };
 }
 
 const ring = (from, to, fields) =>
@@ -50,7 +48,7 @@ test('a ring pauses the search, and accepting ends it', async () => {
 test('a stranger, a busy friend and an offline friend all read Unavailable', async () => {
   const { server, a, b } = await friends();
   const unavailable = { ok: false, code: 'unavailable', message: 'Unavailable' };
-  expect(await ring(a, await connected(server))).toEqual(unavailable);
+  expect(await ring(a, await connectedMember(server))).toEqual(unavailable);
   await search(b.socket);
   await searcher(server);
   expect(await ring(a, b)).toEqual(unavailable);
@@ -71,9 +69,9 @@ test('crossed rings become one call', async () => {
 test('of two people who answer one invite, one gets Unavailable', async () => {
   const server = await serverForTest();
   const [author, ...callers] = [
-    await connected(server),
-    await connected(server),
-    await connected(server),
+    await connectedMember(server),
+    await connectedMember(server),
+    await connectedMember(server),
   ];
   const post = async (kind) =>
     (await author.request('POST /posts', { kind, text: 'Anyone up?' })).body.id;
