@@ -47,7 +47,7 @@ export function DateField({ label, onChange }: DateFieldProps): ReactElement {
             flex: 1,
             minWidth: 0,
             padding: `0 ${space.sm}px`,
-            font: `${typeScale.body.fontSize}px system-ui, sans-serif`,
+            font: `${typeScale.body.fontSize}px -apple-system, 'Segoe UI', Roboto, sans-serif`,
             color: parts.month ? palette.text : palette.quiet,
             background: palette.screen,
             border: `1px solid ${palette.outline}`,

@@ -13,7 +13,8 @@ markdown.renderer.rules.link_open = (tokens, index, options, _env, renderer) => 
 const STYLE = `
 :root { color-scheme: light dark; --text: #12171b; --ground: #fff; --link: #176cc2; }
 @media (prefers-color-scheme: dark) { :root { --text: #edeff1; --ground: #141618; --link: #6ab4f5; } }
-body { font: 1rem/1.5 system-ui, sans-serif; color: var(--text); background: var(--ground);
+body { font: .9375rem/1.45 -apple-system, 'Segoe UI', Roboto, sans-serif;
+  color: var(--text); background: var(--ground);
   max-width: 40rem; margin: 0 auto; padding: 0 1rem 1rem; overflow-wrap: break-word; }
 h1 { font-size: 1.25rem; } h2 { font-size: 1rem; margin: 1.5rem 0 0; } p, ul { margin: .5rem 0; }
 ul { padding-left: 1.25rem; } a { color: var(--link); }`;

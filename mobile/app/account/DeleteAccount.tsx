@@ -58,7 +58,9 @@ export function DeleteAccount(): ReactElement {
         />
       )}
       <Card>
-        <Text strong>{`Deleting ${user?.username ?? 'your account'} can’t be undone.`}</Text>
+        <Text
+          strong
+        >{`Deleting ${user ? `the account “${user.username}”` : 'your account'} can’t be undone.`}</Text>
         <Text>
           We erase your profile, photo, quiz results, posts, messages and friendships, and sign you
           out everywhere.

@@ -1,0 +1,71 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { serverUrl } from '../../platform/serverUrl';
+import { useNotices, wasRefusedBefore } from '../../stores/notices';
+import { beginSession, useSession } from '../../stores/session';
+import { renderScreen } from '../../testing/renderScreen';
+import { refusal, someMember, stubServer } from '../../testing/stubServer';
+import { AgeAndTerms } from './AgeAndTerms';
+
+async function open(answer?: ReturnType<typeof refusal>) {
+  const operator = { name: 'Example Ltd', contact: 'help@example.com' };
+  const received = stubServer({
+    'GET /me': () => someMember,
+    'GET /terms': () => ({
+      version: 'v1',
+      url: '/legal/terms/v1',
+      summary: ['Be kind.'],
+      operator,
+    }),
+    'GET /terms/:version': () => ({ html: '<h1>Terms</h1>' }),
+    'POST /me/registration': () => answer,
+  });
+  await beginSession({ token: 'token', userId: someMember.user.id });
+  await renderScreen(<AgeAndTerms />);
+  await screen.findByText('Be kind.');
+  return () => received.find(({ route }) => route === 'POST /me/registration')?.body;
+}
+
+async function pick(year: number) {
+  await fireEvent.press(screen.getByRole('button', { name: /Date of birth/ }));
+  await fireEvent(
+    screen.getByTestId('date-picker'),
+    'valueChange',
+    {},
+    new Date(Date.UTC(year, 4, 4)),
+  );
+}
+
+const proceed = () => screen.getByRole('button', { name: 'Continue' });
+
+test('an adult needs the tick, and sends the picked day with the version that was shown', async () => {
+  const sent = await open();
+  await pick(1965);
+  expect(screen.getByText(/^4 May 1965\. You are \d+\./)).toBeOnTheScreen();
+  expect(proceed()).toBeDisabled();
+  await fireEvent.press(screen.getByRole('checkbox'));
+  await fireEvent.press(proceed());
+  await waitFor(() =>
+    expect(sent()).toMatchObject({ birthDate: '1965-05-04', termsVersion: 'v1' }),
+  );
+});
+
+test('a child is signed out without ticking, and the device remembers', async () => {
+  await open(refusal('under_age'));
+  await pick(new Date().getFullYear() - 12);
+  await fireEvent.press(proceed());
+  await waitFor(() => expect(useSession.getState().session).toBeNull());
+  expect(useNotices.getState().underAge).toBe(true);
+  expect(await wasRefusedBefore()).toBe(true);
+});
+
+test('the terms run no scripts, and their links open outside', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await open();
+  const { javaScriptEnabled, onShouldStartLoadWithRequest: mayLoad } =
+    screen.getByLabelText('Terms of use').props;
+  expect(javaScriptEnabled).toBe(false);
+  expect(mayLoad({ url: `${serverUrl}/` })).toBe(true);
+  expect(mayLoad({ url: `${serverUrl}/legal/privacy` })).toBe(false);
+  expect(openURL.mock.calls).toEqual([[`${serverUrl}/legal/privacy`]]);
+});
