@@ -25,6 +25,7 @@ jest.mock('@react-native-community/netinfo', () =>
 // Testing Library would count an icon's glyph as part of its control's name.
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();
