@@ -5,6 +5,7 @@ import {
   REMATCH_MS,
   TICKET_MS,
 } from '@voicematch/protocol';
+import { expectToHear, mediaSummary, watchMedia } from './support/audio';
 import {
   bothCall,
   button,
@@ -30,10 +31,13 @@ const theo = {
   bio: 'Ask me about my sourdough. I dare you.',
 } as const;
 
-test('check 4: two members see each other’s card, both press Call, and the timer runs', async ({
+test('check 4: two members see each other’s card, both press Call, and they hear each other', async ({
   openMember,
 }) => {
-  const [a, b] = [await openMember(juniper), await openMember(theo)];
+  const [a, b] = [
+    await openMember(juniper, { tone: 440, prepare: watchMedia }),
+    await openMember(theo, { tone: 880, prepare: watchMedia }),
+  ];
   await checkScreen(a.page, 'match');
   await b.page.getByRole('radio', { name: 'Choose' }).click();
   await expect(button(b.page, 'Start')).toBeDisabled();
@@ -46,7 +50,13 @@ test('check 4: two members see each other’s card, both press Call, and the tim
   ).toBeVisible();
   await expect(b.page.getByText('You share N · P')).toBeVisible();
   await screenshot(a.page, 'preview');
-  await bothCall(a, b);
+  await button(a.page, 'Call').click();
+  for (const { page } of [a, b])
+    await expect.poll(() => mediaSummary(page)).toMatchObject({ connected: 1, audioPackets: 0 });
+  await button(b.page, 'Call').click();
+  await expectToHear(a.page, 880);
+  await expectToHear(b.page, 440);
+  expect((await mediaSummary(a.page)).route).toEqual(['relay', 'relay']);
 
   for (const { page } of [a, b])
     await expect(page.getByRole('timer')).toHaveText(/^0:(0[2-9]|[1-5]\d)$/);
@@ -54,6 +64,7 @@ test('check 4: two members see each other’s card, both press Call, and the tim
   await expect(b.page.getByText(starter)).toBeVisible();
   await a.page.getByRole('switch', { name: 'Mute' }).click();
   await expect(b.page.getByText('Juniper is muted')).toBeVisible();
+  await expectToHear(b.page, null);
   await checkScreen(a.page, 'call');
 
   await button(a.page, 'Hang up').click();

@@ -15,7 +15,7 @@ export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactEleme
   const create = useCreatePost();
   const { card } = usePalette();
 
-  if (opener.error?.code === 'not_found') {
+  if ([opener, replies].some(({ error }) => error?.code === 'not_found')) {
     return (
       <Screen>
         <EmptyState

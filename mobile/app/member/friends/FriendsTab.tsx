@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
-import { useFriends } from '../../../api/friends';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { refreshFriends, useFriends } from '../../../api/friends';
 import { FriendRow } from '../../../components/friends/FriendRow';
 import { Requests } from '../../../components/friends/Requests';
 import { PagedList, Screen } from '../../../components/ui';
 
 export function FriendsTab(): ReactElement {
+  useFocusEffect(useCallback(() => void refreshFriends(), []));
   return (
     <Screen scroll={false}>
       <PagedList
