@@ -2,8 +2,16 @@ import type { Page } from '@playwright/test';
 import { ERRORS, HOUR, PAGE_SIZE, REMATCH_MS } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { seedFriendship } from '../server/testing/seed';
-import { bothCall, button, checkScreen, expect, meet, openTab, test } from './support';
-import { expectToHear } from './support/audio';
+import {
+  bothCall,
+  button,
+  checkScreen,
+  expect,
+  expectToHear,
+  meet,
+  openTab,
+  test,
+} from './support';
 
 const juniper = { nickname: 'Juniper', type: 'INFP' } as const;
 const theo = { nickname: 'Theo', type: 'ENTP' } as const;
@@ -157,7 +165,7 @@ test('a chat pages back, and with the server gone board and chat stay readable',
   }).toPass({ timeout: 30_000 });
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Line 0');
 
-  await page.routeWebSocket(/./, (line) => line.close());
+  await page.routeWebSocket(/./, (line) => line.send('not a handshake'));
   await page.route('**/*', (route) =>
     route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
   );

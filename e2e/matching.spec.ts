@@ -5,7 +5,7 @@ import {
   REMATCH_MS,
   TICKET_MS,
 } from '@voicematch/protocol';
-import { expectToHear, mediaSummary, watchMedia } from './support/audio';
+
 import {
   bothCall,
   button,
@@ -13,9 +13,12 @@ import {
   expect,
   expectCards,
   expectSearching,
+  expectToHear,
+  mediaSummary,
   meet,
   screenshot,
   test,
+  watchMedia,
 } from './support';
 
 const juniper = {

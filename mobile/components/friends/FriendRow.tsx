@@ -16,19 +16,24 @@ export function FriendRow({ friend }: { friend: Friend }): ReactElement {
   const palette = usePalette();
   const call = useRing(id);
   const swipeable = useRef<SwipeableMethods>(null);
-  const dragged = useRef(false);
+  // A browser ends a drag with a click, which must not open the chat.
+  const drag = useRef({ from: 0, distance: 0 });
   const [asking, setAsking] = useState(false);
   const preview = lastMessage
     ? `${lastMessage.senderId === id ? '' : 'You: '}${lastMessage.text}`
     : 'Say hello';
+
+  function open(): void {
+    if (drag.current.distance < space.lg) navigate('Chat', { userId: id });
+    drag.current.distance = 0;
+  }
 
   return (
     <>
       <Swipeable
         ref={swipeable}
         overshootRight={false}
-        // A browser ends a drag with a click.
-        onSwipeableOpenStartDrag={() => void (dragged.current = true)}
+
         onSwipeableWillOpen={() => setAsking(true)}
         renderRightActions={() => (
           <View aria-hidden style={[styles.behind, { backgroundColor: palette.danger }]}>
@@ -41,8 +46,11 @@ export function FriendRow({ friend }: { friend: Friend }): ReactElement {
             style={styles.open}
             accessibilityActions={[{ name: 'unfriend', label: 'Unfriend' }]}
             onAccessibilityAction={() => setAsking(true)}
-            onPressIn={() => void (dragged.current = false)}
-            onPress={() => dragged.current || navigate('Chat', { userId: id })}
+            onPointerDown={({ nativeEvent }) => void (drag.current.from = nativeEvent.clientX)}
+            onPointerUp={({ nativeEvent }) =>
+              void (drag.current.distance = Math.abs(nativeEvent.clientX - drag.current.from))
+            }
+            onPress={open}
           >
             <Avatar nickname={nickname} url={friend.avatarUrl} online={friend.online} />
             <View style={styles.words}>
@@ -73,7 +81,7 @@ export function FriendRow({ friend }: { friend: Friend }): ReactElement {
         visible={asking}
         onClose={() => {
           setAsking(false);
-          dragged.current = false;
+
           swipeable.current?.close();
         }}
       />

@@ -6,6 +6,7 @@ import { refreshBoard, useThreads } from '../../../api/board';
 import { KindSwitch } from '../../../components/board/KindSwitch';
 import { PostView } from '../../../components/board/PostView';
 import { IconButton, PagedList, Screen } from '../../../components/ui';
+import { space } from '../../../constants';
 import type { TabRoutes } from '../../routes';
 
 const empty = {
@@ -28,6 +29,7 @@ export function ComposeButton({ kind = 'invite' }: { kind?: PostKind }): ReactEl
       icon="create-outline"
       label="New post"
       variant="tinted"
+      style={{ marginRight: space.sm }}
       onPress={() => navigate('Compose', { kind })}
     />
   );
