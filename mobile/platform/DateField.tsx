@@ -1,12 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { EARLIEST_BIRTH_DATE } from '@voicematch/protocol';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { radius, space } from '../constants';
 import { usePalette, useScheme } from '../hooks/usePalette';
 import { dateInWords, today } from '../utils/calendar';
 import type { DateFieldProps } from './DateField.props';
+
+const onAndroid = Platform.OS === 'android';
 
 // The picker deals in instants. Keeping it in UTC makes the picked day the same in every zone.
 const at = (date: string, time: string): Date => new Date(`${date}T${time}Z`);
@@ -16,7 +18,15 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactElem
   const [open, setOpen] = useState(false);
   const { outline } = usePalette();
   const scheme = useScheme();
-  const onAndroid = Platform.OS === 'android';
+  // Android's dialog jumps back to `value` whenever either of these is a new function.
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback(
+    (_event: unknown, picked: Date) => {
+      if (onAndroid) setOpen(false);
+      onChange(picked.toISOString().slice(0, 10));
+    },
+    [onChange],
+  );
 
   return (
     <View style={styles.field}>
@@ -45,11 +55,8 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactElem
           {...(onAndroid
             ? { startOnYearSelection: true }
             : { display: 'spinner', themeVariant: scheme })}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            if (onAndroid) setOpen(false);
-            onChange(picked.toISOString().slice(0, 10));
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </View>
