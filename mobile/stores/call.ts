@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isOwn, type Activity, type ChannelView, type Signal } from '@voicematch/protocol';
 import { create } from 'zustand';
 import { command, tell } from '../api/socket';
@@ -12,7 +13,12 @@ export interface VoiceTrouble {
   gaveUp(): void;
 }
 
+/** Holds the channel of a muted call, so that reloading the app does not unmute it. */
+const MUTED_KEY = 'voicematch.mutedCall';
+
 let engine: CallEngine | null = null;
+/** The microphone stays closed until a rejoined call has its mute back. */
+let muteRestored: Promise<void> | null = null;
 
 /** The preview or call that this device is in. */
 export function channelOf(activity: Activity): ChannelView | null {
@@ -27,8 +33,16 @@ function createEngine(channel: ChannelView, trouble: VoiceTrouble): CallEngine {
     ...trouble,
     send: (signal) => tell('call.signal', { ...signal, channelName }),
     refreshIce: async () => (await command('call.refresh', { channelName })).ice,
-    changed: (status) => useCall.setState(status),
+    changed(status) {
+      useCall.setState(status);
+      if ('muted' in status || 'interrupted' in status) tellMuted();
+    },
   });
+}
+
+async function restoreMute({ channelName, sound }: CallEngine): Promise<void> {
+  const muted = await AsyncStorage.getItem(MUTED_KEY).catch(() => null);
+  if (muted === channelName && engine?.sound === sound) sound.setMuted(true);
 }
 
 export function stopVoice(): void {
@@ -41,16 +55,20 @@ export async function followWithVoice(activity: Activity, trouble: VoiceTrouble)
   const channel = channelOf(activity);
   if (engine?.channelName !== channel?.channelName) stopVoice();
   if (!channel || !isOwn(activity)) return;
-  engine ??= createEngine(channel, trouble);
+  if (!engine) {
+    engine = createEngine(channel, trouble);
+    muteRestored = activity.state === 'in_call' ? restoreMute(engine) : null;
+  }
   if (activity.state === 'previewing') {
     engine.preview(channel);
     if (activity.proposal.saidCall) readyMicrophone(channel.channelName);
   } else if (activity.state === 'in_call') {
     const { partnerReturnsInMs } = activity.call;
-    readyMicrophone(channel.channelName);
+    const { sound } = engine;
+    const opened = muteRestored?.then(() => sound.open()) ?? sound.open();
     const begun = engine.begin(activity.call);
     engine.setPartnerDeadline(partnerReturnsInMs === null ? null : Date.now() + partnerReturnsInMs);
-    await begun;
+    await Promise.all([begun, opened]);
   }
 }
 
@@ -64,7 +82,7 @@ export function hearSignal(signal: Signal): void {
 }
 
 function tellMuted(): void {
-  if (engine) tell('call.mute', { callId: engine.channelName, muted: useCall.getState().muted });
+  if (engine) tell('call.mute', { callId: engine.channelName, muted: engine.sound.silenced });
 }
 
 export function setVoiceOnline(online: boolean): void {
@@ -74,8 +92,9 @@ export function setVoiceOnline(online: boolean): void {
 }
 
 export function setMuted(muted: boolean): void {
-  engine?.sound.setMuted(muted);
-  tellMuted();
+  if (!engine) return;
+  engine.sound.setMuted(muted);
+  AsyncStorage.setItem(MUTED_KEY, muted ? engine.channelName : '').catch(() => {});
 }
 
 export function setSpeaker(speaker: boolean): void {

@@ -7,6 +7,7 @@ interface Description {
 
 class FakeTrack {
   enabled = true;
+  onended: (() => void) | null = null;
 }
 
 class FakeTransceiver {
@@ -61,8 +62,12 @@ export class RTCPeerConnection {
   }
 
   async setRemoteDescription(description: Description): Promise<void> {
+    const offeredSilence = this.localDescription?.sdp.includes('a=inactive');
+    if (description.type === 'answer' && offeredSilence && !description.sdp.includes('a=inactive'))
+      throw new Error('The answer does not fit the offer');
     this.remoteDescription = description;
     this.offered = description.type === 'offer';
+    if (this.connectionState === 'new') this.connectionState = 'connected';
     if (this.transceivers.length === 0) this.addTransceiver('audio', { direction: 'recvonly' });
   }
 
@@ -98,6 +103,7 @@ export const permissions = { request: async (): Promise<boolean> => webrtc.permi
 
 export const mediaDevices = {
   async getUserMedia(): Promise<object> {
+    if (!webrtc.permitted) throw { name: 'SecurityError' };
     const track = new FakeTrack();
     webrtc.tracks.add(track);
     return { getAudioTracks: () => [track], release: () => webrtc.tracks.delete(track) };

@@ -52,6 +52,8 @@ jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
+  requestAudioFocus: jest.fn(async () => 'AUDIOFOCUS_REQUEST_GRANTED'),
+  abandonAudioFocus: jest.fn(),
   startRingtone: jest.fn(),
   stopRingtone: jest.fn(),
 }));

@@ -49,7 +49,7 @@ export class CallEngine {
     this.channelName = channelName;
     this.sound = new Sound(SPEAKER_AT_FIRST, {
       changed: host.changed,
-      opened: () => void this.speak(),
+      opened: () => this.speak(),
       failed: host.microphoneFailed,
     });
     this.negotiator = new Negotiator({
@@ -76,6 +76,7 @@ export class CallEngine {
     const speaking = this.speak();
     if (this.previewed && !call.connectEarly) this.negotiator.connect(call.ice);
     else if (!this.previewed || link?.failed) this.negotiator.repair();
+    else this.negotiator.awaitSound();
     this.timer = setTimeout(() => void this.tick(), TICK_MS / 2);
     this.publish();
     await speaking;

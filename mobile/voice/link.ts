@@ -47,6 +47,10 @@ export class Link {
     return this.broken || this.peer.connectionState === 'failed';
   }
 
+  get connected(): boolean {
+    return this.peer.connectionState === 'connected';
+  }
+
   /** The latest offer has its answer. */
   get settled(): boolean {
     return this.round >= 0 && this.settledRound === this.round;

@@ -65,6 +65,11 @@ export class Negotiator {
     });
   }
 
+  /** A connection that came up during the preview was silent on purpose, so its time starts now. */
+  awaitSound(): void {
+    if (this.link?.connected) this.attemptedAt = Date.now();
+  }
+
   /** Repairs, unless the last attempt may yet succeed. */
   keepTrying(): void {
     const patience = this.awaitingReply || this.link?.failed ? REPLY_MS : ATTEMPT_MS;

@@ -6,14 +6,14 @@ import type { AudioSession, CallStatus, Microphone, MicrophoneProblem } from './
 export interface SoundListener {
   changed(status: Partial<CallStatus>): void;
   /** The microphone is open: for the first time, or again after it was unplugged. */
-  opened(): void;
+  opened(): Promise<void>;
   failed(problem: MicrophoneProblem): void;
 }
 
 /** The microphone, the audio session and the foreground service: taken once, given back once. */
 export class Sound {
   private microphone: Microphone | null = null;
-  private opening = false;
+  private opening: Promise<void> | null = null;
   private session: AudioSession | null = null;
   private releaseService: (() => void) | null = null;
   private muted = false;
@@ -34,10 +34,13 @@ export class Sound {
   }
 
   async open(): Promise<void> {
-    if (this.microphone || this.opening || this.closed) return;
-    this.opening = true;
+    if (this.microphone || this.closed) return;
+    await (this.opening ??= this.acquire());
+  }
+
+  private async acquire(): Promise<void> {
     const result = await openMicrophone();
-    this.opening = false;
+    this.opening = null;
     if (typeof result === 'string') return this.closed ? undefined : this.listener.failed(result);
     if (this.closed) return result.release();
 
@@ -49,7 +52,7 @@ export class Sound {
     };
     // Now, while the member is looking: Android refuses the service once the screen is locked.
     this.releaseService ??= holdCallService();
-    this.listener.opened();
+    await this.listener.opened();
   }
 
   startSession(): void {

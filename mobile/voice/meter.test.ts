@@ -1,0 +1,49 @@
+import { Meter } from './meter';
+
+/** The last of one reading a second; `statsAt` gives the statistics of each. */
+function readFor(seconds: number, statsAt: (second: number) => object[], muted = false) {
+  const meter = new Meter();
+  const readings = Array.from({ length: seconds + 1 }, (_, second) =>
+    meter.read(new Map(statsAt(second).entries()), second * 1000, muted),
+  );
+  return readings.at(-1);
+}
+
+test.each([
+  [50, 0, false],
+  [49, 1, false],
+  [40, 10, true],
+  [2, 1, false],
+])('%i packets a second with %i lost is weak: %s', (received, lost, weak) => {
+  const statsAt = (second) => [
+    { type: 'inbound-rtp', packetsReceived: received * second, packetsLost: lost * second },
+  ];
+  expect(readFor(5, statsAt)).toMatchObject({ weak, alive: true });
+});
+
+test('a slow route is weak, and alive without audio while it answers checks', () => {
+  const pair = { type: 'candidate-pair', nominated: true, currentRoundTripTime: 1 };
+  expect(readFor(2, (second) => [{ ...pair, responsesReceived: second }])).toMatchObject({
+    weak: true,
+    alive: true,
+    hasSound: false,
+  });
+  expect(readFor(2, () => [{ ...pair, responsesReceived: 3 }]).alive).toBe(false);
+});
+
+test('only an unmuted microphone that gives nothing at all is called silent', () => {
+  const source = (totalAudioEnergy) => [{ type: 'media-source', totalAudioEnergy }];
+  expect(readFor(6, () => source(0)).silentMicrophone).toBe(true);
+  expect(readFor(5, () => source(0)).silentMicrophone).toBe(false);
+  expect(readFor(9, () => source(0), true).silentMicrophone).toBe(false);
+  expect(readFor(9, (second) => source(second / 1e6)).silentMicrophone).toBe(false);
+  expect(readFor(9, () => source(undefined)).silentMicrophone).toBe(false);
+});
+
+test.each([
+  [0, 0],
+  [0.1, 0.6],
+  [1, 1],
+])('a level of %d moves the halo to %d', (audioLevel, partnerLevel) => {
+  expect(readFor(0, () => [{ type: 'inbound-rtp', audioLevel }])).toMatchObject({ partnerLevel });
+});
