@@ -98,6 +98,28 @@ test('a call that is ready in mid-negotiation still connects, and survives a rel
   }
 });
 
+test('a second tab takes a muted call over, and the first can take it back', async ({
+  openCallers,
+}) => {
+  const [ada, ben] = await openCallers();
+  await meet(ada, ben);
+  await bothCall(ada, ben);
+  await ada.page.getByRole('switch', { name: 'Mute' }).click();
+
+  const second = await ada.page.context().newPage();
+  await second.goto(ada.page.url());
+  await expect(second.getByRole('switch', { name: 'Mute' })).toBeChecked();
+  await second.getByRole('timer').click();
+  await expectToHear(second, ben.tone);
+  await expectToHear(ben.page, null);
+  expect(await mediaSummary(ada.page)).toMatchObject({ openMicrophones: 0, openPeers: 0 });
+
+  await button(ada.page, 'Use here').click();
+  await ada.page.getByRole('switch', { name: 'Mute', checked: true }).click();
+  await expectToHearEachOther(ada, ben);
+  await expect(button(second, 'Use here')).toBeVisible();
+});
+
 test.describe('with early connection off', () => {
   test.use({ serverOptions: { settings: { earlyConnect: [] } } });
 

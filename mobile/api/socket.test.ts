@@ -54,8 +54,9 @@ test('a change of network dials again at once, and reachability is asked of our 
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({ reachabilityUrl: `${serverUrl}/healthz` }),
   );
-  const [tell] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  for (const type of ['wifi', 'wifi', 'cellular']) tell({ type, isConnected: true, details: {} });
+  const [tell] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  for (const type of ['wifi', 'wifi', 'cellular'])
+    tell({ type, isConnected: true, details: {} } as never);
   expect(dials()).toBe(2);
 });
 
@@ -79,7 +80,7 @@ test('a search is given up after ten seconds offline, but not while the app is a
   fakeSocket.cut();
   await pass(3 * RECONNECT_MS);
   expect(useActivity.getState().activity.state).toBe('searching');
-  expect(fakeSocket.handshakes.at(-1).away).toBe(true);
+  expect(fakeSocket.handshakes.at(-1)?.away).toBe(true);
   await setAppState('active');
   await pass(RECONNECT_MS);
   expect(useActivity.getState().activity).toEqual({ state: 'idle', cause: 'dropped' });
@@ -100,7 +101,7 @@ test.each([
   ['unauthorized', { session: null }],
   ['banned', { sanction: { code: 'banned' } }],
   ['try_again', { session: { token: 'token' }, sanction: null }],
-])('a handshake refused as %s leaves the session as %j', (code, state) => {
+] as const)('a handshake refused as %s leaves the session as %j', (code, state) => {
   fakeSocket.cut({ code, message: 'No.' });
   expect(useSession.getState()).toMatchObject(state);
 });

@@ -26,7 +26,7 @@ if (Platform.OS === 'ios') {
   test('the manifest has all that calls need, and no camera', () => {
     const { manifest } = generated().android.manifest;
     const permissions = (removed: boolean) =>
-      manifest['uses-permission']
+      (manifest['uses-permission'] as { $: Record<string, string> }[])
         .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
         .map(({ $ }) => $['android:name']);
     const named = (names: string[]) => names.map((name) => `android.permission.${name}`);

@@ -37,13 +37,15 @@ export class RTCPeerConnection {
   connectionState = 'new';
   localDescription: Description | null = null;
   remoteDescription: Description | null = null;
-  candidates: unknown[] = [];
+  candidates: { candidate: string }[] = [];
+  onicecandidate: (event: { candidate: object | null }) => void = () => {};
+  onconnectionstatechange = (): void => {};
   restarts = 0;
   readonly transceivers: FakeTransceiver[] = [];
   private offered = false;
   private packets = 0;
 
-  constructor(public configuration: object) {
+  constructor(public configuration: RTCConfiguration) {
     webrtc.peers.push(this);
   }
 
@@ -71,7 +73,7 @@ export class RTCPeerConnection {
     if (this.transceivers.length === 0) this.addTransceiver('audio', { direction: 'recvonly' });
   }
 
-  async addIceCandidate(candidate: unknown): Promise<void> {
+  async addIceCandidate(candidate: { candidate: string }): Promise<void> {
     if (!this.remoteDescription) throw new Error('No remote description');
     this.candidates.push(candidate);
   }
@@ -86,7 +88,7 @@ export class RTCPeerConnection {
     ]);
   }
 
-  setConfiguration(configuration: object): void {
+  setConfiguration(configuration: RTCConfiguration): void {
     this.configuration = configuration;
   }
 

@@ -17,7 +17,7 @@ import {
 
 withLiveApp();
 
-const peer = () => webrtc.peers.at(-1);
+const peer = () => webrtc.peers.at(-1)!;
 const directions = () =>
   sentSignals().flatMap(
     ({ description }) => description?.sdp.match(/(?<=a=)(inactive|sendrecv)/g) ?? [],
@@ -52,8 +52,8 @@ test.each([true, false])(
     await expectLive();
     expect(sentSignals()).toHaveLength(1);
     expect(directions()).toEqual(['inactive']);
-    for (const { sdp } of [sentSignals()[0].description, peer().remoteDescription])
-      expect(sdp).toContain('minptime=10;useinbandfec=1;usedtx=1\r\n');
+    for (const description of [sentSignals()[0]?.description, peer().remoteDescription])
+      expect(description?.sdp).toContain('minptime=10;useinbandfec=1;usedtx=1\r\n');
   },
 );
 
@@ -62,7 +62,7 @@ test('an offer of sound during the preview is answered with silence', async () =
   await decide('call');
   await partnerDescribes('offer', 'sendrecv');
   expect(directions()).toEqual(['inactive']);
-  expect(peer().transceivers[0].sender.track).toBeNull();
+  expect(peer().transceivers[0]?.sender.track).toBeNull();
 });
 
 test.each([true, false])(
@@ -125,7 +125,7 @@ test('candidates are sent as they are found, after an offer that did not wait', 
   const candidate = { candidate: 'found', sdpMid: '0', sdpMLineIndex: 0 };
   peer().onicecandidate({ candidate });
   peer().onicecandidate({ candidate: null });
-  const [{ connection }] = sentSignals();
+  const { connection } = sentSignals()[0]!;
   expect(sentSignals()).toMatchObject([
     { description: { type: 'offer' } },
     { candidate, connection, round: 0 },
@@ -151,6 +151,6 @@ test('a Skip that the call overtakes hangs up unheard', async () => {
   await decide('skip');
   await ready();
   expect(fakeSocket.sentAs('call.hangup')).toEqual([{ callId: 'one' }]);
-  expect(peer().transceivers[0].sender.track).toBeNull();
+  expect(peer().transceivers[0]?.sender.track).toBeNull();
   expect(webrtc.tracks.size).toBe(0);
 });

@@ -4,9 +4,9 @@ import { Meter } from './meter';
 function readFor(seconds: number, statsAt: (second: number) => object[], muted = false) {
   const meter = new Meter();
   const readings = Array.from({ length: seconds + 1 }, (_, second) =>
-    meter.read(new Map(statsAt(second).entries()), second * 1000, muted),
+    meter.read(new Map(Object.entries(statsAt(second))), second * 1000, muted),
   );
-  return readings.at(-1);
+  return readings.at(-1)!;
 }
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
   [40, 10, true],
   [2, 1, false],
 ])('%i packets a second with %i lost is weak: %s', (received, lost, weak) => {
-  const statsAt = (second) => [
+  const statsAt = (second: number) => [
     { type: 'inbound-rtp', packetsReceived: received * second, packetsLost: lost * second },
   ];
   expect(readFor(5, statsAt)).toMatchObject({ weak, alive: true });
@@ -32,7 +32,7 @@ test('a slow route is weak, and alive without audio while it answers checks', ()
 });
 
 test('only an unmuted microphone that gives nothing at all is called silent', () => {
-  const source = (totalAudioEnergy) => [{ type: 'media-source', totalAudioEnergy }];
+  const source = (totalAudioEnergy?: number) => [{ type: 'media-source', totalAudioEnergy }];
   expect(readFor(6, () => source(0)).silentMicrophone).toBe(true);
   expect(readFor(5, () => source(0)).silentMicrophone).toBe(false);
   expect(readFor(9, () => source(0), true).silentMicrophone).toBe(false);

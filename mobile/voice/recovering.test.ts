@@ -74,16 +74,16 @@ test('a lost offer is made again, and a late answer to it is ignored', async () 
   webrtc.flowing = false;
   await pass(7500);
   expect(sentSignals().map(({ round }) => round)).toEqual([0, 1, 2]);
-  const before = webrtc.peers[0].remoteDescription;
+  const before = webrtc.peers[0]!.remoteDescription;
   await partnerDescribes('answer', 'sendrecv', { round: 1 });
-  expect(webrtc.peers[0].remoteDescription).toBe(before);
+  expect(webrtc.peers[0]!.remoteDescription).toBe(before);
   await partnerDescribes('answer', 'sendrecv', { round: 2 });
-  expect(webrtc.peers[0].remoteDescription).not.toBe(before);
+  expect(webrtc.peers[0]!.remoteDescription).not.toBe(before);
 });
 
 test('a failed connection is replaced at once', async () => {
-  webrtc.peers[0].connectionState = 'failed';
-  webrtc.peers[0].onconnectionstatechange();
+  webrtc.peers[0]!.connectionState = 'failed';
+  webrtc.peers[0]!.onconnectionstatechange();
   await pass();
   await partnerDescribes('answer', 'sendrecv');
   await pass(RECONNECT_MS + SILENCE_MS);
@@ -104,7 +104,7 @@ test('a reload rejoins the call muted, with its time, and asks for a new connect
   await partnerDescribes('offer', 'sendrecv', { connection: 'new', round: 0 });
   await pass(200);
   expect(useCall.getState()).toMatchObject({ phase: 'live', muted: true });
-  expect(Date.now() - useCall.getState().liveSince).toBeGreaterThanOrEqual(MINUTE);
+  expect(Date.now() - useCall.getState().liveSince!).toBeGreaterThanOrEqual(MINUTE);
 });
 
 test('the call survives a minute of frozen timers', async () => {
@@ -115,7 +115,7 @@ test('the call survives a minute of frozen timers', async () => {
   expect(useCall.getState()).toMatchObject({ phase: 'live', liveSince });
   expect(fakeSocket.handshakes).toHaveLength(1);
   hangUp();
-  expect(useActivity.getState().lastCall.durationMs).toBe(Date.now() - liveSince);
+  expect(useActivity.getState().lastCall?.durationMs).toBe(Date.now() - liveSince!);
 });
 
 test('Hang up offline ends the call here, and tells the server on its return', async () => {

@@ -68,11 +68,11 @@ test('an unplugged microphone is replaced, still muted', async () => {
   await talk();
   setMuted(true);
   const [first] = webrtc.tracks;
-  first.onended();
+  first?.onended?.();
   await pass();
   const [second] = webrtc.tracks;
   expect(second).not.toBe(first);
-  expect(webrtc.peers[0].transceivers[0].sender.track).toBe(second);
+  expect(webrtc.peers[0]?.transceivers[0]?.sender.track).toBe(second);
   expect(microphonesOn()).toEqual([false]);
 });
 
@@ -84,7 +84,7 @@ test('a speaker chosen early is applied after the start, and the next call begin
   const force = jest.mocked(InCallManager.setForceSpeakerphoneOn).mock;
   expect(force.calls).toEqual([[true]]);
   expect(force.invocationCallOrder[0]).toBeGreaterThan(
-    jest.mocked(InCallManager.start).mock.invocationCallOrder[0],
+    jest.mocked(InCallManager.start).mock.invocationCallOrder[0]!,
   );
 
   await become({ state: 'idle' });

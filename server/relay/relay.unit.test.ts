@@ -31,18 +31,20 @@ async function allocate(port: number, { signedWith = secret, now = Date.now() } 
     ),
   );
   onTestFinished(() => client.close());
-  const ask = (method, argument) =>
-    new Promise((resolve, reject) =>
-      client[method](argument, (error, reply) => (error ? reject(error) : resolve(reply))),
-    );
+  const ask = (method, outcome, argument) =>
+    new Promise((resolve, reject) => {
+      client.getSession().on(`${outcome}:success`, resolve);
+      client.getSession().on(`${outcome}:error`, (_, error) => reject(error));
+      client[method](argument);
+    });
   const XOR_RELAYED_ADDRESS = 0x16;
-  const address = (await ask('allocate', {})).getAttribute(XOR_RELAYED_ADDRESS);
+  const address = (await ask('allocate', 'allocate', {})).getAttribute(XOR_RELAYED_ADDRESS);
   const heard: string[] = [];
   client.on('data', (_, data) => heard.push(Buffer.from(data).toString()));
   return {
     address,
     heard,
-    permit: (peer) => ask('createPermission', peer),
+    permit: (peer) => ask('createPermission', 'create_permission', peer),
     say: (peer, text) => client.send(peer, Buffer.from(text)),
   };
 }
