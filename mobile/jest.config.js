@@ -1,6 +1,10 @@
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Metro reads this source too; the compiled copy hides its worklets from Babel.
+  moduleNameMapper: {
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
 });
