@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HOUR, MINUTE, type ReportDetail } from '@voicematch/protocol';
+import { timeLeftInWords } from '../../../components/safety/reportWords';
+import { renderScreen } from '../../../testing/renderScreen';
+import { refusal, stubServer } from '../../../testing/stubServer';
+import { Blocked } from '../Blocked';
+import { Report } from './Report';
+import { Reports } from './Reports';
+
+const onCall: ReportDetail = {
+  id: 'report-id',
+  targetKind: 'call',
+  reason: 'harassment',
+  evidence: { nickname: 'Theo', bio: '' },
+  createdAt: 0,
+  remainingMs: 3 * HOUR,
+  urgent: true,
+  action: null,
+  note: 'Shouted at me',
+  avatarUrl: null,
+  targetStatus: 'active',
+  refusedBefore: false,
+  earlier: [],
+};
+
+test.each([
+  [24 * HOUR - 1, '23 h left'],
+  [HOUR, '1 h left'],
+  [HOUR - 1, '59 min left'],
+  [-5 * MINUTE, '5 min overdue'],
+  [-30 * HOUR, '30 h overdue'],
+])('%i ms reads “%s”', (ms, words) => expect(timeLeftInWords(ms)).toBe(words));
+
+test('an urgent report is flagged in the queue, and opens', async () => {
+  stubServer({ 'GET /moderation/reports': () => ({ items: [onCall], next: null }) });
+  const navigate = jest.fn();
+  await renderScreen(<Reports navigation={{ navigate } as never} route={{} as never} />);
+  expect(await screen.findByLabelText('Urgent')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByText('3 h left'));
+  expect(navigate).toHaveBeenCalledWith('Report', { id: onCall.id });
+});
+
+test('a call offers nothing to remove, and a verdict that fails can be sent again', async () => {
+  const received = stubServer({
+    'GET /moderation/reports/:id': () => onCall,
+    'POST /moderation/reports/:id/resolve': () => refusal('try_again'),
+  });
+  const goBack = jest.fn();
+  await renderScreen(
+    <Report navigation={{ goBack } as never} route={{ params: { id: onCall.id } } as never} />,
+  );
+  expect(await screen.findByText('Shouted at me')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove content')).toBeNull();
+
+  await fireEvent.press(screen.getByText('Suspend 7 days'));
+  await fireEvent.press(screen.getAllByText('Suspend 7 days').at(-1)!);
+  expect(await screen.findByText(/Please try again/)).toBeOnTheScreen();
+  expect(screen.getByText('Suspend this member?')).toBeOnTheScreen();
+  expect(received.flatMap(({ body }) => body ?? [])).toEqual([{ verdict: 'suspend' }]);
+  expect(goBack).not.toHaveBeenCalled();
+});
+
+test('unblocking asks first, then empties the list', async () => {
+  let items = [{ id: 'theo-id', nickname: 'Theo' }];
+  stubServer({
+    'GET /blocks': () => ({ items, next: null }),
+    'DELETE /blocks/:userId': () => void (items = []),
+  });
+  await renderScreen(<Blocked />);
+  await fireEvent.press(await screen.findByLabelText('Unblock Theo'));
+  expect(screen.getByText('Unblock Theo?')).toBeOnTheScreen();
+  await fireEvent.press(screen.getAllByText('Unblock').at(-1)!);
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
