@@ -1,5 +1,5 @@
 const ENDINGS =
-  'com|net|org|edu|gov|info|biz|xyz|io|gg|ly|tv|app|dev|link|site|online|page|club|co|uk|jp|de|fr|ru|cn|ca|au|nl|br|kr|ee';
+  'com|net|org|edu|gov|info|biz|xyz|io|ai|gg|ly|tv|app|dev|link|site|online|page|club|co|uk|jp|de|fr|ru|cn|ca|au|nl|br|kr|ee';
 /** These are also words, so they count only with a path after them. */
 const WORD_ENDINGS = 'me|us|to|it|in|be|so|is|at';
 const MAILBOXES = 'gmail|hotmail|yahoo|outlook|icloud|protonmail|proton|aol';
@@ -58,9 +58,11 @@ const INNOCENT = new RegExp(
 const COUNTING = '012345678910 109876543210';
 
 function holdsPhoneNumber(text: string): boolean {
-  const inDigits = text.replace(DIGIT_WORD, (word) =>
-    String(Math.max(0, DIGIT_WORDS.indexOf(word))),
-  );
+  const inDigits = text
+    .replace(DIGIT_WORD, (word) => String(Math.max(0, DIGIT_WORDS.indexOf(word))))
+    .replace(/\b[o\d]{3,20}\b/g, (group) =>
+      /\d/.test(group) ? group.replaceAll('o', '0') : group,
+    );
   return (inDigits.match(DIGIT_RUN) ?? []).some((run) => {
     const digits = run.replace(/\D/g, '');
     if (digits.length < 9) return /^[2-9]\d\d-\d{4}$/.test(run) && !run.endsWith('0');

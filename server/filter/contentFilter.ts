@@ -4,7 +4,7 @@ import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'o
 import type { Settings } from '../cli/settings';
 import { Refusal } from '../refusal';
 import { holdsContactDetails } from './contactDetails';
-import { ORDINARY, PHRASES, STEMS, UNSPACED, WORDS } from './wordLists';
+import { ORDINARY, ORDINARY_PHRASES, PHRASES, STEMS, UNSPACED, WORDS } from './wordLists';
 import { flatten, splitCamelCase, wordsOf } from './words';
 
 export interface ContentFilter {
@@ -15,6 +15,7 @@ const anyOf = (patterns: string[]): string => `(?:${patterns.join('|')})`;
 const ordinary = new RegExp(`^${anyOf(ORDINARY)}$`);
 const offensive = new RegExp(`${anyOf(STEMS)}|^${anyOf(WORDS)}(?:e?[sz]|ed|ers?|ing?)?$`);
 const offensivePhrase = new RegExp(` ${anyOf(PHRASES)}(?:e?s|ers?|ing)? `);
+const ordinaryPhrase = new RegExp(` ${anyOf(ORDINARY_PHRASES)}(?= )`, 'g');
 /** Such as 455, $5 or A55, which the matcher would read as letters. */
 const NUMBER = /^.?\d{2,}.?$/;
 const NO_SPACES = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
@@ -54,8 +55,8 @@ export function createContentFilter({
   });
 
   function holdsListedWords(flat: string): boolean {
-    const words = wordsOf(flat);
-    const line = spaced(words);
+    const line = spaced(wordsOf(flat));
+    const words = line.replace(ordinaryPhrase, '').split(' ');
     return (
       words.some((word) => verdicts.memo(word)) ||
       offensivePhrase.test(line) ||

@@ -170,6 +170,7 @@ export const ORDINARY = [
   '.{6,}dick',
   'fu',
   'fagin',
+  'oceanus',
   'feck.*',
   'fuku(ok|sh|ya|da|i).*',
   'negro(s|ni)',
@@ -188,4 +189,18 @@ export const ORDINARY = [
   'scat',
   'chinked',
   'chinking',
+];
+
+/** Names and idioms in which a refused word is harmless. */
+export const ORDINARY_PHRASES = [
+  'cum laude',
+  '(moby|philip k|spotted) dick',
+  '(dick )?van dyke',
+  'maine coons?',
+  '(same|opposite) sex',
+  'sex (education|and the city)',
+  'chinks? (of light|in (the|my|your|his|her|its|our|their) armou?r)',
+  '(blue|coal) tits?',
+  'tit for tat',
+  'spick? and span',
 ];

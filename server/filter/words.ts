@@ -10,11 +10,20 @@ const LOOK_ALIKES: Record<string, string> = {
   '!': 'i',
 };
 
+/** The capitals in a filled box or circle, such as 🅰, which normalisation leaves alone. Each set is 32 apart. */
+const BOXED_LETTER = /[\u{1F150}-\u{1F169}\u{1F170}-\u{1F189}]/gu;
+/** Arabic and Persian digits. The last four bits of each are its value. */
+const OTHER_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
 /** Text as a reader sees it: no accents, width or invisible characters. Case is kept. */
 export function flatten(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F\p{Cf}]|\uFE0F|\u20E3/gu, '')
+    .replace(BOXED_LETTER, (sign) =>
+      String.fromCharCode(65 + (((sign.codePointAt(0) ?? 0) - 0x1f150) % 32)),
+    )
+    .replace(OTHER_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
     .normalize('NFC');
 }
 
