@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addIndex, primary, required, type Schema } from '../columns';
 
 export async function createSafetyTables(schema: Schema): Promise<void> {
@@ -29,6 +30,12 @@ export async function createSafetyTables(schema: Schema): Promise<void> {
     .execute();
   await addIndex(schema, 'reports', ['state', 'createdAt', 'id']);
   await addIndex(schema, 'reports', ['targetUserId', 'createdAt']);
+  await schema
+    .createIndex('reports_with_evidence')
+    .on('reports')
+    .column('resolvedAt')
+    .where(sql.ref('evidence'), 'is not', null)
+    .execute();
 
   await schema
     .createTable('entitlements')
