@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { HOUR, MINUTE } from '@voicematch/protocol';
 import sharp from 'sharp';
-import { readTexts, write } from '../server/testing/social';
+import { seedFriendship } from '../server/testing/seed';
+import { connectedMember, readTexts, say, write } from '../server/testing/social';
 import type { TestMember } from '../server/testing/testServer';
 import { bothCall, button, checkScreen, expect, meet, openTab, test } from './support';
 
@@ -135,6 +136,34 @@ for (const [verdict, notice] of [
     await expect(target.page.getByText(notice)).toBeVisible();
   });
 }
+
+test('on a small phone, a message is reported, and a failed send keeps the form', async ({
+  server,
+  openMember,
+}) => {
+  const theo = await connectedMember(server, 'Theo');
+  const { page, id } = await openMember({}, { context: { viewport: { width: 320, height: 568 } } });
+  await seedFriendship(server.context, id, theo.id);
+  await say(theo, { id }, 'Answer me or else');
+  await openTab(page, 'Friends');
+  await page.getByText('Theo', { exact: true }).click();
+  await page.getByRole('button', { name: /^Answer me or else/ }).click();
+  await button(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await page.getByLabel('Note (optional)').fill('A threat');
+
+  await page.route('**/reports', (route) => route.abort(), { times: 1 });
+  await button(page, 'Send report').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport();
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('A threat');
+  await button(page, 'Send report').click();
+  await expect(page.getByText(/Report sent/)).toBeVisible();
+
+  const moderator = await server.member({ role: 'moderator' });
+  expect((await moderator.request('GET /moderation/reports')).body.items).toMatchObject([
+    { targetKind: 'message', reason: 'harassment', evidence: { text: 'Answer me or else' } },
+  ]);
+});
 
 test('a blocked member is listed, and unblocking brings their posts back', async ({
   server,

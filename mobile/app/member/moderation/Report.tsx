@@ -54,7 +54,7 @@ function Details({ report }: { report: ReportDetail }): ReactElement {
       <View style={styles.heading}>
         <ReportHeading report={report} resolved={action !== null} />
         <Text variant="small" tone="quiet">
-          {targetLabels[targetKind]} reported {when(report.createdAt)}
+          {targetLabels[targetKind]} · reported {when(report.createdAt)}
           {targetKind === 'call' && '. Calls aren’t recorded.'}
         </Text>
       </View>

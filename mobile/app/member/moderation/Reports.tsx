@@ -28,7 +28,7 @@ export function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
       scroll={false}
       header={
         <Text variant="small" tone="quiet">
-          Oldest first. Resolve each report within 24 hours.
+          Oldest first. The target is 24 hours.
         </Text>
       }
     >
