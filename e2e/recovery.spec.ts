@@ -131,3 +131,21 @@ test('the tone survives 20% packet loss, and the call says that it is weak', asy
   for (let again = 0; again < 5; again++) await expectToHearEachOther(ada, ben);
   await expectStatus([ada, ben], 'In a call');
 });
+
+test('a microphone that gives nothing is pointed out, and the call stays up', async ({
+  openCallers,
+}) => {
+  const [ada, ben] = await openCallers();
+  await talk(ada, ben);
+  // As a switch on a headset does, unknown to the app.
+  const setSwitch = (on) =>
+    ada.page.evaluate((enabled) => void (window.media.microphones.at(-1).enabled = enabled), on);
+  const hint = 'No sound is coming from your microphone.';
+  await setSwitch(false);
+  await expectStatus([ada], hint);
+  await expect(ben.page.getByText(hint)).toBeHidden();
+  expect(ben.frames.filter((frame) => frame.includes('"round":1'))).toEqual([]);
+  await setSwitch(true);
+  await expect(ada.page.getByText(hint)).toBeHidden();
+  await expectToHearEachOther(ada, ben);
+});
