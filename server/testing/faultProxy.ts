@@ -20,6 +20,8 @@ export class FaultProxy implements AsyncDisposable {
   lossPercent = 0;
   /** UDP traffic so far, both ways, without IP and UDP headers. */
   readonly relayed = { packets: 0, bytes: 0 };
+  /** Sees each UDP packet as it is handed to the device. */
+  onDelivered?: (packet: Buffer) => void;
   #isCut = false;
   #refusing = false;
   readonly #dice = new Dice(1);
@@ -111,7 +113,10 @@ export class FaultProxy implements AsyncDisposable {
       createSocket('udp4')
         .bind(0, this.targets.from ?? HOST)
         .on('message', (reply) =>
-          this.#passPacket(reply, () => this.#udp.send(reply, device.port, device.address)),
+          this.#passPacket(reply, () => {
+            this.#udp.send(reply, device.port, device.address);
+            this.onDelivered?.(reply);
+          }),
         );
     this.#routes.set(name, route);
     this.#passPacket(packet, () => route.send(packet, this.targets.turnPort, HOST));
