@@ -22,7 +22,9 @@ export async function watchMedia(page: Page, turnUrl?: string): Promise<void> {
       url
         ? {
             ...settings,
-            iceServers: settings?.iceServers?.map((server) => ({ ...server, urls: url })),
+            iceServers: settings?.iceServers
+              ?.filter(({ username }) => username)
+              .map((server) => ({ ...server, urls: url })),
           }
         : settings;
     window.RTCPeerConnection = class extends RTCPeerConnection {
