@@ -1,5 +1,5 @@
 import type { Message } from '@voicematch/protocol';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
@@ -9,10 +9,11 @@ import { Text, Touchable } from '../ui';
 interface Props {
   message: Message;
   /** Given for the friend's messages, which can be reported. */
-  onOptions?: () => void;
+  onOptions?: (messageId: string) => void;
 }
 
-export function Bubble({ message, onOptions }: Props): ReactElement {
+/** Memoised, because a list draws all of its rows again whenever a page arrives. */
+export const Bubble = memo(function Bubble({ message, onOptions }: Props): ReactElement {
   const palette = usePalette();
   const words = (
     <>
@@ -29,13 +30,13 @@ export function Bubble({ message, onOptions }: Props): ReactElement {
   return (
     <Touchable
       accessibilityHint="Block or report"
-      onPress={onOptions}
+      onPress={() => onOptions(message.id)}
       style={[styles.bubble, styles.theirs, { backgroundColor: palette.card }]}
     >
       {words}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bubble: {

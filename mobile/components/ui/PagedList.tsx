@@ -83,6 +83,8 @@ export function PagedList<Item>({
             data={data}
             renderItem={({ item, index }) => renderItem(item, index)}
             tabIndex={pulls ? undefined : 0}
+            // In screens. The default of 21 keeps hundreds of rows mounted.
+            windowSize={7}
             keyboardShouldPersistTaps="handled"
             refreshing={refreshing}
             onRefresh={refreshable && pulls ? refresh : undefined}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { LENGTHS } from '@voicematch/protocol';
-import { use, useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { use, useCallback, useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { markRead, messageKey, useChatSender, useMessages } from '../../../api/chat';
 import { useFriend } from '../../../api/friends';
 import { Bubble } from '../../../components/chat/Bubble';
@@ -26,6 +26,12 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
   const send = useChatSender(userId);
   const inSight = useInSight();
   const newest = messages.data?.pages[0]?.items.find(({ senderId }) => senderId === userId)?.sentAt;
+
+  const openOptions = useCallback(
+    (id: string) =>
+      friend && openMemberSheet('menu', { partner: friend, content: { kind: 'message', id } }),
+    [friend],
+  );
 
   useEffect(() => {
     if (inSight && newest) markRead(userId, newest);
@@ -62,16 +68,7 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
         renderItem={(message) => (
           <Bubble
             message={message}
-            onOptions={
-              message.senderId === userId
-                ? () =>
-                    friend &&
-                    openMemberSheet('menu', {
-                      partner: friend,
-                      content: { kind: 'message', id: message.id },
-                    })
-                : undefined
-            }
+            onOptions={message.senderId === userId ? openOptions : undefined}
           />
         )}
       />
