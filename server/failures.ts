@@ -19,9 +19,9 @@ export function checked<Schema extends z.ZodType>(
 
 /** SQLite's and PostgreSQL's words for a full disk, a lock, a shutdown or a lost connection. */
 const PASSING_CODE =
-  /^(SQLITE_(FULL|IOERR|BUSY)|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)|08|40|53|57P)/;
+  /^(SQLITE_(FULL|IOERR|BUSY)|E(CONN|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)|08|25006|25P03|40|53|57P)/;
 const PASSING_MESSAGE =
-  /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout (exceeded|expired)|Client .* is not queryable)/;
 
 function willPass(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

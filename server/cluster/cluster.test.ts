@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { churn, startFleet } from '../testing/fleet';
 import { search } from '../testing/matchmaking';
@@ -112,26 +111,46 @@ describe.runIf(onPostgres)('three servers', { timeout: 120_000 }, () => {
       .toMatchObject({ call: { partnerReturnsInMs: expect.any(Number) } });
   });
 
-  test('a database outage gives clear errors, and heals by itself', async () => {
+  test('a ban stored by a server that dies before it can tell still closes the socket', async () => {
     await using fleet = await startFleet();
-    const members = [await fleet.member(0), await fleet.member(1)];
-    fleet.databaseLink.refuse();
-    for (const route of ['GET /healthz', 'GET /me']) {
-      expect(await requestAt(fleet.servers[2].url, route, members[0])).toMatchObject({
-        status: 503,
-        body: { code: 'try_again' },
-      });
-    }
-    expect(await Promise.all(members.map(({ socket }) => search(socket)))).toMatchObject([
-      { code: 'try_again' },
-      { code: 'try_again' },
-    ]);
-
-    fleet.databaseLink.restore();
-    // Servers that find they have missed messages make their members reconnect, as the app does.
-    const meet = () =>
-      Promise.race([callAcross(fleet, 1, 2).then(() => true), sleep(10_000)]).catch(() => false);
-    await expect.poll(meet, { timeout: 60_000 }).toBe(true);
-    expect((await requestAt(fleet.servers[0].url, 'GET /healthz')).status).toBe(200);
+    const [a] = await callAcross(fleet, 1, 2);
+    await fleet.seeding.db
+      .updateTable('users')
+      .set({ status: 'banned' })
+      .where('id', '=', a.id)
+      .execute();
+    await fleet.servers[0].stop('SIGKILL');
+    expect(await a.socket.next('session.ended')).toEqual({ cause: 'revoked' });
   });
+
+  test.each(['refuse', 'cut'])(
+    'a database outage (%s) gives clear errors, ends no call, and heals',
+    async (fault) => {
+      await using fleet = await startFleet();
+      const [a, b, callId] = await callAcross(fleet, 1, 2);
+      const members = [await fleet.member(0), await fleet.member(1)];
+      const signedOut = await fleet.member(2);
+      fleet.databaseLink[fault]();
+      await fleet.seeding.db.deleteFrom('sessions').where('userId', '=', signedOut.id).execute();
+      const unavailable = { status: 503, body: { code: 'try_again' } };
+      expect(
+        await Promise.all([
+          ...['GET /healthz', 'GET /me'].map((route) => requestAt(fleet.servers[2].url, route, a)),
+          ...members.map(({ socket }) => search(socket, { types: ['ESTJ'] })),
+        ]),
+      ).toMatchObject([unavailable, unavailable, { code: 'try_again' }, { code: 'try_again' }]);
+
+      fleet.databaseLink.restore();
+      expect(await signedOut.socket.next('session.ended')).toEqual({ cause: 'revoked' });
+      for (const { socket } of [a, b]) {
+        await expect
+          .poll(() => socket.send('call.refresh', { channelName: callId }), { timeout: 60_000 })
+          .toMatchObject({ ok: true });
+      }
+      await expectSignalsInOrder(a, b, callId);
+      await expect
+        .poll(() => requestAt(fleet.servers[0].url, 'GET /healthz'), { timeout: 60_000 })
+        .toMatchObject({ status: 200 });
+    },
+  );
 });

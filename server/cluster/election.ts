@@ -1,11 +1,11 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { openPool } from '../db/postgres';
+import { limitWaiting, openPool } from '../db/postgres';
 import type { Db } from '../db/tables';
 import { HEARTBEAT_MS } from './messages';
 
-const LOCK = 0x766f6963;
+export const LEADER_LOCK = 0x766f6963;
 const RETRY_MS = 100;
 /** PostgreSQL ends the session of a leader that is silent for this long, which frees the lock. */
 const FROZEN_MS = 2000;
@@ -22,35 +22,37 @@ function openSession(url: string, log: Logger): Db {
   const pool = openPool(url, log, {
     max: 1,
     idleTimeoutMillis: 0,
-    query_timeout: 10_000,
-    options: `-c idle_session_timeout=${FROZEN_MS} -c idle_in_transaction_session_timeout=${FROZEN_MS}`,
+    idle_in_transaction_session_timeout: FROZEN_MS,
+    options: `-c idle_session_timeout=${FROZEN_MS} -c tcp_user_timeout=${FROZEN_MS}`,
     verify(_, done) {
       done(used ? new Error('The connection that held the lock is lost.') : undefined);
       used = true;
     },
   });
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool: limitWaiting(pool) }) });
 }
 
 /**
  * Competes for the advisory lock until aborted. Each time that it wins, `begin` is given the
- * connection that holds the lock, and the reign that it returns is ended when that is lost.
+ * connection that holds the lock and a new term, and the reign that it returns is ended when that is lost.
  */
 export async function campaign(
   url: string,
   log: Logger,
-  begin: (db: Db) => Reign,
+  begin: (db: Db, term: number) => Reign,
   signal: AbortSignal,
 ): Promise<void> {
   const pause = (ms: number): Promise<void> => sleep(ms, undefined, { signal });
   while (!signal.aborted) {
     const db = openSession(url, log);
-    const tryLock = sql<{ won: boolean }>`select pg_try_advisory_lock(${LOCK}) as won`;
+    const tryLock = sql<{ term: number | null }>`
+      select case when pg_try_advisory_lock(${LEADER_LOCK}) then txid_current() end as term`;
     let reign: Reign | undefined;
     try {
-      while (!(await tryLock.execute(db)).rows[0]?.won) await pause(RETRY_MS);
+      let term;
+      while (!(term = (await tryLock.execute(db)).rows[0]?.term)) await pause(RETRY_MS);
       log.info('this server now runs the switchboard');
-      for (reign = begin(db); ; reign.confirmed()) {
+      for (reign = begin(db, term); ; reign.confirmed()) {
         await pause(HEARTBEAT_MS);
         await sql`select 1`.execute(db);
       }

@@ -1,3 +1,5 @@
+import type pg from 'pg';
+import { limitWaiting } from '../db/postgres';
 import type { Db } from '../db/tables';
 import type { Letter } from '../socket/letters';
 import type { SocketServer } from '../socket/memberSocket';
@@ -6,12 +8,14 @@ import { rulesFrom, sendVia, type Exchange, type ExchangeParts } from '../switch
 import { FAILED } from '../switchboard/runner';
 import { Bus } from './bus';
 import { campaign, type Reign } from './election';
+import { Healer } from './healer';
 import { Leader } from './leader';
 import { HEARTBEAT_MS, type Message } from './messages';
 import { Uplink } from './uplink';
 
 interface ClusterParts extends ExchangeParts {
   io: SocketServer;
+  pool?: pg.Pool;
   url: string;
   serverId: string;
 }
@@ -20,42 +24,74 @@ interface ClusterParts extends ExchangeParts {
 export async function openClusterExchange(parts: ClusterParts): Promise<Exchange> {
   const { hub, url, serverId, log } = parts;
   let leader: Leader | null = null;
+  /** The latest leader heard of, which may be this server. */
+  let latest = { serverId: '', term: 0 };
+  const healer = new Healer(parts);
+  if (parts.pool) limitWaiting(parts.pool);
 
   const publish = (message: Message): void => bus.publish(message);
   const uplink = new Uplink(publish, () => hub.rollCall(serverId));
   const bus = new Bus<Message>(parts, {
     received(message, from) {
+      if (message.type === 'leaving') {
+        bus.forget(from);
+        return partWith(from);
+      }
+      // A leader that thaws may still say things before it learns that it was replaced.
+      if ('term' in message && message.term && message.term < latest.term) return;
       leader?.receive(message, from);
-      if (message.type === 'lead' && !leader)
-        uplink.follow(message.term, message.known.includes(serverId));
+      if (message.type === 'lead') {
+        latest = { serverId: from, term: message.term };
+        if (!leader) uplink.follow(message.term, message.known.includes(serverId));
+      }
       if (message.type === 'outcome' && message.to === serverId)
         uplink.answer(message.id, message.outcome);
-      if (message.type === 'letters' && (!message.term || message.term === uplink.term))
-        hub.deliver(message.letters);
+      if (message.type === 'letters') hub.deliver(message.letters);
     },
     missed(from) {
-      log.warn('messages from another server were lost, so members are made to reconnect');
       leader?.missed(from);
-      uplink.term = null;
-      // What was lost may be a chat message or a ban. Reconnecting checks the token and catches up.
-      hub.dropAll();
+      if (from === latest.serverId) uplink.term = null;
+      healer.heal();
+    },
+    silent(from) {
+      log.warn({ serverId: from }, 'another server has gone silent');
+      partWith(from);
+      // It may have stored a ban or a message, and not lived to tell.
+      healer.heal();
     },
   });
 
-  function post(letters: Letter[], term?: string): void {
+  function partWith(other: string): void {
+    leader?.lose(other);
+    if (other !== latest.serverId) return;
+    uplink.term = null;
+    // A database that was restored counts its terms from lower down.
+    latest = { serverId: '', term: 0 };
+  }
+
+  function post(letters: Letter[], term?: number): void {
     const onward = letters.filter(({ to }) => !hub.holdsSocket(to));
     hub.deliver(letters);
     if (onward.length > 0) publish({ type: 'letters', term, letters: onward });
   }
 
-  function lead(db: Db): Reign {
-    const own = (leader = new Leader({ ...parts, db, rules: rulesFrom(parts), post, publish }));
+  function lead(db: Db, term: number): Reign {
+    latest = { serverId, term };
+    const own = (leader = new Leader({
+      ...parts,
+      db,
+      term,
+      rules: rulesFrom(parts),
+      post,
+      publish,
+    }));
     for (const command of hub.rollCall(serverId)) void own.run(command);
     uplink.handOver((command) => own.run(command));
     return {
       confirmed: () => own.beat(),
       end() {
         leader = null;
+        if (latest.serverId === serverId) partWith(serverId);
         return own.stop();
       },
     };
@@ -63,7 +99,10 @@ export async function openClusterExchange(parts: ClusterParts): Promise<Exchange
 
   const stopping = new AbortController();
   const campaigning = campaign(url, log, lead, stopping.signal);
-  const heartbeat = setInterval(() => leader || publish({ type: 'alive' }), HEARTBEAT_MS);
+  const heartbeat = setInterval(() => {
+    publish({ type: 'alive' });
+    bus.countSilence();
+  }, HEARTBEAT_MS);
   const run = async (command: Command): Promise<Outcome> =>
     stopping.signal.aborted ? FAILED : (leader ?? uplink).run(command);
   await run({ kind: 'tick' });
@@ -75,7 +114,9 @@ export async function openClusterExchange(parts: ClusterParts): Promise<Exchange
       clearInterval(heartbeat);
       await campaigning;
       uplink.handOver(run);
+      publish({ type: 'leaving' });
       await bus.close();
+      await healer.stop();
     },
   };
 }

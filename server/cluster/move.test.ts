@@ -25,6 +25,8 @@ test.runIf(onPostgres)('one command moves a SQLite database to PostgreSQL, once'
   const server = await serverForTest();
   const move = () =>
     runCommand(['move-to-postgres', server.database.env.DATABASE_URL], { env: sqlite.env });
+  expect(await move()).toMatchObject({ code: 1, stderr: expect.stringContaining('Stop it first') });
+  await server.running.close();
   expect(await move()).toMatchObject({
     code: 0,
     stdout: expect.stringMatching(/^Copied 12\d\d rows/),

@@ -7,6 +7,7 @@ import {
   requireSqliteFile,
   type DatabaseAddress,
 } from '../db/storage';
+import { LEADER_LOCK } from './election';
 
 type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
 
@@ -50,9 +51,15 @@ export async function moveToPostgres(from: DatabaseAddress, url: string): Promis
     if (await transaction.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
       throw new Error('That PostgreSQL database already has accounts. Nothing was copied.');
     }
+    // A running server would go on with the secrets that the copy replaces.
+    const free = sql<{ free: boolean }>`select pg_try_advisory_xact_lock(${LEADER_LOCK}) as free`;
+    if (!(await free.execute(transaction)).rows[0]?.free) {
+      throw new Error('A server is running on that PostgreSQL database. Stop it first.');
+    }
     let copied = 0;
     for (const { name } of await source.introspection.getTables())
       copied += await copyTable(source, transaction, name);
+    await sql`analyze`.execute(transaction);
     return copied;
   });
 }

@@ -14,6 +14,10 @@ export class Hub {
     return this.#byMember.get(userId) ?? [];
   }
 
+  all(): MemberSocket[] {
+    return [...this.#byMember.values()].flat();
+  }
+
   add(socket: MemberSocket): void {
     const { userId } = socket.data.caller;
     this.#byMember.set(userId, [...this.socketsOf(userId), socket]);
@@ -47,7 +51,7 @@ export class Hub {
 
   /** The commands that tell a switchboard exactly who is connected here. */
   rollCall(serverId: string): Command[] {
-    const sockets = [...this.#byMember.values()].flat();
+    const sockets = this.all();
     return [
       ...sockets.map(({ data }): Command => ({
         kind: 'connect',
@@ -56,11 +60,6 @@ export class Hub {
       })),
       { kind: 'serverLost', serverId, except: sockets.map(({ id }) => id) },
     ];
-  }
-
-  /** Closes every connection in a way that makes its client reconnect. */
-  dropAll(): void {
-    for (const socket of [...this.#byMember.values()].flat()) socket.conn.close();
   }
 
   #handOver(socket: MemberSocket, { event, payload }: Letter): void {

@@ -15,6 +15,8 @@ export interface RunnerParts extends Pick<
   'db' | 'clock' | 'log' | 'legal' | 'happenings' | 'post'
 > {
   rules: Rules;
+  /** Rejects if another server has taken over. A commit shows that too, but not every batch writes. */
+  confirm?(): Promise<unknown>;
 }
 
 interface Job {
@@ -86,7 +88,7 @@ export class Runner {
     if (userIds.length > 0) learn(board, await this.#read(userIds, ticketIds), clock.now());
     const outcomes = commands.map((command) => step(board, command, clock.now()));
     const output = flush(board);
-    await commit(db, rowsOf(output));
+    if (!(await commit(db, rowsOf(output)))) await this.parts.confirm?.();
 
     if (output.letters.length > 0) post(output.letters);
     jobs.forEach(({ finish }, index) => finish(outcomes[index] as Outcome));

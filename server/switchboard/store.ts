@@ -31,13 +31,14 @@ async function upsert(db: Db, table: keyof Rows, rows: Rows[keyof Rows][number][
   }
 }
 
-/** Writes a batch's rows, all or none. */
-export async function commit(db: Db, rows: Rows): Promise<void> {
+/** Writes a batch's rows, all or none. Resolves to whether there were any. */
+export async function commit(db: Db, rows: Rows): Promise<boolean> {
   const tables = (Object.keys(rows) as (keyof Rows)[]).filter((table) => rows[table].length > 0);
-  if (tables.length === 0) return;
+  if (tables.length === 0) return false;
   await db.transaction().execute(async (transaction) => {
     for (const table of tables) await upsert(transaction, table, rows[table]);
   });
+  return true;
 }
 
 export async function readLiveRows(db: Db): Promise<LiveRows> {

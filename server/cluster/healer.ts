@@ -1,0 +1,57 @@
+import { SECOND } from '@voicematch/protocol';
+import { admit } from '../accounts/gate';
+import { findCaller } from '../accounts/sessions';
+import { Refusal } from '../refusal';
+import type { MemberSocket } from '../socket/memberSocket';
+import type { ExchangeParts } from '../switchboard/exchange';
+
+/**
+ * Makes up for letters that may never have come. It checks each socket's token again, and has the
+ * apps fetch their lists and chats. Taking one socket at a time spreads that load.
+ */
+export class Healer {
+  #due = false;
+  #working: Promise<void> | null = null;
+  #retry: NodeJS.Timeout | undefined;
+  #stopped = false;
+
+  constructor(private readonly parts: ExchangeParts) {}
+
+  heal(): void {
+    // Has handshakes under way check their tokens once more.
+    this.parts.hub.revocations++;
+    this.#due = true;
+    this.#working ??= this.#work().finally(() => (this.#working = null));
+  }
+
+  async stop(): Promise<void> {
+    this.#stopped = true;
+    await this.#working;
+    clearTimeout(this.#retry);
+  }
+
+  async #work(): Promise<void> {
+    try {
+      do {
+        await new Promise(setImmediate);
+        this.#due = false;
+        for (const socket of this.parts.hub.all()) if (!this.#stopped) await this.#check(socket);
+      } while (this.#due);
+    } catch {
+      clearTimeout(this.#retry);
+      this.#retry = setTimeout(() => this.heal(), SECOND);
+    }
+  }
+
+  async #check({ id, data }: MemberSocket): Promise<void> {
+    const { parts } = this;
+    const to = { userId: data.caller.userId, socketId: id };
+    try {
+      admit(parts, await findCaller(parts, data.token), 'member');
+      parts.hub.deliver([{ to, event: 'friends.changed', payload: {} }]);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      parts.hub.deliver([{ to, event: 'session.ended', payload: { cause: 'revoked' } }]);
+    }
+  }
+}
