@@ -9,6 +9,11 @@ import { queryClient } from '../api/queryClient';
 import { onConnected, onServerEvent } from '../api/socket';
 import { showToast } from '../components/ui';
 
+function catchUp(): void {
+  void refreshFriends();
+  void queryClient.invalidateQueries({ queryKey: ['chat'] });
+}
+
 /** Keeps the lists in step with the server's events. */
 export function useServerNews(): void {
   const ownId = useMe().user.id;
@@ -16,10 +21,7 @@ export function useServerNews(): void {
   useEffect(() => {
     const unsubscribes = [
       // Whatever happened before the socket opened was not announced.
-      onConnected(() => {
-        void refreshFriends();
-        void queryClient.invalidateQueries({ queryKey: ['chat'] });
-      }),
+      onConnected(catchUp),
       onServerEvent('message.new', ({ toId, from, ...message }) => {
         addMessage(from.id === ownId ? toId : from.id, message);
         void refreshFriends();
@@ -30,7 +32,7 @@ export function useServerNews(): void {
         showToast('A new report is waiting');
       }),
       onServerEvent('friends.changed', () => {
-        void refreshFriends();
+        catchUp();
         void refreshBoard();
       }),
       onServerEvent('presence.changed', refreshFriends),
