@@ -79,13 +79,12 @@ export async function listReplies(
 
 /** Whether both have a visible post in one visible thread. */
 export async function shareThread(db: Db, a: string, b: string): Promise<boolean> {
+  const threadsOf = (userId: string): RawBuilder<unknown> => sql`
+    select coalesce("parentId", id) as id from posts
+    where "authorId" = ${userId} and state = 'visible'`;
   const { rows } = await sql`
-    select 1 from posts as own cross join posts as opener
-    where own."authorId" = ${a} and own.state = 'visible'
-      and opener.id = coalesce(own."parentId", own.id) and opener.state = 'visible'
-      and (opener."authorId" = ${b} or exists (
-        select 1 from posts where "authorId" = ${b} and state = 'visible' and "parentId" = opener.id
-      ))
+    select 1 from (${threadsOf(a)} intersect ${threadsOf(b)}) as shared
+    where (select state from posts where posts.id = shared.id) = 'visible'
     limit 1`.execute(db);
   return rows.length > 0;
 }

@@ -1,5 +1,5 @@
 import type { Message, Page } from '@voicematch/protocol';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { readPage } from '../db/paging';
 import type { Db, Tables } from '../db/tables';
 import { conversationOf } from '../friends/pair';
@@ -24,12 +24,27 @@ export function listMessages(
   );
 }
 
-export function newestMessage(db: Db, a: string, b: string): Promise<Message | undefined> {
-  return delivered(db)
-    .where('conversationId', '=', conversationOf(a, b))
-    .orderBy('sentAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+/** The newest message of each of a member's chats, by friend, in one round trip. */
+export async function newestMessages(
+  db: Db,
+  userId: string,
+  friendIds: string[],
+): Promise<Map<string, Message>> {
+  const seeks = friendIds.map((friendId) =>
+    db
+      .selectFrom(
+        delivered(db)
+          .select(sql<string>`cast(${friendId} as text)`.as('friendId'))
+          .where('conversationId', '=', conversationOf(userId, friendId))
+          .orderBy('sentAt', 'desc')
+          .limit(1)
+          .as('newest'),
+      )
+      .selectAll(),
+  );
+  const [first, ...rest] = seeks;
+  const rows = first ? await first.unionAll(rest).execute() : [];
+  return new Map(rows.map(({ friendId, ...message }) => [friendId, message]));
 }
 
 /** The message with this id that someone sent to the reader, even if they are friends no more. */

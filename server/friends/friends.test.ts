@@ -130,6 +130,7 @@ test('friends are paged, with the latest chat first and banned members left out'
   const { db } = server.context;
   await db.updateTable('users').set({ status: 'banned' }).where('id', '=', last).execute();
   server.clock.advance(1);
+  await say(ada, ben, 'Hi');
   await say(ben, ada, 'Hello');
 
   const first = (await ada.request('GET /friends')).body;

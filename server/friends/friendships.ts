@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { newestMessage } from '../chat/messages';
+import { newestMessages } from '../chat/messages';
 import { lockMembers } from '../db/lockMembers';
 import type { Db } from '../db/tables';
 import type { Letter } from '../socket/letters';
@@ -27,7 +27,7 @@ export async function areFriends(db: Db, a: string, b: string): Promise<boolean>
 
 /** Call with both members locked. Messages from an earlier friendship come back as read. */
 export async function beginFriendship(db: Db, a: string, b: string, now: number): Promise<void> {
-  const lastMessageAt = (await newestMessage(db, a, b))?.sentAt ?? 0;
+  const lastMessageAt = (await newestMessages(db, a, [b])).get(b)?.sentAt ?? 0;
   const marks = { lastMessageAt, readByLow: lastMessageAt, readByHigh: lastMessageAt };
   await db
     .insertInto('friendships')

@@ -1,6 +1,6 @@
 import type { Friend, Page } from '@voicematch/protocol';
 import { sql, type AliasedRawBuilder } from 'kysely';
-import { newestMessage } from '../chat/messages';
+import { newestMessages } from '../chat/messages';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
 import type { Db } from '../db/tables';
@@ -30,11 +30,12 @@ function sidesOf(userId: string): AliasedRawBuilder<Side, 'own'> {
   )`.as('own');
 }
 
-/** The `||` keeps the planner off the index of senders, which would read all that a friend wrote. */
-const HAS_UNREAD = sql<boolean>`(own."lastMessageAt" > own."readAt" and exists (
-  select 1 from messages
+/** The newest message is the friend's, and past the read mark. That takes one seek in the index. */
+const HAS_UNREAD = sql<boolean>`(own."lastMessageAt" > own."readAt" and own."friendId" = (
+  select "senderId" from messages
   where messages."conversationId" = own."conversationId" and state = 'sent'
-    and "sentAt" > own."readAt" and messages."senderId" || '' = own."friendId"
+    and "sentAt" > own."readAt"
+  order by "sentAt" desc limit 1
 ))`;
 
 /** The page of friends after `cursor`, or with `only` just that friend. */
@@ -46,7 +47,7 @@ export async function listFriends(
   let query = db
     .selectFrom(sidesOf(userId))
     .innerJoin('profiles', 'profiles.userId', 'friendId')
-    .select(['activeAt', 'lastMessageAt', HAS_UNREAD.as('unread'), ...CARD_COLUMNS]);
+    .select(['activeAt', HAS_UNREAD.as('unread'), ...CARD_COLUMNS]);
   if (only) query = query.where('friendId', '=', only);
   const { items, next } = await readPage(
     query,
@@ -55,16 +56,13 @@ export async function listFriends(
   );
   const userIds = items.map((row) => row.userId);
   const { online } = await switchboard.send({ kind: 'whoIsOnline', userIds });
-  const friends: Friend[] = [];
-  for (const row of items) {
-    const last = row.lastMessageAt > 0 ? await newestMessage(db, userId, row.userId) : undefined;
-    friends.push({
-      ...toCard(row),
-      online: online.includes(row.userId),
-      unread: Boolean(row.unread),
-      lastMessage: last ?? null,
-    });
-  }
+  const newest = await newestMessages(db, userId, userIds);
+  const friends = items.map((row) => ({
+    ...toCard(row),
+    online: online.includes(row.userId),
+    unread: Boolean(row.unread),
+    lastMessage: newest.get(row.userId) ?? null,
+  }));
   return { items: friends, next };
 }
 

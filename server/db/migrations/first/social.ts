@@ -26,7 +26,7 @@ export async function createSocialTables(schema: Schema): Promise<void> {
     .columns(['parentId', 'state', 'createdAt', 'id'])
     .where('parentId', 'is not', null)
     .execute();
-  await addIndex(schema, 'posts', ['authorId', 'state', 'parentId']);
+  await addIndex(schema, 'posts', ['authorId', 'state', 'parentId', 'id']);
 
   await schema
     .createTable('friendRequests')
