@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { connectedMember } from '../server/testing/matchmaking';
 import { seedFriendship } from '../server/testing/seed';
-import { connectedMember, say } from '../server/testing/social';
+import { say } from '../server/testing/social';
 import { button, checkScreen, expect, openTab, test } from './support';
 
 declare global {
@@ -33,7 +34,7 @@ async function openSettings(page: Page) {
 test('a message raises a notification that opens its chat', async ({ server, openMember }) => {
   const context = { permissions: ['notifications'] };
   const { page, ...ada } = await openMember({}, { context, prepare: watchNotifications });
-  const ben = await connectedMember(server, 'Ben');
+  const ben = await connectedMember(server, { nickname: 'Ben' });
   await seedFriendship(server.context, ada.id, ben.id);
   await openSettings(page);
   await expect(page.getByRole('checkbox', { name: 'Messages' })).toBeChecked();

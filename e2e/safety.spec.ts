@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { HOUR, MINUTE } from '@voicematch/protocol';
 import sharp from 'sharp';
+import { connectedMember } from '../server/testing/matchmaking';
 import { seedFriendship } from '../server/testing/seed';
-import { connectedMember, readTexts, say, write } from '../server/testing/social';
+import { readTexts, say, write } from '../server/testing/social';
 import type { TestMember } from '../server/testing/testServer';
 import { bothCall, button, checkScreen, expect, meet, openTab, test } from './support';
 
@@ -141,7 +142,7 @@ test('on a small phone, a message is reported, and a failed send keeps the form'
   server,
   openMember,
 }) => {
-  const theo = await connectedMember(server, 'Theo');
+  const theo = await connectedMember(server, { nickname: 'Theo' });
   const { page, id } = await openMember({}, { context: { viewport: { width: 320, height: 568 } } });
   await seedFriendship(server.context, id, theo.id);
   await say(theo, { id }, 'Answer me or else');

@@ -1,9 +1,10 @@
 import { PAGE_SIZE } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { connectedFriends, connectedMember } from '../testing/matchmaking';
 import { seedFriendship } from '../testing/seed';
 import { serverForTest } from '../testing/serverForTest';
-import { connectedFriends, connectedMember, readTexts, say } from '../testing/social';
+import { readTexts, say } from '../testing/social';
 import { MESSAGES_PER_MINUTE } from './feature';
 import { findReceivedMessage, removeMessage } from './messages';
 
@@ -11,7 +12,7 @@ const chatWith = ({ id }: { id: string }) => `/friends/${id}/messages`;
 
 async function chat() {
   const server = await serverForTest();
-  const [ada, ben] = await connectedFriends(server);
+  const { a: ada, b: ben } = await connectedFriends(server);
   const stored = () => server.context.db.selectFrom('messages').select(['text', 'state']).execute();
   return { server, ada, ben, stored };
 }
@@ -25,7 +26,7 @@ test('a message is on disk when it is acknowledged, and reaches both people', as
     expect(await socket.next('message.new')).toMatchObject({
       ...message,
       toId: ben.id,
-      from: { nickname: 'Ada' },
+      from: { id: ada.id, nickname: ada.nickname },
     });
   }
   await server.restart();
@@ -70,7 +71,7 @@ test('messages sent at once, in one millisecond, keep one order for both people'
 
 test("another member's id neither collides with a message nor reveals it", async () => {
   const { server, ada, ben } = await chat();
-  const cy = await connectedMember(server, 'Cy');
+  const cy = await connectedMember(server, { nickname: 'Cy' });
   await seedFriendship(server.context, cy.id, ada.id);
   const id = randomUUID();
   await say(ada, ben, 'Secret', id);
@@ -88,7 +89,7 @@ test("another member's id neither collides with a message nor reveals it", async
 
 test("only friends can message, and nobody can read another pair's chat", async () => {
   const { server, ada, ben, stored } = await chat();
-  const cy = await connectedMember(server, 'Cy');
+  const cy = await connectedMember(server, { nickname: 'Cy' });
   await say(ada, ben, 'Private');
   for (const to of [ada, cy, { id: randomUUID() }]) {
     expect(await say(cy, to, 'Hello')).toMatchObject({ ok: false, code: 'not_friends' });

@@ -1,10 +1,15 @@
 import { PAGE_SIZE } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { callingPair, previewingPair } from '../testing/matchmaking';
+import {
+  callingPair,
+  connectedFriends,
+  connectedMember,
+  previewingPair,
+} from '../testing/matchmaking';
 import { seedFriendship } from '../testing/seed';
 import { serverForTest } from '../testing/serverForTest';
-import { connectedFriends, connectedMember, readTexts, say, write } from '../testing/social';
+import { readTexts, say, write } from '../testing/social';
 import type { TestMember, TestServer } from '../testing/testServer';
 import { eraseSocial } from './erase';
 import { REQUESTS_PER_HOUR } from './feature';
@@ -17,8 +22,8 @@ const relation = async (from: TestMember, to: TestMember) =>
 const friendsOf = async (member: TestMember) => (await member.request('GET /friends')).body.items;
 
 async function acquaintances(server: TestServer) {
-  const ada = await connectedMember(server, 'Ada');
-  const ben = await connectedMember(server, 'Ben');
+  const ada = await connectedMember(server, { nickname: 'Ada' });
+  const ben = await connectedMember(server, { nickname: 'Ben' });
   const thread = await write(ada, 'Hello');
   return { ada, ben, thread, reply: await write(ben, 'Hi', thread) };
 }
@@ -121,7 +126,7 @@ test('unfriending ends the chat for both; a new friendship brings it back, read'
 
 test('friends are paged, with the latest chat first and banned members left out', async () => {
   const server = await serverForTest();
-  const [ada, ben] = await connectedFriends(server);
+  const { a: ada, b: ben } = await connectedFriends(server);
   let last = '';
   for (let n = 0; n <= PAGE_SIZE; n++) {
     last = (await server.member()).id;
@@ -144,8 +149,8 @@ test('friends are paged, with the latest chat first and banned members left out'
 
 test('only friends hear of coming and going, and the time is noted', async () => {
   const server = await serverForTest();
-  const ada = await connectedMember(server, 'Ada');
-  const stranger = await connectedMember(server, 'Cy');
+  const ada = await connectedMember(server, { nickname: 'Ada' });
+  const stranger = await connectedMember(server, { nickname: 'Cy' });
   const ben = await server.member();
   await seedFriendship(server.context, ada.id, ben.id);
 

@@ -1,24 +1,7 @@
 import type { Ack, Page } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
-import { seedFriendship } from './seed';
-import type { TestMember, TestServer } from './testServer';
-import type { TestSocket } from './testSocket';
-
-export interface Connected extends TestMember {
-  socket: TestSocket;
-}
-
-export async function connectedMember(server: TestServer, nickname: string): Promise<Connected> {
-  const member = await server.member({ nickname });
-  return { ...member, socket: await member.connect() };
-}
-
-export async function connectedFriends(server: TestServer): Promise<[Connected, Connected]> {
-  const ada = await connectedMember(server, 'Ada');
-  const ben = await connectedMember(server, 'Ben');
-  await seedFriendship(server.context, ada.id, ben.id);
-  return [ada, ben];
-}
+import type { Connected } from './matchmaking';
+import type { TestMember } from './testServer';
 
 export function say(
   from: Connected,
