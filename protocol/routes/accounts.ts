@@ -8,8 +8,12 @@ import type { RouteSpecs } from './route';
 const passwordField = (label: string): z.ZodString =>
   textField(label, LENGTHS.password, (typed) => typed.normalize('NFKC'));
 
+/** Without the invisible characters that come along with pasted text. */
+export const tidyUsername = (typed: string): string =>
+  tidyLine(typed.replace(/\p{Default_Ignorable_Code_Point}/gu, ''));
+
 export const credentialsSchema = z.object({
-  username: textField('Username', LENGTHS.username, tidyLine),
+  username: textField('Username', LENGTHS.username, tidyUsername),
   password: passwordField('Password'),
 });
 
@@ -51,7 +55,7 @@ export const accountRoutes = {
   'DELETE /auth/session': { summary: 'Sign out', access: 'token' },
   'GET /me': { summary: 'The signed-in account', access: 'account', reply: meSchema },
   'PUT /me/password': {
-    summary: 'Change the password, and sign out every other device',
+    summary: 'Change the password, sign out every other device, and cancel the recovery code',
     body: passwordChangeSchema,
   },
   'POST /me/recovery-code': {

@@ -132,3 +132,47 @@ test('only the newest recovery code works, once, however it is typed', async () 
   expect((await account.request('GET /me')).status).toBe(401);
   expect((await trySignIn(server, 'forgetful', NEW_PASSWORD)).status).toBe(200);
 });
+
+test('someone who has used up their tries at the password can still use their code', async () => {
+  const server = await serverForTest();
+  const account = await signUp(server, 'forgetful');
+  const { code } = (await account.request('POST /me/recovery-code', { password: PASSWORD })).body;
+  for (let n = 0; n < 10; n++) await trySignIn(server, 'forgetful', `wrong guess ${n}`);
+  expect((await trySignIn(server, 'forgetful', 'one guess more')).status).toBe(429);
+  const body = { username: 'forgetful', code, password: NEW_PASSWORD };
+  expect((await server.request('POST /auth/recovery', { body })).status).toBe(204);
+  expect((await trySignIn(server, 'forgetful', NEW_PASSWORD)).status).toBe(200);
+});
+
+test('a new password cancels a recovery code that was made with the old one', async () => {
+  const server = await serverForTest();
+  const [owner, intruder] = [await signUp(server, 'shared'), await signIn(server, 'shared')];
+  const { code } = (await intruder.request('POST /me/recovery-code', { password: PASSWORD })).body;
+  await owner.request('PUT /me/password', { current: PASSWORD, password: NEW_PASSWORD });
+  const body = { username: 'shared', code, password: 'taken back again' };
+  expect((await server.request('POST /auth/recovery', { body })).status).toBe(403);
+});
+
+test('of two devices that change the password at once, one wins and stays signed in', async () => {
+  const server = await serverForTest();
+  const devices = [await signUp(server, 'twin'), await signIn(server, 'twin')];
+  const replies = await Promise.all(
+    devices.map((device, n) =>
+      device.request('PUT /me/password', { current: PASSWORD, password: `${NEW_PASSWORD} ${n}` }),
+    ),
+  );
+  const winners = devices.filter((_, n) => replies[n].status === 204);
+  expect(winners).toHaveLength(1);
+  expect((await winners[0].request('GET /me')).status).toBe(200);
+});
+
+test('invisible characters make no new name, and do not count towards its length', async () => {
+  const server = await serverForTest();
+  const { id } = await signIn(server, 'pasted');
+  for (const name of ['pasted\u200B', 'pas\u00ADted', '\u200Epasted']) {
+    expect((await signIn(server, name)).id).toBe(id);
+  }
+  for (const name of ['a\u200B\u200B', '\uFE0F\uFE0F\uFE0F']) {
+    expect((await trySignIn(server, name)).body).toMatchObject({ field: 'username' });
+  }
+});

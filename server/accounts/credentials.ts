@@ -1,5 +1,6 @@
 import { HOUR } from '@voicematch/protocol';
 import { hash, randomInt, randomUUID } from 'node:crypto';
+import type { Db } from '../db/tables';
 import type { Feature } from '../doors';
 import { changeAccount } from '../profiles/queries';
 import { Refusal } from '../refusal';
@@ -32,6 +33,22 @@ const wrongPassword = (): Refusal =>
     field: 'password',
   });
 
+/** Refuses if the password has changed since `user` was read, as it can during the slow check. */
+async function setSecrets(
+  db: Db,
+  user: User,
+  secrets: Partial<Pick<User, 'passwordHash' | 'recoveryHash'>>,
+  field: string,
+): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set(secrets)
+    .where('id', '=', user.id)
+    .where('passwordHash', '=', user.passwordHash)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) throw new Refusal('wrong_password', undefined, { field });
+}
+
 /** Signing in, and everything else that takes a password or a recovery code. */
 export const credentialsFeature: Feature = ({ route }, context) => {
   const { db, clock, settings } = context;
@@ -42,6 +59,10 @@ export const credentialsFeature: Feature = ({ route }, context) => {
     perMs: HOUR,
     message: 'Too many new accounts have come from your network. Please try again in an hour.',
   });
+
+  // Counting by the hash gives a new password fresh tries, so that a recovery ends a lock-out.
+  const knowsPassword = (ip: string, { passwordHash }: User, password: string): Promise<boolean> =>
+    guess(ip, `password ${passwordHash}`, () => passwordMatches(password, passwordHash));
 
   /** Undefined if another request has just taken the name. */
   async function createUser(
@@ -67,7 +88,7 @@ export const credentialsFeature: Feature = ({ route }, context) => {
     const user = await findUser(db, username);
     if (!user)
       return (await createUser(ip, username, password)) ?? identify(ip, username, password);
-    if (await guess(ip, username, () => passwordMatches(password, user.passwordHash))) return user;
+    if (await knowsPassword(ip, user, password)) return user;
     throw wrongPassword();
   }
 
@@ -83,8 +104,7 @@ export const credentialsFeature: Feature = ({ route }, context) => {
       .selectAll()
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
-    if (await guess(ip, user.username ?? '', () => passwordMatches(password, user.passwordHash)))
-      return user;
+    if (await knowsPassword(ip, user, password)) return user;
     throw new Refusal('wrong_password', undefined, { field });
   }
 
@@ -111,11 +131,12 @@ export const credentialsFeature: Feature = ({ route }, context) => {
   });
 
   route('PUT /me/password', async ({ ip, caller: { userId, deviceId }, body }) => {
-    const { username } = await confirm(ip, userId, body.current, 'current');
-    refuseWeakPassword(body.password, username ?? '');
+    const user = await confirm(ip, userId, body.current, 'current');
+    refuseWeakPassword(body.password, user.username ?? '');
     const passwordHash = await hashPassword(body.password);
     const others = await changeAccount(db, userId, async (db) => {
-      await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+      // Whoever knew the old password could have made the recovery code.
+      await setSecrets(db, user, { passwordHash, recoveryHash: null }, 'current');
       return db
         .deleteFrom('sessions')
         .where('userId', '=', userId)
@@ -131,15 +152,9 @@ export const credentialsFeature: Feature = ({ route }, context) => {
   });
 
   route('POST /me/recovery-code', async ({ ip, caller: { userId }, body }) => {
-    await confirm(ip, userId, body.password, 'password');
+    const user = await confirm(ip, userId, body.password, 'password');
     const code = newRecoveryCode();
-    await changeAccount(db, userId, (db) =>
-      db
-        .updateTable('users')
-        .set({ recoveryHash: hashOfCode(code) })
-        .where('id', '=', userId)
-        .execute(),
-    );
+    await setSecrets(db, user, { recoveryHash: hashOfCode(code) }, 'password');
     return { code };
   });
 
@@ -152,7 +167,11 @@ export const credentialsFeature: Feature = ({ route }, context) => {
       { field: 'code' },
     );
     const user = await findUser(db, username);
-    const right = await guess(ip, username, async () => user?.recoveryHash === recoveryHash);
+    const right = await guess(
+      ip,
+      `code ${username}`,
+      async () => user?.recoveryHash === recoveryHash,
+    );
     if (!user || !right) throw wrong;
     refuseWeakPassword(body.password, username);
     const passwordHash = await hashPassword(body.password);

@@ -12,7 +12,7 @@ import { onPostgres } from '../testing/testDatabase';
 
 const sanction = (server, change) => server.context.db.updateTable('users').set(change).execute();
 
-test('deleting ends a call as an ordinary hang-up, and drops the friendship', async () => {
+test('deleting ends a call as an ordinary hang-up, and drops the friendship and searches', async () => {
   const server = await serverForTest();
   const { a, b } = await callingPair(server);
   await seedFriendship(server.context, a.id, b.id);
@@ -21,6 +21,8 @@ test('deleting ends a call as an ordinary hang-up, and drops the friendship', as
   await a.socket.next('session.ended');
   expect((await a.request('GET /me')).status).toBe(401);
   expect((await b.request('GET /friends')).body.items).toEqual([]);
+  const tickets = await server.context.db.selectFrom('tickets').select('userId').execute();
+  expect(tickets).toEqual([{ userId: b.id }]);
 });
 
 test.skipIf(onPostgres)(

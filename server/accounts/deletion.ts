@@ -7,7 +7,7 @@ import { closeSockets } from './sessions';
 import { statusAt } from './standing';
 import { holdName } from './usernames';
 
-const OWN_TABLES = ['sessions', 'acceptances', 'avatars', 'quizResults', 'genderSearches'] as const;
+const OWN_TABLES = ['sessions', 'acceptances', 'avatars', 'quizResults'] as const;
 
 /** Erases a member. A blank account and profile stay, for the calls and reports that name them. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
@@ -59,6 +59,10 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   });
   try {
     await context.switchboard.send({ kind: 'reread', userIds: [userId] });
+    // Only now has the switchboard stopped writing these.
+    for (const table of ['tickets', 'genderSearches'] as const) {
+      await context.db.deleteFrom(table).where('userId', '=', userId).execute();
+    }
   } finally {
     closeSockets(context, userId);
     context.post(friendsChanged(acquaintances));

@@ -9,26 +9,25 @@ export function networkOf(ip: string): string {
   return address.toByteArray().slice(0, 8).join('.');
 }
 
-/** Runs `guess`, unless too many from this address were wrong. Resolves to whether it was right. */
-export type Guess = (
-  ip: string,
-  username: string,
-  guess: () => Promise<boolean>,
-) => Promise<boolean>;
+/**
+ * Runs `guess`, unless too many from this address were wrong. Resolves to whether it was right.
+ * `target` names the secret that is being guessed.
+ */
+export type Guess = (ip: string, target: string, guess: () => Promise<boolean>) => Promise<boolean>;
 
 /** Both limits are by address, so a stranger's guesses never lock the owner out. */
 export function throttleGuesses({ rateLimit }: Context): Guess {
   const rule = { perMs: 15 * MINUTE, message: 'Too many wrong tries. Please wait 15 minutes.' };
-  const atOneName = rateLimit({ ...rule, name: 'guesses-at-name', max: 10 });
-  const atAnyName = rateLimit({ ...rule, name: 'guesses', max: 100 });
-  return async (ip, username, guess) => {
+  const atOneTarget = rateLimit({ ...rule, name: 'guesses-at-name', max: 10 });
+  const atAnyTarget = rateLimit({ ...rule, name: 'guesses', max: 100 });
+  return async (ip, target, guess) => {
     const network = networkOf(ip);
     // Counted beforehand, so that guesses sent together can't slip past.
-    await atOneName.take(`${network} ${username}`);
-    await atAnyName.take(network);
+    await atOneTarget.take(`${network} ${target}`);
+    await atAnyTarget.take(network);
     if (!(await guess())) return false;
-    await atOneName.clear(`${network} ${username}`);
-    await atAnyName.giveBack(network);
+    await atOneTarget.clear(`${network} ${target}`);
+    await atAnyTarget.giveBack(network);
     return true;
   };
 }

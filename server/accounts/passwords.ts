@@ -1,14 +1,25 @@
+import { SECOND } from '@voicematch/protocol';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import { argon2, randomBytes, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import { Refusal } from '../refusal';
 
 /** OWASP's cost for Argon2id. Each hash records its own, so this can rise later. */
 const COST = { memory: 19_456, passes: 2 };
 const COMMON = new Set(dictionary['passwords-common']);
 
+/** Node has four worker threads. Hashing gets two, so that files and images never wait behind it. */
+const hashing = pLimit(2);
+/** About as many as can be served before a client gives up. */
+const MAX_HASHES_IN_HAND = 500;
+
 function derive(message: string, nonce: Buffer, cost: typeof COST): Promise<Buffer> {
-  return promisify(argon2)('argon2id', { message, nonce, parallelism: 1, tagLength: 32, ...cost });
+  if (hashing.activeCount + hashing.pendingCount >= MAX_HASHES_IN_HAND) {
+    throw new Refusal('try_again', undefined, { retryAfterMs: 5 * SECOND });
+  }
+  const parameters = { message, nonce, parallelism: 1, tagLength: 32, ...cost };
+  return hashing(() => promisify(argon2)('argon2id', parameters));
 }
 
 export function refuseWeakPassword(password: string, username: string): void {

@@ -1,4 +1,4 @@
-import { tidyLine } from '@voicematch/protocol';
+import { tidyUsername } from '@voicematch/protocol';
 import type { Selectable } from 'kysely';
 import { createHmac } from 'node:crypto';
 import { keptSecret } from '../db/secrets';
@@ -8,7 +8,7 @@ export type User = Selectable<Tables['users']>;
 
 /** A username as it is stored: case, outer spaces and Unicode form make no difference. */
 export function foldUsername(typed: string): string {
-  return tidyLine(typed.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase());
+  return tidyUsername(typed.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase());
 }
 
 export function findUser(db: Db, typed: string): Promise<User | undefined> {

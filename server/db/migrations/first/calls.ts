@@ -18,6 +18,7 @@ export async function createCallTables(schema: Schema): Promise<void> {
     .addPrimaryKeyConstraint('tickets_key', ['id', 'userId'])
     .execute();
   await addIndex(schema, 'tickets', ['state', 'createdAt']);
+  await addIndex(schema, 'tickets', ['userId']);
 
   await schema
     .createTable('proposals')
