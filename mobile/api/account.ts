@@ -3,6 +3,7 @@ import type { RouteInput } from '@voicematch/protocol';
 import { stopDeleting } from '../stores/notices';
 import { endSession, useSession } from '../stores/session';
 import { request, type ApiError } from './http';
+import { updateMe } from './me';
 
 type Body<R extends 'PUT /me/password' | 'POST /me/recovery-code' | 'POST /auth/recovery'> =
   RouteInput<R>['body'];
@@ -23,12 +24,24 @@ export function useRecover(): UseMutationResult<void, ApiError, Body<'POST /auth
   return useMutation({ mutationFn: (body) => request('POST /auth/recovery', { body }) });
 }
 
-export function useDeleteAccount(onDeleted?: () => void): UseMutationResult<void, ApiError, void> {
+export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, ApiError, void> {
   return useMutation({
     mutationFn: async () => {
       await request('DELETE /me');
-      onDeleted?.();
+      onDeleted();
       stopDeleting();
+      await endSession();
+    },
+  });
+}
+
+/** Gives up a mistyped name, unless the account has registered since this screen was drawn. */
+export function useGiveUpName(): UseMutationResult<void, ApiError, void> {
+  return useMutation({
+    mutationFn: async () => {
+      const me = await request('GET /me');
+      if (me.user.registered) return updateMe(() => me);
+      await request('DELETE /me');
       await endSession();
     },
   });

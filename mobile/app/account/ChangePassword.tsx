@@ -27,7 +27,7 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): R
 
   return (
     <FormScreen
-      intro="This signs you out on your other devices."
+      intro="This signs you out on your other devices, and cancels any recovery code."
       action="Save"
       error={form.formState.errors.root}
       busy={change.isPending}

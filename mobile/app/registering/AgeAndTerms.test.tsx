@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { queryClient } from '../../api/queryClient';
 import { serverUrl } from '../../platform/serverUrl';
 import { useNotices, wasRefusedBefore } from '../../stores/notices';
 import { beginSession, useSession } from '../../stores/session';
@@ -68,4 +69,14 @@ test('the terms run no scripts, and their links open outside', async () => {
   expect(mayLoad({ url: `${serverUrl}/` })).toBe(true);
   expect(mayLoad({ url: `${serverUrl}/legal/privacy` })).toBe(false);
   expect(openURL.mock.calls).toEqual([[`${serverUrl}/legal/privacy`]]);
+});
+
+test('"Wrong name?" spares an account that has registered on another device meanwhile', async () => {
+  await open();
+  const received = stubServer({ 'GET /me': () => someMember, 'DELETE /me': () => undefined });
+  await fireEvent.press(screen.getByRole('button', { name: 'Wrong name?' }));
+  await waitFor(() => expect(received).not.toEqual([]));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(received.map(({ route }) => route)).not.toContain('DELETE /me');
+  expect(useSession.getState().session).not.toBeNull();
 });

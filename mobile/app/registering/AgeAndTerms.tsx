@@ -1,7 +1,7 @@
 import { ADULT_AGE } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeleteAccount } from '../../api/account';
+import { useGiveUpName } from '../../api/account';
 import { useMe } from '../../api/me';
 import { useRegister } from '../../api/terms';
 import { StepHeader } from '../../components/StepHeader';
@@ -16,7 +16,7 @@ export function AgeAndTerms(): ReactElement {
   const { username } = useMe().user;
   const agreement = useAgreement();
   const register = useRegister();
-  const discard = useDeleteAccount();
+  const discard = useGiveUpName();
   const [birthDate, setBirthDate] = useState('');
   const { age, fault } = readBirthDate(birthDate);
   // Someone who is too young is never asked to agree to anything.
