@@ -1,5 +1,5 @@
 // These walk the server's own tables, so a route or an event that is added later is covered too.
-import { DAY } from '@voicematch/protocol';
+import { clientEvents, DAY, routes as declaredRoutes } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../testing/serverForTest';
@@ -95,4 +95,11 @@ test.each(CALLERS.slice(4))('%s gets past the gate with every event', async (_, 
   for (const event of server.running.served.events) {
     expect([undefined, 'invalid'], event).toContain((await socket.send(event, {})).code);
   }
+});
+
+test('every route and event that the protocol declares is served', async () => {
+  const { served } = (await serverForTest()).running;
+  const answered = served.routes.map(({ method, url }) => `${method} ${url}`);
+  expect(Object.keys(declaredRoutes).filter((route) => !answered.includes(route))).toEqual([]);
+  expect(served.events.toSorted()).toEqual(Object.keys(clientEvents).sort());
 });

@@ -43,11 +43,11 @@ test('the version follows the text, however it is saved, and every version stays
   const own = await current();
   expect(own.version).not.toBe(shipped.version);
   await server.restart(
-    folderWith('Terms.MD', '\uFEFF# Our terms\r\n\r\nBe kind to {{ Operator }}.'),
+    folderWith('Terms.MD', '\uFEFF# Our terms \r\n\r\nBe\u00A0kind to {{ Operator }}.'),
   );
   expect((await current()).version).toBe(own.version);
 
-  expect((await server.request(`GET ${own.url}`)).body).toContain('Be kind to the operator');
+  expect((await server.request(`GET ${own.url}`)).body).toMatch(/Be\skind to the operator/);
   expect((await server.request(`GET ${shipped.url}`)).body).toContain('No abuse');
   expect((await server.request('GET /legal/terms/%00')).status).toBe(404);
 });

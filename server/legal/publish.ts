@@ -63,7 +63,8 @@ export async function publishLegal({
   const summary = read('summary')
     .split(/\n+/)
     .map((line) => line.replace(/^\s*[-*]\s+|\\(?=\W)/g, ''));
-  const termsVersion = hash('sha256', texts.terms).slice(0, 12);
+  // Spacing is left out, so that saving the file in another editor asks nobody to agree again.
+  const termsVersion = hash('sha256', texts.terms.replace(/\s+/g, ' ')).slice(0, 12);
   await db
     .insertInto('termsTexts')
     .values({ version: termsVersion, text: texts.terms, publishedAt: clock.now() })
