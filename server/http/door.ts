@@ -6,6 +6,7 @@ import { admit } from '../accounts/gate';
 import { findCaller, type Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import { checked } from '../failures';
+import { drainOnClose } from './drain';
 import { sendError } from './errors';
 
 declare module 'fastify' {
@@ -40,6 +41,7 @@ export function createHttp({ settings, log }: Pick<Context, 'settings' | 'log'>)
   });
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError);
+  drainOnClose(http);
   if (log.isLevelEnabled('debug')) {
     http.addHook('onResponse', async (req, { statusCode, elapsedTime }) => {
       req.log.debug({ req, status: statusCode, ms: Math.round(elapsedTime) }, 'request');

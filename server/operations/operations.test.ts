@@ -1,6 +1,8 @@
 import { MINUTE, routes } from '@voicematch/protocol';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { describe, expect, test } from 'vitest';
 import { openExistingStorage } from '../db/storage';
 import { startServer } from '../server';
@@ -25,6 +27,16 @@ test('a call and a search outlive a restart', async () => {
   const activities = await Promise.all(sockets.map((socket) => socket.activity()));
   expect(activities.map(({ state }) => state)).toEqual(['in_call', 'in_call', 'searching']);
   expect(a.socket.all('call.closed')).toEqual([]);
+});
+
+test('a connection that a browser opened ahead of need does not hold up a stop', async () => {
+  const server = await serverForTest();
+  const spare = connect(server.running.port, '127.0.0.1').resume();
+  await server.request('GET /healthz');
+  const closed = once(spare, 'close');
+  await server.restart();
+  await closed;
+  expect(spare.bytesRead).toBe(0);
 });
 
 test('a server older than its database refuses to start, and so do its commands', async () => {
