@@ -51,7 +51,8 @@ test('check 4: two members see each other’s card, both press Call, and they he
   await expect(
     b.page.getByText('Night trains, old maps and too much tea.', { exact: true }),
   ).toBeVisible();
-  await expect(b.page.getByText('You share N · P')).toBeVisible();
+  for (const trait of ['Imaginative', 'Spontaneous'])
+    await expect(b.page.getByText(trait)).toBeVisible();
   await screenshot(a.page, 'preview');
   await button(a.page, 'Call').click();
   for (const { page } of [a, b])
@@ -96,6 +97,7 @@ test('check 5: after a Skip both search on, and meet again only after 24 hours',
   await expect(b.page.getByText('Waiting for Juniper…')).toBeVisible();
   await button(a.page, 'Skip').click();
   for (const { page } of [a, b]) await expectSearching(page);
+  await expect(b.page.getByText('No call this time')).toBeVisible();
   await expectKeptApart();
 
   server.clock.advance(REMATCH_MS - HOUR);
@@ -183,7 +185,6 @@ test('“Leave and block” ends the call, and the partner sees an ordinary hang
   const [a, b] = [await openMember(juniper), await openMember(theo)];
   await meet(a, b);
   await bothCall(a, b);
-  await button(a.page, 'Block or report').click();
   await button(a.page, 'Leave and block').click();
   await expect(button(a.page, 'Start')).toBeVisible();
   await expect(b.page.getByRole('heading', { name: 'Call ended' })).toBeVisible();
@@ -194,7 +195,6 @@ test('a report begun in a preview outlives it', async ({ server, openMember }) =
   const [a, b] = [await openMember(juniper), await openMember(theo)];
   const moderator = await server.member({ role: 'moderator' });
   await meet(a, b);
-  await button(a.page, 'Block or report').click();
   await button(a.page, 'Report').click();
   await a.page.getByRole('radio', { name: 'Spam' }).click();
   await a.page.getByLabel('Note').fill('An advert in the bio');

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import type { AudioRoute, AudioSession, AudioSessionListener } from '../voice/types';
+import { stopChime } from './chime';
 
 export const SPEAKER_AT_FIRST = false;
 
@@ -79,6 +80,8 @@ function watchIos(listener: AudioSessionListener): Watch {
 /** Takes the audio session and audio focus, and turns on the proximity sensor. */
 export function startAudioSession(listener: AudioSessionListener): AudioSession {
   const watch = Platform.OS === 'android' ? watchAndroid(listener) : watchIos(listener);
+  // Crossed rings become a call unanswered, and a chime stopped later would take the session with it.
+  stopChime();
   InCallManager.start({ media: 'audio' });
   return {
     // react-native-webrtc plays what it receives by itself.

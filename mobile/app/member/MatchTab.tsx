@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FilterForm } from '../../components/match/FilterForm';
-import { Invitation } from '../../components/match/Invitation';
+import { Orbit } from '../../components/match/Orbit';
 import { Button, EmptyState, ErrorNotice, IconButton, Notice, Screen } from '../../components/ui';
 import { useStartSearch } from '../../hooks/useStartSearch';
 import { useActivity } from '../../stores/activity';
@@ -62,7 +62,7 @@ export function MatchTab(): ReactElement {
         </>
       }
     >
-      <Invitation />
+      <Orbit />
       <FilterForm />
     </Screen>
   );

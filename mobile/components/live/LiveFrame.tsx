@@ -1,38 +1,75 @@
+import type { Card } from '@voicematch/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { minTarget, space } from '../../constants';
+import { space } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { IconButton, Screen, Text } from '../ui';
+import { openMemberSheet, useLeaveAndBlock } from '../safety/MemberSheets';
+import { Icon, Screen, Text, Touchable, type IconName } from '../ui';
 
 interface Props {
   status: string;
   /** Under the status: a timer or a countdown. */
   clock: ReactNode;
-  /** Adds the button that leads to blocking and reporting. */
-  onSafety?: () => void;
+  /** Adds the buttons that report and block this partner. */
+  subject?: { partner: Card; callId?: string };
+  /** Holds those buttons back. */
+  settling?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
+interface CornerProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+function Corner({ icon, label, ...rest }: CornerProps): ReactElement {
+  return (
+    <Touchable style={styles.corner} {...rest}>
+      <Icon name={icon} tone="quiet" />
+      <Text variant="caption" tone="quiet" center maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** What searching, preview and call have in common. */
-export function LiveFrame({ status, clock, onSafety, footer, children }: Props): ReactElement {
-  const gap = useWindowDimensions().height < 700 ? space.sm : space.lg;
+export function LiveFrame({
+  status,
+  clock,
+  subject,
+  settling,
+  footer,
+  children,
+}: Props): ReactElement {
+  const gap = useWindowDimensions().height < 700 ? space.sm : space.xl;
+  const leaveAndBlock = useLeaveAndBlock();
   useAnnouncement(status);
   const header = (
     <View style={styles.header}>
+      {subject && (
+        <Corner
+          icon="flag-outline"
+          label="Report"
+          disabled={settling}
+          onPress={() => openMemberSheet('report', subject)}
+        />
+      )}
       <View style={styles.status}>
         <Text role="status" aria-live="polite" variant="subtitle" center>
           {status}
         </Text>
         {clock}
       </View>
-      {onSafety && (
-        <IconButton
-          icon="shield-outline"
-          label="Block or report"
-          variant="tinted"
-          onPress={onSafety}
-          style={styles.safety}
+      {subject && (
+        <Corner
+          icon="ban"
+          label="Leave and block"
+          disabled={settling}
+          onPress={() => leaveAndBlock(subject)}
         />
       )}
     </View>
@@ -57,9 +94,9 @@ export function ClockText({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.sm },
-  status: { marginHorizontal: minTarget + space.xs },
-  safety: { position: 'absolute', top: space.sm, right: 0 },
+  header: { flexDirection: 'row', paddingTop: space.xs, marginHorizontal: -space.sm },
+  status: { flex: 1 },
+  corner: { width: 68, alignItems: 'center', gap: 2 },
   content: { alignItems: 'center', justifyContent: 'center' },
   digits: { fontVariant: ['tabular-nums'] },
 });

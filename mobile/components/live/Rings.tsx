@@ -3,6 +3,7 @@ import { Animated, Easing, Platform, StyleSheet, useWindowDimensions, View } fro
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { radius } from '../../constants';
+import { useNow } from '../../hooks/useNow';
 import { usePalette } from '../../hooks/usePalette';
 import { useCall } from '../../stores/call';
 
@@ -10,7 +11,7 @@ const useNativeDriver = Platform.OS !== 'web';
 
 /** The side of the avatar on a live screen. */
 export function usePortraitSize(): number {
-  return Math.round(Math.min(144, useWindowDimensions().height / 6.4));
+  return Math.round(Math.max(72, Math.min(160, (useWindowDimensions().height - 330) / 3.2)));
 }
 
 interface Props {
@@ -36,7 +37,13 @@ function Arc({ side, share }: { side: number; share: number }): ReactElement {
   );
 }
 
-export function CountdownRing({ size, share, children }: Props & { share: number }): ReactElement {
+export function CountdownRing({
+  size,
+  deadline,
+  wholeMs,
+  children,
+}: Props & { deadline: number; wholeMs: number }): ReactElement {
+  const share = Math.max(0, Math.min(1, (deadline - useNow(100)) / wholeMs));
   const side = size + 26;
   return (
     <View aria-hidden style={[styles.frame, { width: side, height: side }]}>

@@ -39,6 +39,27 @@ function leave(partner: Card): void {
   else decide('skip').catch(() => undefined);
 }
 
+/** Blocks without asking, for a member who needs to get away. A failure offers it again. */
+export function useLeaveAndBlock(): (subject: Subject) => void {
+  const block = useBlock();
+  return (subject) => {
+    leave(subject.partner);
+    block.mutateAsync(subject.partner.id).then(
+      () => blocked(subject.partner),
+      (error: Error) => {
+        showToast(error.message);
+        openMemberSheet('block', subject);
+      },
+    );
+  };
+}
+
+function blocked(partner: Card): void {
+  showToast(`${partner.nickname} is blocked`);
+  close();
+  dismissLastCall();
+}
+
 export function MemberSheets(): ReactElement | null {
   const open = useSheets((sheets) => sheets.open);
   return open && <OpenSheets key={open.partner.id} {...open} />;
@@ -52,7 +73,6 @@ function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElemen
   };
   const mayAsk = useRelation(partner.id, content?.kind === 'post').data?.state === 'may_ask';
   const ask = useAskToBeFriends();
-  const together = useActivity(({ activity }) => channelOf(activity)?.partner.id === partner.id);
   const block = useBlock();
 
   const befriend: MenuAction = {
@@ -65,18 +85,6 @@ function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElemen
       ),
   };
 
-  function leaveAndBlock(): void {
-    leave(partner);
-    openMemberSheet('block', subject);
-    block.mutate(partner.id, {
-      onSuccess() {
-        showToast(`${partner.nickname} is blocked`);
-        close();
-        dismissLastCall();
-      },
-    });
-  }
-
   return (
     <>
       <ActionMenu
@@ -86,14 +94,12 @@ function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElemen
         actions={[
           ...actions,
           ...(mayAsk && content ? [befriend] : []),
-          together
-            ? { label: 'Leave and block', icon: 'ban', danger: true, onPress: leaveAndBlock }
-            : {
-                label: 'Block',
-                icon: 'ban',
-                danger: true,
-                onPress: () => openMemberSheet('block', subject),
-              },
+          {
+            label: 'Block',
+            icon: 'ban',
+            danger: true,
+            onPress: () => openMemberSheet('block', subject),
+          },
           {
             label: 'Report',
             icon: 'flag-outline',
@@ -109,7 +115,7 @@ function OpenSheets({ step, ...subject }: Subject & { step: Step }): ReactElemen
         danger
         loading={block.isPending}
         error={block.error}
-        onConfirm={leaveAndBlock}
+        onConfirm={() => block.mutate(partner.id, { onSuccess: () => blocked(partner) })}
         onClose={close}
       />
       <ReportSheet

@@ -1,13 +1,18 @@
 import type { CallView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useOwnProfile } from '../../../api/me';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { Halo, usePortraitSize } from '../../../components/live/Rings';
 import { ControlRow, RoundControl } from '../../../components/live/RoundControl';
 import { Identity } from '../../../components/profile/Identity';
-import { Avatar, Badge, Card, Notice, Text } from '../../../components/ui';
+import { Avatar, Card, Icon, Notice, Text } from '../../../components/ui';
+import { radius, space } from '../../../constants';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useNow } from '../../../hooks/useNow';
+import { usePalette } from '../../../hooks/usePalette';
+import { useSettling } from '../../../hooks/useSettling';
 import { setMuted, setSpeaker, useCall } from '../../../stores/call';
 import { hangUp } from '../../../stores/intentions';
 import { starterFor } from '../../../utils/starters';
@@ -34,9 +39,29 @@ function Clock(): ReactElement {
   );
 }
 
-export function Call({ call, onSafety }: { call: CallView; onSafety: () => void }): ReactElement {
+/** Floats over the halo, so that nothing moves when it comes and goes. */
+function MutedBadge({ call }: { call: CallView }): ReactElement {
+  const words = call.partnerMuted ? `${call.partner.nickname} is muted` : null;
+  const { accent } = usePalette();
+  useAnnouncement(words);
+  return (
+    <View aria-live="polite" style={styles.overHalo}>
+      {words && (
+        <View style={[styles.badge, { backgroundColor: accent }]}>
+          <Icon name="mic-off" size={16} tone="screen" />
+          <Text variant="small" tone="screen" strong numberOfLines={1} style={styles.shrinks}>
+            {words}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function Call({ call }: { call: CallView }): ReactElement {
   const { partner } = call;
   const own = useOwnProfile().type;
+  const settling = useSettling();
   const size = usePortraitSize();
   // Everything but the voice level, which changes several times a second.
   const { phase, muted, speaker, route, interrupted, silentMicrophone, weak } = useCall(
@@ -51,7 +76,8 @@ export function Call({ call, onSafety }: { call: CallView; onSafety: () => void 
     <LiveFrame
       status={statuses[phase]}
       clock={<Clock />}
-      onSafety={onSafety}
+      subject={call}
+      settling={settling}
       footer={
         <>
           {trouble ? <Notice tone="accent" message={trouble} /> : null}
@@ -73,13 +99,15 @@ export function Call({ call, onSafety }: { call: CallView; onSafety: () => void 
         </>
       }
     >
-      <Halo size={size}>
-        <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
-      </Halo>
+      <View style={styles.portrait}>
+        <Halo size={size}>
+          <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
+        </Halo>
+        <MutedBadge call={call} />
+      </View>
       <Identity card={partner} />
-      {call.partnerMuted && <Badge label={`${partner.nickname} is muted`} />}
       {own && partner.type && call.origin !== 'friend' && (
-        <Card style={{ alignSelf: 'stretch', gap: 2 }}>
+        <Card style={styles.starter}>
           <Text variant="caption" tone="quiet" strong center>
             Something to ask
           </Text>
@@ -89,3 +117,19 @@ export function Call({ call, onSafety }: { call: CallView; onSafety: () => void 
     </LiveFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  portrait: { alignSelf: 'stretch', alignItems: 'center' },
+  overHalo: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  shrinks: { flexShrink: 1 },
+  starter: { alignSelf: 'stretch', gap: 2, paddingVertical: space.md },
+});

@@ -1,8 +1,9 @@
 import { isOwn, type Activity } from '@voicematch/protocol';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { ArrivalAnnouncer } from '../../../components/live/ArrivalAnnouncer';
 import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
-import { openMemberSheet, MemberSheets } from '../../../components/safety/MemberSheets';
+import { MemberSheets } from '../../../components/safety/MemberSheets';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Cover, showToast, Stage } from '../../../components/ui';
 import { useAlerts } from '../../../hooks/useAlerts';
@@ -15,16 +16,19 @@ import { Preview } from './Preview';
 import { Searching } from './Searching';
 import { Summary } from './Summary';
 
-function stageFor(activity: Activity): ReactElement | null {
+function stageFor(activity: Activity, resumed: boolean): ReactElement | null {
   if (!isOwn(activity)) return null;
-  if (activity.state === 'searching') return <Searching ticket={activity.ticket} />;
-  if (activity.state === 'in_call') {
-    const { call } = activity;
-    return <Call call={call} onSafety={() => openMemberSheet('menu', call)} />;
-  }
-  const { proposal } = activity;
-  const onSafety = (): void => openMemberSheet('menu', { partner: proposal.partner });
-  return <Preview key={proposal.proposalId} proposal={proposal} onSafety={onSafety} />;
+  if (activity.state === 'searching')
+    return <Searching ticket={activity.ticket} resumed={resumed} />;
+  if (activity.state === 'in_call') return <Call call={activity.call} />;
+  return <Preview key={activity.proposal.proposalId} proposal={activity.proposal} />;
+}
+
+/** Whether the member came to their present state from a preview. */
+function useCameFromPreview({ state }: Activity): boolean {
+  const [trail, setTrail] = useState({ state, before: state });
+  if (trail.state !== state) setTrail({ state, before: trail.state });
+  return trail.before === 'previewing';
 }
 
 /** Connects to the server, and covers the member's screens with whatever is live. */
@@ -34,7 +38,7 @@ export function Live({ children }: { children: ReactNode }): ReactElement {
   useAlerts();
   const activity = useActivity((state) => state.activity);
   const lastCall = useActivity((state) => state.lastCall);
-  const stage = stageFor(activity);
+  const stage = stageFor(activity, useCameFromPreview(activity));
   const cover = stage ? <Stage>{stage}</Stage> : lastCall && <Summary call={lastCall} />;
   const covering = stage ? 'stage' : lastCall && 'summary';
   const unavailable = activity.state === 'idle' && activity.cause === 'unavailable';
@@ -60,6 +64,7 @@ export function Live({ children }: { children: ReactNode }): ReactElement {
       <Cover by={cover}>
         <OfflineBanner>{children}</OfflineBanner>
       </Cover>
+      <ArrivalAnnouncer />
       <MemberSheets />
       <MicrophoneSheet />
     </>

@@ -1,13 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { PROPOSAL_MS, RING_MS, type ProposalView } from '@voicematch/protocol';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useOwnProfile } from '../../../api/me';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { CountdownRing, usePortraitSize } from '../../../components/live/Rings';
 import { ControlRow, RoundControl } from '../../../components/live/RoundControl';
+import { SharedLetters } from '../../../components/live/SharedLetters';
 import { Identity } from '../../../components/profile/Identity';
 import { Avatar, Card, ErrorNotice, Text } from '../../../components/ui';
+import { space } from '../../../constants';
 import { useNow } from '../../../hooks/useNow';
+import { useSettling } from '../../../hooks/useSettling';
 import { useStayAwake } from '../../../hooks/useStayAwake';
 import { startChime, stopChime } from '../../../platform/chime';
 import { haptics } from '../../../platform/haptics';
@@ -16,8 +19,6 @@ import { useConnection } from '../../../stores/connection';
 import { decide } from '../../../stores/intentions';
 import { secondsUntil } from '../../../utils/stopwatch';
 
-/** A finger that was already on its way to something else must not answer. */
-const SETTLE_MS = 600;
 const MATCH_CHIME_MS = 1500;
 
 const words = {
@@ -26,21 +27,18 @@ const words = {
   caller: { status: 'Ringing…', no: 'Cancel', yes: 'Call' },
 };
 
+function SecondsLeft({ deadline }: { deadline: number }): ReactElement {
+  return <ClockText>{`${secondsUntil(deadline, useNow())} s left`}</ClockText>;
+}
+
 /** Mounted anew for each proposal. */
-export function Preview({
-  proposal,
-  onSafety,
-}: {
-  proposal: ProposalView;
-  onSafety: () => void;
-}): ReactElement {
+export function Preview({ proposal }: { proposal: ProposalView }): ReactElement {
   useStayAwake();
   const { partner, role, saidCall } = proposal;
-  const own = useOwnProfile().type ?? '';
+  const own = useOwnProfile().type;
   const size = usePortraitSize();
-  const now = useNow(100);
-  const [arrivedAt] = useState(now);
-  const deadline = useActivity((state) => state.deadline) ?? now;
+  const settling = useSettling();
+  const deadline = useActivity((state) => state.deadline) ?? 0;
   const online = useConnection((connection) => connection.online);
   const yes = useMutation({ mutationFn: () => decide('call') });
 
@@ -60,12 +58,6 @@ export function Preview({
     yes.mutate();
   }
 
-  const settling = now - arrivedAt < SETTLE_MS;
-  const share = Math.max(
-    0,
-    Math.min(1, (deadline - now) / (role === 'match' ? PROPOSAL_MS : RING_MS)),
-  );
-  const shared = [...own].filter((letter) => partner.type?.includes(letter));
   const firstLine = partner.bio.split('\n')[0];
 
   return (
@@ -77,8 +69,9 @@ export function Preview({
             ? `Waiting for ${partner.nickname}…`
             : words[role].status
       }
-      clock={<ClockText>{`${secondsUntil(deadline, now)} s left`}</ClockText>}
-      onSafety={onSafety}
+      clock={<SecondsLeft deadline={deadline} />}
+      subject={{ partner }}
+      settling={settling}
       footer={
         <>
           <ErrorNotice error={yes.error} />
@@ -103,22 +96,18 @@ export function Preview({
         </>
       }
     >
-      <CountdownRing size={size} share={share}>
+      <CountdownRing
+        size={size}
+        deadline={deadline}
+        wholeMs={role === 'match' ? PROPOSAL_MS : RING_MS}
+      >
         <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
       </CountdownRing>
       <Identity card={partner} />
-      {role === 'match' && (
-        <Text variant="small" tone="accent" strong center>
-          {shared.length === 4
-            ? 'You’re the same type'
-            : shared.length > 0
-              ? `You share ${shared.join(' · ')}`
-              : 'Opposites in every letter'}
-        </Text>
-      )}
+      {role === 'match' && own && partner.type && <SharedLetters own={own} other={partner.type} />}
       {firstLine ? (
-        <Card style={{ alignSelf: 'stretch' }}>
-          <Text center numberOfLines={3}>
+        <Card style={{ alignSelf: 'stretch', paddingVertical: space.md }}>
+          <Text center numberOfLines={2}>
             {firstLine}
           </Text>
         </Card>

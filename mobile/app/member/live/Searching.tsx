@@ -6,6 +6,7 @@ import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { SearchRing, usePortraitSize } from '../../../components/live/Rings';
 import { Avatar, Button, Card, ErrorNotice, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
+import { useSettling } from '../../../hooks/useSettling';
 import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useActivity } from '../../../stores/activity';
 import { useConnection } from '../../../stores/connection';
@@ -31,11 +32,18 @@ function Elapsed(): ReactElement {
   return <ClockText>{stopwatch(now - (useActivity((state) => state.since) ?? now))}</ClockText>;
 }
 
-export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
+interface Props {
+  ticket: TicketView;
+  /** A preview has just closed. Nobody is told why, so the words fit every cause. */
+  resumed: boolean;
+}
+
+export function Searching({ ticket, resumed }: Props): ReactElement {
   useStayAwake();
   const { nickname, avatarUrl } = useOwnProfile();
   const size = usePortraitSize();
   const online = useConnection((connection) => connection.online);
+  const settling = useSettling();
   const wish = wishOf(ticket);
   const widen = useMutation({ mutationFn: widenSearch });
   const { data: outlook } = useQuery({
@@ -53,26 +61,32 @@ export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
       footer={
         <>
           <ErrorNotice error={widen.error} />
-          <Button label="Cancel" variant="secondary" onPress={cancelSearch} />
+          <Text aria-live="polite" variant="small" tone="quiet" center>
+            {resumed
+              ? 'No call this time. You’ve kept your place.'
+              : 'Nobody hears you until you both press Call.'}
+          </Text>
+          <Button label="Cancel" variant="secondary" disabled={settling} onPress={cancelSearch} />
         </>
       }
     >
       <SearchRing size={size}>
         <Avatar nickname={nickname} url={avatarUrl} size={size} />
       </SearchRing>
-      <Text strong center>
+      <Text variant="subtitle" center>
         {wish}
       </Text>
       <Card style={{ alignSelf: 'stretch' }}>
         <Text aria-live="polite" variant="small" center>
-          {outlook ? outlooks[outlook] : 'You’ll see who it is first, and can call or skip.'}
+          {outlook && online
+            ? outlooks[outlook]
+            : 'You’ll see who it is first, and can call or skip.'}
         </Text>
-        {outlook === 'wider_filters' && (
+        {outlook === 'wider_filters' && online && (
           <Button
             compact
             label="Search for anyone"
             loading={widen.isPending}
-            disabled={!online}
             onPress={widen.mutate}
           />
         )}

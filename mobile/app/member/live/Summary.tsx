@@ -6,6 +6,8 @@ import { usePortraitSize } from '../../../components/live/Rings';
 import { Identity } from '../../../components/profile/Identity';
 import { Avatar, Button, ErrorNotice, IconButton, Screen, Text } from '../../../components/ui';
 import { space } from '../../../constants';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useSettling } from '../../../hooks/useSettling';
 import { useStartSearch } from '../../../hooks/useStartSearch';
 import type { EndedCall } from '../../../stores/activity';
 import { dismissLastCall } from '../../../stores/intentions';
@@ -14,13 +16,16 @@ import { stopwatch } from '../../../utils/stopwatch';
 export function Summary({ call }: { call: EndedCall }): ReactElement {
   const { partner, reason, durationMs } = call;
   const { start, starting, disabled, error } = useStartSearch();
+  const settling = useSettling();
   const size = usePortraitSize();
+  const ending = reason === 'network' ? 'Connection lost' : 'Call ended';
+  useAnnouncement(ending);
   return (
     <Screen
       header={
         <View style={styles.header}>
           <Text role="heading" variant="title">
-            {reason === 'network' ? 'Connection lost' : 'Call ended'}
+            {ending}
           </Text>
           <IconButton icon="close" label="Done" onPress={dismissLastCall} />
         </View>
@@ -32,7 +37,7 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
             label="Match again"
             icon="mic"
             loading={starting}
-            disabled={disabled}
+            disabled={disabled || settling}
             onPress={start}
           />
         </>
