@@ -1,4 +1,5 @@
 import { SECOND } from '@voicematch/protocol';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import { Board, type Rules } from './board';
@@ -25,6 +26,9 @@ interface Job {
 }
 
 const BATCH_SIZE = 500;
+/** After a batch of this many, the next gathers for a few milliseconds: a commit is the main cost. */
+const CROWD = 6;
+const GATHER_MS = 5;
 const RETRY_MS = SECOND / 2;
 export const FAILED: Outcome = { refused: new Refusal('try_again').body };
 
@@ -43,6 +47,7 @@ export class Runner {
   #alarm = { at: Infinity, callOff: (): void => {} };
   #retry: NodeJS.Timeout | undefined;
   #stopped = false;
+  #gatherUntil = 0;
 
   constructor(private readonly parts: RunnerParts) {}
 
@@ -67,7 +72,8 @@ export class Runner {
   async #work(): Promise<void> {
     while (this.#queue.length > 0) {
       // Lets every socket that has data add its command, so that they share one commit.
-      await new Promise(setImmediate);
+      const gatherMs = this.#gatherUntil - performance.now();
+      await (gatherMs > 0 ? sleep(gatherMs) : nextTurn());
       if (this.#retry) break;
       const jobs = this.#queue.splice(0, BATCH_SIZE);
       try {
@@ -75,6 +81,8 @@ export class Runner {
       } catch (error) {
         this.#fail(jobs, error);
       }
+      const crowded = jobs.length >= CROWD && jobs.length < BATCH_SIZE;
+      this.#gatherUntil = crowded ? performance.now() + GATHER_MS : 0;
     }
     this.#working = null;
   }
