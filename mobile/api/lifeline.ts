@@ -71,7 +71,7 @@ export class Lifeline {
     this.wait(() => this.lost(), this.pace.attemptMs);
   }
 
-  /** The server pings a busy device every second, so silence then means a drop. */
+  /** The server pings a busy device often, so silence then means a drop. */
   setBusy(busy: boolean): void {
     if (this.busy === busy) return;
     this.busy = busy;

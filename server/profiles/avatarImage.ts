@@ -4,6 +4,7 @@ import {
   AVATAR_TOO_LARGE,
   AVATAR_WRONG_KIND,
 } from '@voicematch/protocol';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../refusal';
 
@@ -11,6 +12,9 @@ const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a'
 
 /** A small file can unpack to gigabytes. */
 const MAX_MEGAPIXELS = 50;
+
+/** One at a time, so that a burst of uploads leaves a core for matching. */
+const decoding = pLimit(1);
 
 /** An upload as it is stored: upright, square, and without the camera's metadata. */
 export async function toAvatarImage(file: Buffer): Promise<Buffer> {
@@ -29,10 +33,6 @@ export async function toAvatarImage(file: Buffer): Promise<Buffer> {
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal('too_large', `That photo is over ${MAX_MEGAPIXELS} megapixels.`, field);
   }
-  return photo
-    .resize(AVATAR_PIXELS, AVATAR_PIXELS)
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(damaged);
+  photo.resize(AVATAR_PIXELS, AVATAR_PIXELS).flatten({ background: 'white' }).jpeg({ quality: 82 });
+  return decoding(() => photo.toBuffer()).catch(damaged);
 }

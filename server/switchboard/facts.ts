@@ -109,11 +109,12 @@ async function readProposals(db: Db, known: Known, { userIds, now }: FactsQuery)
   for (const row of rows) noteProposal((id) => known.get(id), row);
 }
 
-async function readUsedIds(db: Db, known: Known, { ticketIds }: FactsQuery): Promise<void> {
+async function readUsedIds(db: Db, known: Known, { userIds, ticketIds }: FactsQuery): Promise<void> {
   if (ticketIds.length === 0) return;
   const rows = await db
     .selectFrom('tickets')
     .select(['userId', 'id'])
+    .where('userId', 'in', userIds)
     .where('id', 'in', ticketIds)
     .execute();
   for (const { userId, id } of rows) known.get(userId)?.usedTicketIds.add(id);

@@ -6,7 +6,7 @@ import type { LiveRows, Rows } from './rows';
 /** Each table's key, and the columns that change over a row's life. */
 const UPSERTS = {
   tickets: {
-    key: ['id', 'userId'],
+    key: ['userId', 'id'],
     changing: ['typeFilter', 'genderFilter', 'away', 'state', 'expiresAt'],
   },
   proposals: {

@@ -15,10 +15,9 @@ export async function createCallTables(schema: Schema): Promise<void> {
     .addColumn('state', 'text', required)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('expiresAt', 'bigint', required)
-    .addPrimaryKeyConstraint('tickets_key', ['id', 'userId'])
+    .addPrimaryKeyConstraint('tickets_key', ['userId', 'id'])
     .execute();
   await addIndex(schema, 'tickets', ['state', 'createdAt']);
-  await addIndex(schema, 'tickets', ['userId']);
 
   await schema
     .createTable('proposals')
