@@ -109,7 +109,11 @@ async function readProposals(db: Db, known: Known, { userIds, now }: FactsQuery)
   for (const row of rows) noteProposal((id) => known.get(id), row);
 }
 
-async function readUsedIds(db: Db, known: Known, { userIds, ticketIds }: FactsQuery): Promise<void> {
+async function readUsedIds(
+  db: Db,
+  known: Known,
+  { userIds, ticketIds }: FactsQuery,
+): Promise<void> {
   if (ticketIds.length === 0) return;
   const rows = await db
     .selectFrom('tickets')
