@@ -1,6 +1,5 @@
 // The built `voicematch` command, as someone who has just installed it meets it.
-import { join } from 'node:path';
-import { spawnServer } from '../server/testing/commandLine';
+import { built, spawnServer } from '../server/testing/commandLine';
 import { createTestDatabase } from '../server/testing/testDatabase';
 import {
   bothCall,
@@ -16,9 +15,7 @@ import {
   watchMedia,
 } from './support';
 
-const program = process.env.VOICEMATCH_COMMAND
-  ? [process.env.VOICEMATCH_COMMAND]
-  : [process.execPath, join(import.meta.dirname, '../dist/server/voicematch.js')];
+const program = process.env.VOICEMATCH_COMMAND ? [process.env.VOICEMATCH_COMMAND] : built;
 
 test('two strangers register and hear each other, and are still there after a restart', async ({
   openApp,

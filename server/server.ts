@@ -110,10 +110,11 @@ async function assemble(
   guardHttp(http, context);
   guardSockets(context, { io, hub, events, serverId });
   await serveWebApp(http, settings.webDir);
-  await describeRoutes(http);
+  // From here on: the web app's files are all public, and too many to list.
   http.addHook('onRoute', ({ method, url, config }) => {
     routes.push({ method: String(method), url, access: config?.access ?? 'member' });
   });
+  await describeRoutes(http);
   doors.route('GET /healthz', async () => {
     await sql`select 1`.execute(db);
     return { ok: true };

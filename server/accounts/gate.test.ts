@@ -7,6 +7,7 @@ import { signIn } from '../testing/signUp';
 
 const PUBLIC = [
   'GET /healthz',
+  'GET /openapi.json',
   'POST /auth/session',
   'POST /auth/recovery',
   'GET /terms',

@@ -1,12 +1,13 @@
 import { AVATAR_BASE64_LENGTH, HOUR, routes, type Profile } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
+import type { Db } from '../db/tables';
 import type { Feature } from '../doors';
 import { Refusal } from '../refusal';
 import { toAvatarImage } from './avatarImage';
 import { changeAccount, toProfile, updateProfile } from './queries';
 
 export const profilesFeature: Feature = ({ route, http }, context) => {
-  const { db, clock, filter } = context;
+  const { db, clock, filter, switchboard } = context;
   const uploads = context.rateLimit({
     name: 'avatar',
     max: 20,
@@ -14,8 +15,18 @@ export const profilesFeature: Feature = ({ route, http }, context) => {
     message: "You've changed your photo too often. Try again in an hour.",
   });
 
+  /** A search under way shows the new card too, since that is the one a report would copy. */
+  async function changeCard(
+    userId: string,
+    change: (db: Db) => Promise<Profile>,
+  ): Promise<Profile> {
+    const profile = await changeAccount(db, userId, change);
+    await switchboard.send({ kind: 'reread', userIds: [userId] });
+    return profile;
+  }
+
   function replaceAvatar(userId: string, image: Buffer | null): Promise<Profile> {
-    return changeAccount(db, userId, async (db) => {
+    return changeCard(userId, async (db) => {
       const id = randomUUID();
       await db.deleteFrom('avatars').where('userId', '=', userId).execute();
       if (image) await db.insertInto('avatars').values({ id, userId, image }).execute();
@@ -27,15 +38,15 @@ export const profilesFeature: Feature = ({ route, http }, context) => {
     for (const field of ['nickname', 'bio'] as const) {
       if (!filter.allows(body[field])) throw new Refusal('filtered', undefined, { field });
     }
-    const row = await changeAccount(db, userId, (db) =>
+    return changeCard(userId, (db) =>
       db
         .insertInto('profiles')
         .values({ userId, ...body, lastSeenAt: clock.now() })
         .onConflict((conflict) => conflict.column('userId').doUpdateSet(body))
         .returningAll()
-        .executeTakeFirstOrThrow(),
+        .executeTakeFirstOrThrow()
+        .then(toProfile),
     );
-    return toProfile(row);
   });
 
   http.addHook('onRoute', (added) => {

@@ -115,6 +115,7 @@ test('a batch that fails to commit is refused, sends nothing, and is forgotten',
   const { schema } = server.context.db;
   const { a, b, proposalId } = await previewingPair(server);
   const decision = { proposalId, decision: 'call' };
+  const idle = await (await server.member()).connect();
   await a.socket.send('proposal.decide', decision);
 
   await schema.alterTable('calls').renameTo('elsewhere').execute();
@@ -124,4 +125,6 @@ test('a batch that fails to commit is refused, sends nothing, and is forgotten',
   await schema.alterTable('elsewhere').renameTo('calls').execute();
   await expect.poll(() => b.socket.send('proposal.decide', decision)).toEqual({ ok: true });
   expect(await a.socket.next('call.ready')).toMatchObject({ callId: proposalId });
+  // Nobody knows how far a failed commit got, so everyone is told their activity again.
+  await expect.poll(() => idle.all('activity.changed').length).toBeGreaterThan(1);
 });

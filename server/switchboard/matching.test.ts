@@ -1,6 +1,7 @@
 import { DAY, PROPOSAL_MS, TICKET_MS } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { answersFor } from '../testing/quizAnswers';
 import { serverForTest } from '../testing/serverForTest';
 import { previewingPair, searcher, search } from '../testing/matchmaking';
 
@@ -115,4 +116,16 @@ test('a member without a type is sent to the quiz', async () => {
   const server = await serverForTest();
   const socket = await (await server.member({ type: null })).connect();
   expect(await search(socket)).toMatchObject({ ok: false, code: 'quiz_required' });
+});
+
+test('a preview shows the profile as it is now, and the type that was matched', async () => {
+  const server = await serverForTest();
+  const ada = await searcher(server, { nickname: 'Before', type: 'INTJ' });
+  await ada.request('POST /me/quiz', { answers: answersFor('ESFP') });
+  await ada.request('PUT /me/profile', { nickname: 'After', gender: 'other', bio: '' });
+  const ben = await searcher(server, {}, { types: ['INTJ'] });
+  expect((await ben.socket.next('proposal.created')).partner).toMatchObject({
+    nickname: 'After',
+    type: 'INTJ',
+  });
 });

@@ -91,6 +91,11 @@ export function restore(
     ]);
     board.meetings.add(meeting);
   }
+  // A commit that seemed to fail may have ended what these were doing.
+  for (const [userId, lines] of board.lines) {
+    if (facts.has(userId)) continue;
+    for (const line of lines) board.send(userId, line, 'activity.changed', { state: 'idle' });
+  }
   // What ran out meanwhile must end before anything is matched.
   board.now = now;
   for (const member of board.members.values()) schedule(board, member);

@@ -24,10 +24,12 @@ export function iceFor(board: Board, { member, meeting }: Seat): IceSettings {
 
 function channelView(board: Board, seat: Seat): ChannelView {
   const { meeting } = seat;
+  const { facts, ticket } = otherSeat(seat).member;
   return {
     channelName: meeting.id,
     origin: meeting.origin,
-    partner: otherSeat(seat).member.facts.card,
+    // The type that was matched, also if they have retaken the quiz since.
+    partner: ticket ? { ...facts.card, type: ticket.type } : facts.card,
     offerer: seat === meeting.seats[0],
     ice: iceFor(board, seat),
     connectEarly: meeting.connectEarly,
