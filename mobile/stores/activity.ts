@@ -52,7 +52,7 @@ const DRAW_WITHIN_MS = 120;
 let latest: Pick<ActivityState, 'activity' | 'since' | 'deadline'> = FIRST_STATE;
 let endReason: EndReason = 'network';
 /** Set from Cancel or Hang up until the server agrees that this device is idle. */
-let quitting: { reason?: 'network' } | null = null;
+let quitting: { reason?: 'network'; channelName?: string } | null = null;
 let skippedChannel: string | null = null;
 
 function draw(): void {
@@ -112,14 +112,17 @@ function adopt(activity: Activity): void {
 function leave(activity: OwnActivity): Promise<unknown> {
   if (activity.state === 'searching') return command('ticket.cancel', { id: activity.ticket.id });
   if (activity.state === 'in_call')
-    return command('call.hangup', { callId: activity.call.callId, ...quitting });
+    return command('call.hangup', { callId: activity.call.callId, reason: quitting?.reason });
   if (quitting && activity.ticketId) return command('ticket.cancel', { id: activity.ticketId });
   return command('proposal.decide', { proposalId: activity.proposal.proposalId, decision: 'skip' });
 }
 
 /** What the member has left is not shown again. If the server still has it, it is told again. */
 function hear(activity: Activity): void {
-  if (!isOwn(activity)) quitting = null;
+  const proposal = isOwn(activity) && activity.state === 'previewing' ? activity.proposal : null;
+  // A ring that crossed a Cancel is not what the member turned down.
+  const newRing = proposal?.role === 'callee' && proposal.channelName !== quitting?.channelName;
+  if (!isOwn(activity) || newRing) quitting = null;
   if (isOwn(activity) && (quitting || channelOf(activity)?.channelName === skippedChannel)) {
     leave(activity).catch(() => {});
   } else {
@@ -131,7 +134,7 @@ function hear(activity: Activity): void {
 export function quit(reason?: 'network'): void {
   const { activity } = latest;
   if (!isOwn(activity)) return;
-  quitting = { reason };
+  quitting = { reason, channelName: channelOf(activity)?.channelName };
   endReason = reason ?? 'hangup';
   hear(activity);
   adopt(IDLE);

@@ -69,6 +69,8 @@ export async function followWithVoice(activity: Activity, trouble: VoiceTrouble)
     const begun = engine.begin(activity.call);
     engine.setPartnerDeadline(partnerReturnsInMs === null ? null : Date.now() + partnerReturnsInMs);
     await Promise.all([begun, opened]);
+    // The server forgets it in a restart, and never heard a change made offline.
+    if (engine?.sound === sound) tellMuted();
   }
 }
 
@@ -87,8 +89,6 @@ function tellMuted(): void {
 
 export function setVoiceOnline(online: boolean): void {
   engine?.setOnline(online);
-  // The server forgets it in a restart, and never heard a change made offline.
-  if (online) tellMuted();
 }
 
 export function setMuted(muted: boolean): void {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Activity, ProposalView } from '@voicematch/protocol';
 import InCallManager from 'react-native-incall-manager';
@@ -50,6 +51,8 @@ async function talk(partnerMuted = false) {
 beforeEach(async () => {
   jest.useFakeTimers();
   stubServer({});
+  fakeSocket.answers['ticket.outlook'] = () => ({ ok: true, outlook: 'alone' });
+  await AsyncStorage.clear();
   await beginSession({ token: 'token', userId: 'own-id' });
   await renderScreen(
     <Live>
