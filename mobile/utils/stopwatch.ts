@@ -6,6 +6,7 @@ export function stopwatch(ms: number): string {
   return `${hours > 0 ? `${hours}:${padded(minutes)}` : minutes}:${padded(seconds % 60)}`;
 }
 
+/** Rounded, since `now` can be a moment old and a ten-second wait must not read 11. */
 export function secondsUntil(time: number, now: number): number {
-  return Math.max(0, Math.ceil((time - now) / 1000));
+  return Math.max(0, Math.round((time - now) / 1000));
 }
