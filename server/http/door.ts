@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { checked } from '../failures';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
+import { readJsonBodies } from './jsonBodies';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -48,13 +49,7 @@ export function createHttp({ settings, log }: Pick<Context, 'settings' | 'log'>)
     });
   }
 
-  // Many clients name JSON as the content type of a request that has no body.
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)),
-  );
+  readJsonBodies(http);
   return http;
 }
 
