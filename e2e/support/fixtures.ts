@@ -92,6 +92,10 @@ export const test = base.extend<Fixtures>({
       const account = await server.member(traits);
       const page = await openApp({ ...options, account });
       await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+      // A test that takes the server away next would otherwise break the icon font's download.
+      await expect
+        .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
+        .toContain('loaded');
       return { ...account, page };
     });
   },
