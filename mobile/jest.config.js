@@ -1,3 +1,7 @@
+// Babel must compile these too, since they ship as ES modules only.
+const ES_MODULES = 'p-limit|yocto-queue';
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -5,6 +9,9 @@ const project = (platform) => ({
   moduleNameMapper: {
     '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+  ),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
 });
