@@ -1,10 +1,10 @@
 import type { CallView, ChannelView, Signal } from '@voicematch/protocol';
 import { SPEAKER_AT_FIRST } from '../platform/audioSession';
-import type { Link } from './link';
-import { Meter, type Reading } from './meter';
+import type { PeerSession } from './peerSession';
+import { StatsMonitor, type Reading } from './statsMonitor';
 import { Negotiator } from './negotiator';
-import { Progress } from './progress';
-import { Sound } from './sound';
+import { PhaseTracker } from './phaseTracker';
+import { LocalAudio } from './localAudio';
 import type { CallStatus, MicrophoneProblem, Signalling } from './types';
 
 const TICK_MS = 200;
@@ -25,20 +25,20 @@ export const FIRST_STATUS: CallStatus = {
 export interface EngineHost extends Signalling {
   changed(status: Partial<CallStatus>): void;
   microphoneFailed(problem: MicrophoneProblem): void;
-  /** The window has run out. */
+  /** The call could not connect, or reconnect, within `RECONNECT_MS`. */
   gaveUp(): void;
 }
 
-/** One channel's voice, from its preview to the end of its call. */
+/** The audio and the WebRTC connection of one proposal, from its preview to the end of its call. */
 export class CallEngine {
   readonly channelName: string;
-  readonly sound: Sound;
+  readonly sound: LocalAudio;
 
   private readonly negotiator: Negotiator;
   private previewed = false;
   /** Null until the call is ready. */
-  private progress: Progress | null = null;
-  private metered: { link: Link; meter: Meter } | null = null;
+  private tracker: PhaseTracker | null = null;
+  private monitored: { session: PeerSession; monitor: StatsMonitor } | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private closed = false;
 
@@ -47,9 +47,9 @@ export class CallEngine {
     private readonly host: EngineHost,
   ) {
     this.channelName = channelName;
-    this.sound = new Sound(SPEAKER_AT_FIRST, {
+    this.sound = new LocalAudio(SPEAKER_AT_FIRST, {
       changed: host.changed,
-      opened: () => this.speak(),
+      opened: () => this.enableAudio(),
       failed: host.microphoneFailed,
     });
     this.negotiator = new Negotiator({
@@ -67,19 +67,19 @@ export class CallEngine {
     if (connectEarly) this.negotiator.connect(ice);
   }
 
-  /** Both have said Call. Resolves once this side has done all it can without the partner. */
+  /** Starts the call, once both have pressed Call. Resolves without waiting for the partner. */
   async begin(call: CallView): Promise<void> {
-    if (this.progress) return;
-    this.progress = new Progress(Date.now(), this.previewed ? 0 : call.elapsedMs);
-    const { link } = this.negotiator;
+    if (this.tracker) return;
+    this.tracker = new PhaseTracker(Date.now(), this.previewed ? 0 : call.elapsedMs);
+    const { session } = this.negotiator;
     // Queued first, so that a new connection is two-way from its first offer.
-    const speaking = this.speak();
+    const enabling = this.enableAudio();
     if (this.previewed && !call.connectEarly) this.negotiator.connect(call.ice);
-    else if (!this.previewed || link?.failed) this.negotiator.repair();
-    else this.negotiator.awaitSound();
+    else if (!this.previewed || session?.failed) this.negotiator.repair();
+    else this.negotiator.startAudioWait();
     this.timer = setTimeout(() => void this.tick(), TICK_MS / 2);
     this.publish();
-    await speaking;
+    await enabling;
   }
 
   receive(signal: Signal): void {
@@ -88,16 +88,16 @@ export class CallEngine {
 
   /** A socket that dropped usually means a new network or a restarted relay, so ICE restarts. */
   setOnline(online: boolean): void {
-    if (!this.progress || this.progress.online === online) return;
-    this.progress.online = online;
+    if (!this.tracker || this.tracker.online === online) return;
+    this.tracker.online = online;
     this.repair();
     this.publish();
   }
 
   setPartnerDeadline(deadline: number | null): void {
-    if (!this.progress) return;
-    const returned = deadline === null && this.progress.partnerDeadline !== null;
-    this.progress.partnerDeadline = deadline;
+    if (!this.tracker) return;
+    const returned = deadline === null && this.tracker.partnerDeadline !== null;
+    this.tracker.partnerDeadline = deadline;
     if (returned) this.repair();
     this.publish();
   }
@@ -110,49 +110,50 @@ export class CallEngine {
   }
 
   private get canSignal(): boolean {
-    return !!this.progress?.online && this.progress.partnerDeadline === null;
+    return !!this.tracker?.online && this.tracker.partnerDeadline === null;
   }
 
   private repair(): void {
     if (this.canSignal) this.negotiator.repair();
   }
 
-  private async speak(): Promise<void> {
+  private async enableAudio(): Promise<void> {
     const { track } = this.sound;
-    if (!this.progress || !track) return;
+    if (!this.tracker || !track) return;
     this.sound.startSession();
-    await this.negotiator.speak(track);
+    await this.negotiator.enableAudio(track);
   }
 
   private async tick(): Promise<void> {
     const reading = await this.read();
-    const { progress } = this;
-    if (this.closed || !progress) return;
+    const { tracker } = this;
+    if (this.closed || !tracker) return;
 
-    progress.observe(!!reading?.hasSound && reading.alive, Date.now());
+    tracker.observe(!!reading?.hasSound && reading.alive, Date.now());
     const giveUpAt = this.publish({
       partnerLevel: reading?.partnerLevel ?? 0,
       weak: reading?.weak ?? false,
       silentMicrophone: reading?.silentMicrophone ?? false,
     });
     if (giveUpAt !== null && Date.now() >= giveUpAt) return this.host.gaveUp();
-    if (progress.needsRepair && this.canSignal) this.negotiator.keepTrying();
+    if (tracker.needsRepair && this.canSignal) this.negotiator.repairIfOverdue();
     this.timer = setTimeout(() => void this.tick(), TICK_MS);
   }
 
   private async read(): Promise<Reading | null> {
-    const { link } = this.negotiator;
-    if (!link) return null;
-    if (this.metered?.link !== link) this.metered = { link, meter: new Meter() };
-    const { meter } = this.metered;
-    const report = await link.stats();
-    return report && meter.read(report, Date.now(), this.sound.silenced);
+    const { session } = this.negotiator;
+    if (!session) return null;
+    if (this.monitored?.session !== session)
+      this.monitored = { session, monitor: new StatsMonitor() };
+    const { monitor } = this.monitored;
+    const report = await session.stats();
+    return report && monitor.read(report, Date.now(), this.sound.silenced);
   }
 
   private publish(more?: Partial<CallStatus>): number | null {
-    if (!this.progress || this.closed) return null;
-    const standing = this.progress.standing(Date.now());
-    this.host.changed({ ...standing, ...more });
-    return standing.giveUpAt;
+    if (!this.tracker || this.closed) return null;
+    const status = this.tracker.status(Date.now());
+    this.host.changed({ ...status, ...more });
+    return status.giveUpAt;
   }
 }

@@ -1,6 +1,7 @@
 import { SECOND, type Description, type IceSettings, type Signal } from '@voicematch/protocol';
+import pLimit from 'p-limit';
 import { uuid } from '../platform/uuid';
-import { Link } from './link';
+import { PeerSession } from './peerSession';
 import type { Signalling } from './types';
 
 /** An offer or request with no reply by now is taken as lost. */
@@ -21,17 +22,17 @@ export interface NegotiatorOptions {
 }
 
 /**
- * Gets and keeps a link to the partner. Only the offerer ever offers, so offers never cross; the
- * answerer asks for one. Steps run one at a time, in the order they were asked for.
+ * Sets up the peer connection to the partner, and repairs it. Only the offerer ever offers, so
+ * offers never cross; the answerer asks for one. Steps run one at a time, in order.
  */
 export class Negotiator {
-  link: Link | null = null;
+  session: PeerSession | null = null;
 
   private ice: IceSettings;
   private iceRefreshedAt = -Infinity;
   private microphone: MediaStreamTrack | null = null;
   private candidates: Signal[] = [];
-  private steps = Promise.resolve();
+  private readonly queue = pLimit(1);
   private attemptedAt = -Infinity;
   private awaitingReply = false;
   private closed = false;
@@ -44,20 +45,22 @@ export class Negotiator {
   connect(ice: IceSettings): void {
     this.ice = ice;
     this.noteAttempt();
-    this.enqueue(async () => (this.options.offerer ? this.offer('fresh') : this.replaceLink(null)));
+    this.enqueue(async () =>
+      this.options.offerer ? this.offer('fresh') : this.replaceSession(null),
+    );
   }
 
-  /** From now on the connection carries sound. Resolves when it does, or must wait for the partner. */
-  speak(microphone: MediaStreamTrack): Promise<void> {
+  /** Turns audio on now, or once the partner's description arrives. Doesn't wait for the partner. */
+  enableAudio(microphone: MediaStreamTrack): Promise<void> {
     this.microphone = microphone;
     return this.enqueue(async () => {});
   }
 
-  /** Restarts ICE, or replaces a connection that is past that. */
+  /** Restarts ICE, or replaces a connection that has failed or never got an answer. */
   repair(): void {
     this.noteAttempt();
     this.enqueue(async () => {
-      const usable = this.link && !this.link.failed && this.link.settledRound >= 0;
+      const usable = this.session && !this.session.failed && this.session.settledRound >= 0;
       const repair = usable ? 'restart' : 'fresh';
       if (!this.options.offerer) return this.request(repair);
       await this.refreshIce();
@@ -65,20 +68,20 @@ export class Negotiator {
     });
   }
 
-  /** A connection that came up during the preview was silent on purpose, so its time starts now. */
-  awaitSound(): void {
-    if (this.link?.connected) this.attemptedAt = Date.now();
+  /** A connection made during the preview was silent on purpose, so its audio timeout starts now. */
+  startAudioWait(): void {
+    if (this.session?.connected) this.attemptedAt = Date.now();
   }
 
   /** Repairs, unless the last attempt may yet succeed. */
-  keepTrying(): void {
-    const patience = this.awaitingReply || this.link?.failed ? REPLY_MS : ATTEMPT_MS;
-    if (Date.now() - this.attemptedAt >= patience) this.repair();
+  repairIfOverdue(): void {
+    const timeout = this.awaitingReply || this.session?.failed ? REPLY_MS : ATTEMPT_MS;
+    if (Date.now() - this.attemptedAt >= timeout) this.repair();
   }
 
   receive(signal: Signal): void {
     const { description, candidate, request } = signal;
-    if (request && this.options.offerer) this.grant(request);
+    if (request && this.options.offerer) this.handleRequest(request);
     this.enqueue(async () => {
       if (candidate?.candidate) {
         this.candidates = [...this.candidates, signal].slice(-MAX_WAITING_CANDIDATES);
@@ -93,14 +96,14 @@ export class Negotiator {
 
   close(): void {
     this.closed = true;
-    this.replaceLink(null);
+    this.replaceSession(null);
   }
 
-  private grant(request: Repair): void {
+  private handleRequest(request: Repair): void {
     const offerOnItsWay = this.awaitingReply && Date.now() - this.attemptedAt < REPLY_MS;
     if (request === 'restart') return offerOnItsWay ? undefined : this.repair();
     this.enqueue(async () => {
-      if (offerOnItsWay && this.link?.round === 0) return;
+      if (offerOnItsWay && this.session?.round === 0) return;
       await this.offer('fresh');
     });
   }
@@ -113,45 +116,46 @@ export class Negotiator {
   private async offer(repair: Repair): Promise<void> {
     if (this.closed) return;
     this.noteAttempt();
-    const link = repair === 'restart' && this.link ? this.link : this.newLink(uuid());
-    await link.offer(this.ice, this.microphone);
+    const session = repair === 'restart' && this.session ? this.session : this.newSession(uuid());
+    await session.offer(this.ice, this.microphone);
   }
 
   private async answer(offer: Description, { connection, round }: Signal): Promise<void> {
-    const known = this.link && this.link.name === connection && !this.link.broken;
+    const known = this.session && this.session.name === connection && !this.session.broken;
     // A restart of a connection that this device no longer has, as after a reload.
     if (!known && round) return this.request('fresh');
     if (known) await this.refreshIce();
     if (this.closed) return;
 
-    const link = known && this.link ? this.link : this.newLink(connection);
+    const session = known && this.session ? this.session : this.newSession(connection);
     this.noteAttempt();
     this.awaitingReply = false;
-    await link.answer(offer, round ?? link.round + 1, this.ice, this.microphone);
+    await session.answer(offer, round ?? session.round + 1, this.ice, this.microphone);
   }
 
   private async accept(answer: Description, { connection, round }: Signal): Promise<void> {
-    const { link } = this;
-    if (!link || link.settled) return;
-    if ((connection ?? link.name) !== link.name || (round ?? link.round) !== link.round) return;
+    const { session } = this;
+    if (!session || session.settled) return;
+    if ((connection ?? session.name) !== session.name || (round ?? session.round) !== session.round)
+      return;
     this.awaitingReply = false;
-    await link.accept(answer);
+    await session.accept(answer);
   }
 
-  /** After every step: switch sound on if it is due, and add the candidates whose turn has come. */
-  private async catchUp(): Promise<void> {
-    const { link, microphone } = this;
-    if (!link || link.broken) return;
-    if (microphone && link.settled) {
-      await link.speak(microphone);
-      if (link.partnerTrack && !this.closed) this.options.onPartnerTrack(link.partnerTrack);
+  /** After every step: turns audio on if asked for, and adds candidates whose description is set. */
+  private async applyPending(): Promise<void> {
+    const { session, microphone } = this;
+    if (!session || session.broken) return;
+    if (microphone && session.settled) {
+      await session.enableAudio(microphone);
+      if (session.partnerTrack && !this.closed) this.options.onPartnerTrack(session.partnerTrack);
     }
 
-    const isDue = ({ connection = link.name, round = link.round }: Signal): boolean =>
-      connection === link.name && round >= 0 && round <= link.settledRound;
+    const isDue = ({ connection = session.name, round = session.round }: Signal): boolean =>
+      connection === session.name && round >= 0 && round <= session.settledRound;
     const due = this.candidates.filter(isDue);
     this.candidates = this.candidates.filter((signal) => !isDue(signal));
-    for (const { candidate } of due) if (candidate) await link.addCandidate(candidate);
+    for (const { candidate } of due) if (candidate) await session.addCandidate(candidate);
   }
 
   private async refreshIce(): Promise<void> {
@@ -169,28 +173,32 @@ export class Negotiator {
     this.awaitingReply = true;
   }
 
-  private newLink(name: string | undefined): Link {
-    const link = new Link(name, this.ice, this.options.signalling, this.options.onFailure);
-    this.replaceLink(link);
-    return link;
+  private newSession(name: string | undefined): PeerSession {
+    const session = new PeerSession(
+      name,
+      this.ice,
+      this.options.signalling,
+      this.options.onFailure,
+    );
+    this.replaceSession(session);
+    return session;
   }
 
-  private replaceLink(link: Link | null): void {
-    this.link?.close();
-    this.link = link;
+  private replaceSession(session: PeerSession | null): void {
+    this.session?.close();
+    this.session = session;
   }
 
   private enqueue(step: () => Promise<void>): Promise<void> {
-    this.steps = this.steps.then(async () => {
+    return this.queue(async () => {
       if (this.closed) return;
       try {
         await step();
-        await this.catchUp();
+        await this.applyPending();
       } catch {
-        // The next repair replaces it, and the call's window limits how long that may take.
-        if (this.link) this.link.broken = true;
+        // The next repair replaces a broken connection. If none works, the call ends as `network`.
+        if (this.session) this.session.broken = true;
       }
     });
-    return this.steps;
   }
 }

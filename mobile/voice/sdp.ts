@@ -1,4 +1,4 @@
-const OPUS_WISHES = ['useinbandfec=1', 'usedtx=1'];
+const OPUS_PARAMETERS = ['useinbandfec=1', 'usedtx=1'];
 
 /**
  * Asks for Opus error correction and silence suppression. A sender obeys the description it
@@ -9,7 +9,7 @@ export function tuneOpus(sdp: string): string {
   if (!payload) return sdp;
   return sdp.replace(new RegExp(`^(a=fmtp:${payload} )(.*)$`, 'm'), (_, head, list: string) => {
     const others = list.split(';').filter((item) => !/^\s*(useinbandfec|usedtx)=/.test(item));
-    return head + [...others, ...OPUS_WISHES].join(';');
+    return head + [...others, ...OPUS_PARAMETERS].join(';');
   });
 }
 

@@ -41,7 +41,7 @@ export interface AudioSession {
   stop(): void;
 }
 
-/** How one channel's engine reaches the server. Lost signals are made good by offering again. */
+/** How one channel's engine reaches the server. After a lost signal, the engine offers again. */
 export interface Signalling {
   send(signal: Omit<Signal, 'channelName'>): void;
   refreshIce(): Promise<IceSettings>;

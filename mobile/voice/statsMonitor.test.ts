@@ -1,10 +1,10 @@
-import { Meter } from './meter';
+import { StatsMonitor } from './statsMonitor';
 
 /** The last of one reading a second; `statsAt` gives the statistics of each. */
 function readFor(seconds: number, statsAt: (second: number) => object[], muted = false) {
-  const meter = new Meter();
+  const monitor = new StatsMonitor();
   const readings = Array.from({ length: seconds + 1 }, (_, second) =>
-    meter.read(new Map(Object.entries(statsAt(second))), second * 1000, muted),
+    monitor.read(new Map(Object.entries(statsAt(second))), second * 1000, muted),
   );
   return readings.at(-1)!;
 }

@@ -3,15 +3,15 @@ import { holdCallService } from '../platform/foregroundHold';
 import { openMicrophone } from '../platform/microphone';
 import type { AudioSession, CallStatus, Microphone, MicrophoneProblem } from './types';
 
-export interface SoundListener {
+export interface LocalAudioListener {
   changed(status: Partial<CallStatus>): void;
   /** The microphone is open: for the first time, or again after it was unplugged. */
   opened(): Promise<void>;
   failed(problem: MicrophoneProblem): void;
 }
 
-/** The microphone, the audio session and the foreground service: taken once, given back once. */
-export class Sound {
+/** The microphone, the audio session and the foreground service: acquired and released once per call. */
+export class LocalAudio {
   private microphone: Microphone | null = null;
   private opening: Promise<void> | null = null;
   private session: AudioSession | null = null;
@@ -22,7 +22,7 @@ export class Sound {
 
   constructor(
     private speaker: boolean,
-    private readonly listener: SoundListener,
+    private readonly listener: LocalAudioListener,
   ) {}
 
   get track(): MediaStreamTrack | null {

@@ -1,13 +1,14 @@
 import { RECONNECT_MS, SILENCE_MS } from '@voicematch/protocol';
 import type { CallStatus } from './types';
 
-type Standing = Pick<CallStatus, 'phase' | 'liveSince' | 'giveUpAt'>;
+type PhaseStatus = Pick<CallStatus, 'phase' | 'liveSince' | 'giveUpAt'>;
 
 /**
- * Whether a call is connecting, live or reconnecting. One window covers every kind of trouble: it
- * opens with the first, and closes only when sound, our socket and the partner's are all back.
+ * Whether a call is connecting, live or reconnecting. A single `RECONNECT_MS` countdown covers
+ * every kind of trouble: it starts with the first, and stops only when audio, our socket and the
+ * partner's socket are all back.
  */
-export class Progress {
+export class PhaseTracker {
   online = true;
   /** While the partner's socket is down: when the server will end the call. */
   partnerDeadline: number | null = null;
@@ -29,7 +30,7 @@ export class Progress {
     return this.silent;
   }
 
-  /** Silence is judged only on a reading, so time that the app spent frozen is not held against it. */
+  /** Takes one reading. Silence is judged only here, so time spent suspended doesn't count as it. */
   observe(heard: boolean, now: number): void {
     if (heard) {
       this.heardAt = now;
@@ -38,7 +39,7 @@ export class Progress {
     this.silent = this.heardAt === null || now - this.heardAt >= SILENCE_MS;
   }
 
-  standing(now: number): Standing {
+  status(now: number): PhaseStatus {
     const { liveSince, partnerDeadline } = this;
     const troubled = this.silent || !this.online || partnerDeadline !== null;
     this.troubleSince = troubled ? (this.troubleSince ?? now) : null;

@@ -63,7 +63,7 @@ function loudness(level: number): number {
 }
 
 /** Turns one connection's statistics, read again and again, into what the call needs to know. */
-export class Meter {
+export class StatsMonitor {
   private recent: Sample[] = [];
   private microphoneHeardAt = 0;
 

@@ -10,10 +10,10 @@ function configuration({ iceServers, iceTransportPolicy }: IceSettings): RTCConf
 }
 
 /**
- * One peer connection. It carries no sound either way until `speak`. Its steps must not overlap;
- * the negotiator runs them in turn.
+ * One peer connection. It carries no audio either way until `enableAudio`. Its methods must not
+ * overlap; the negotiator queues them.
  */
-export class Link {
+export class PeerSession {
   /** The latest offer, counted from 0. */
   round = -1;
   /** The latest round whose description from the partner is in place. */
@@ -69,7 +69,7 @@ export class Link {
       this.peer.restartIce();
     }
     await this.setDirection(microphone);
-    await this.describe('offer');
+    await this.sendDescription('offer');
   }
 
   async answer(
@@ -82,7 +82,7 @@ export class Link {
     this.round = round;
     await this.accept(offer);
     await this.setDirection(microphone);
-    await this.describe('answer');
+    await this.sendDescription('answer');
   }
 
   async accept({ type, sdp }: Description): Promise<void> {
@@ -100,7 +100,7 @@ export class Link {
    * Turns a settled connection two-way without a round trip: each side replays the last exchange
    * by itself, as though the partner had said `sendrecv`.
    */
-  async speak(microphone: MediaStreamTrack): Promise<void> {
+  async enableAudio(microphone: MediaStreamTrack): Promise<void> {
     const { peer, remote } = this;
     if (!remote) return;
     await this.setDirection(microphone);
@@ -123,7 +123,7 @@ export class Link {
     this.abandon?.();
   }
 
-  /** A browser never settles what a closed connection was doing, which would stall our loop. */
+  /** A browser never settles what a closed connection was doing, which would stall the polling. */
   private unlessClosed<T>(work: Promise<T>): Promise<T | null> {
     return new Promise((resolve, reject) => {
       this.abandon = () => resolve(null);
@@ -145,7 +145,7 @@ export class Link {
   }
 
   /** Sent at once: candidates follow as they are found. */
-  private async describe(type: Description['type']): Promise<void> {
+  private async sendDescription(type: Description['type']): Promise<void> {
     await this.peer.setLocalDescription();
     this.send({ description: { type, sdp: tuneOpus(this.peer.localDescription?.sdp ?? '') } });
   }
