@@ -8,6 +8,7 @@ export const ERRORS = {
   name_unavailable: [403, "This name isn't available."],
   suspended: [403, 'Your account is suspended.'],
   banned: [403, 'Your account has been banned.'],
+  under_review: [403, 'Searching and calling are paused while we look at your account.'],
   under_age: [403, 'Voice Match is for adults aged 18 and over.'],
   registration_required: [403, 'Confirm your age and agree to the terms first.'],
   terms_required: [403, 'The terms have changed. Please read and accept them first.'],
@@ -37,6 +38,8 @@ export const sanctionNoticeSchema = z.object({
   /** When a suspension ends; null for a ban. */
   until: z.number().nullable(),
   contact: z.string(),
+  /** To quote in an appeal. */
+  caseNumber: z.string().optional(),
 });
 export type SanctionNotice = z.infer<typeof sanctionNoticeSchema>;
 
