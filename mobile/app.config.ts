@@ -1,10 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
 import { stagePalettes } from './constants/colors.ts';
 import { withCalls } from './plugins/withCalls.ts';
+import { withoutRemotePush } from './plugins/withoutRemotePush.ts';
 
 const appId = process.env.APP_ID ?? 'app.voicematch';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.');
+
 const microphonePermission =
   'Voice Match uses the microphone during calls. Calls are never recorded.';
+// The App Store refuses an app that links camera code, as WebRTC does, and gives no purpose.
+const cameraPermission =
+  'Voice Match never turns on the camera. Its calling library includes video support, which the app does not use.';
 
 const config: ExpoConfig = {
   name: 'Voice Match',
@@ -14,9 +21,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, infoPlist: { UIBackgroundModes: ['audio'] } },
+  ios: { bundleIdentifier: appId, buildNumber, infoPlist: { UIBackgroundModes: ['audio'] } },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     // The offline cache holds private chats.
     allowBackup: false,
     permissions: [
@@ -25,7 +33,13 @@ const config: ExpoConfig = {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MICROPHONE',
     ],
-    blockedPermissions: ['CAMERA', 'SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these. The system's photo picker needs no access to storage.
+    blockedPermissions: [
+      'CAMERA',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -34,6 +48,21 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // iOS 27 stops an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: stagePalettes.light.screen,
+        // The plugin puts them in the app, where react-native-incall-manager finds its two as well.
+        sounds: [
+          './assets/sounds/ring.wav',
+          './assets/sounds/incallmanager_ringtone.mp3',
+          './assets/sounds/incallmanager_ringback.mp3',
+        ],
+      },
+    ],
     [
       'expo-splash-screen',
       {
@@ -43,17 +72,17 @@ const config: ExpoConfig = {
         dark: { backgroundColor: stagePalettes.dark.screen },
       },
     ],
-    ['@config-plugins/react-native-webrtc', { microphonePermission }],
+    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
         photosPermission: 'Voice Match uses the photo you choose as your avatar.',
-        cameraPermission: false,
+        cameraPermission,
         microphonePermission,
       },
     ],
   ],
 };
 
-export default withCalls(config);
+export default withoutRemotePush(withCalls(config));

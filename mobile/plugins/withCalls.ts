@@ -1,9 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import plugins from 'expo/config-plugins.js';
 
-/** What a call needs to go on behind a locked screen. The libraries declare none of it. */
+/** Declares the service that keeps an Android call going behind a locked screen. */
 export function withCalls(config: ExpoConfig): ExpoConfig {
-  const withService = plugins.withAndroidManifest(config, (android) => {
+  return plugins.withAndroidManifest(config, (android) => {
     const application = plugins.AndroidConfig.Manifest.getMainApplicationOrThrow(
       android.modResults,
     );
@@ -13,10 +13,5 @@ export function withCalls(config: ExpoConfig): ExpoConfig {
       { $: { 'android:name': name, 'android:foregroundServiceType': 'microphone' } },
     ];
     return android;
-  });
-  // WebRTC's plugin always asks for the camera. A mod that is added earlier runs later.
-  return plugins.withInfoPlist(withService, (ios) => {
-    delete ios.modResults.NSCameraUsageDescription;
-    return ios;
   });
 }

@@ -11,6 +11,8 @@ const pictures = [
   // Android may crop to the middle 61%, in any shape.
   { name: 'adaptive-icon', side: 1024, mark: 500, background: 'transparent' },
   { name: 'splash', side: 512, mark: 360, background: 'transparent' },
+  // Android's status bar keeps only a picture's outline, so the launcher's icon would be a blot.
+  { name: 'notification-icon', side: 96, mark: 92, background: 'transparent' },
   { name: 'favicon', side: 96, mark: 76, background: stage },
 ];
 
