@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
+import { restoreSession } from './api/session';
 import { Gate } from './app/Gate';
 import { ToastHost } from './components/ui';
 import { columnWidth } from './constants';
 import { usePalette } from './hooks/usePalette';
-import { restoreSession } from './stores/session';
 
 export function App(): ReactElement {
   const palette = usePalette();

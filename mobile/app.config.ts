@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { stagePalettes } from './constants/colors.ts';
+import { callPalettes } from './constants/colors.ts';
 import { withCalls } from './plugins/withCalls.ts';
 import { withoutRemotePush } from './plugins/withoutRemotePush.ts';
 
@@ -43,7 +43,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: stagePalettes.light.screen,
+      backgroundColor: callPalettes.light.screen,
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -68,8 +68,8 @@ const config: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 180,
-        backgroundColor: stagePalettes.light.screen,
-        dark: { backgroundColor: stagePalettes.dark.screen },
+        backgroundColor: callPalettes.light.screen,
+        dark: { backgroundColor: callPalettes.dark.screen },
       },
     ],
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { RouteInput } from '@voicematch/protocol';
-import { stopDeleting } from '../stores/notices';
-import { endSession, useSession } from '../stores/session';
+import { stopDeleting } from './accountNotices';
 import { request, type ApiError } from './http';
 import { updateMe } from './me';
+import { endSession, useSession } from './session';
 
 type Body<R extends 'PUT /me/password' | 'POST /me/recovery-code' | 'POST /auth/recovery'> =
   RouteInput<R>['body'];
@@ -35,8 +35,8 @@ export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void,
   });
 }
 
-/** Gives up a mistyped name, unless the account has registered since this screen was drawn. */
-export function useGiveUpName(): UseMutationResult<void, ApiError, void> {
+/** Deletes the account that a mistyped username began, unless the account has registered since this screen was drawn. */
+export function useDiscardUsername(): UseMutationResult<void, ApiError, void> {
   return useMutation({
     mutationFn: async () => {
       const me = await request('GET /me');

@@ -6,13 +6,13 @@ import {
 } from '@tanstack/react-query';
 import type { Entitlement } from '@voicematch/protocol';
 import type { BillingService, Plan } from '../billing/BillingService';
-import { localBilling } from '../billing/localBilling';
 import { request } from './http';
+import { localBilling } from './localBilling';
 import { refreshMe } from './me';
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
 
 const billing: BillingService = localBilling;
-const queryKey = ['subscription'];
 
 export interface Subscription extends Entitlement {
   plan: Plan | null;
@@ -20,7 +20,7 @@ export interface Subscription extends Entitlement {
 
 export function useSubscription(): UseQueryResult<Subscription> {
   return useQuery({
-    queryKey,
+    queryKey: queryKeys.subscription,
     queryFn: async () => {
       const [plan, { premium, expiresAt }] = await Promise.all([
         billing.getPlan(),
@@ -34,10 +34,10 @@ export function useSubscription(): UseQueryResult<Subscription> {
 }
 
 /** Asks the server again whenever the store reports a change. Returns a function that stops. */
-export function followEntitlement(): () => void {
+export function watchEntitlement(): () => void {
   return billing.onEntitlementChange(() => {
     void refreshMe();
-    void queryClient.invalidateQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.subscription });
   });
 }
 

@@ -6,21 +6,22 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Post, PostKind, RouteInput } from '@voicematch/protocol';
-import { useRetryKey } from '../hooks/useRetryKey';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { useRetryKey } from './useRetryKey';
 
 const meta = { persist: true };
 
 export function refreshBoard(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['board'] });
+  return queryClient.invalidateQueries({ queryKey: queryKeys.board });
 }
 
 export function useThreads(kind: PostKind): PagedQuery<Post> {
   return useInfiniteQuery({
     ...paging,
     meta,
-    queryKey: ['board', kind],
+    queryKey: queryKeys.threads(kind),
     queryFn: ({ pageParam }) => request('GET /posts', { query: { kind, cursor: pageParam } }),
   });
 }
@@ -28,7 +29,7 @@ export function useThreads(kind: PostKind): PagedQuery<Post> {
 export function usePost(id: string): UseQueryResult<Post> {
   return useQuery({
     meta,
-    queryKey: ['board', 'post', id],
+    queryKey: queryKeys.post(id),
     queryFn: () => request('GET /posts/:id', { params: { id } }),
   });
 }
@@ -37,7 +38,7 @@ export function useReplies(id: string): PagedQuery<Post> {
   return useInfiniteQuery({
     ...paging,
     meta,
-    queryKey: ['board', 'replies', id],
+    queryKey: queryKeys.replies(id),
     queryFn: ({ pageParam }) =>
       request('GET /posts/:id/replies', { params: { id }, query: { cursor: pageParam } }),
   });

@@ -1,11 +1,10 @@
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import type { Message, Page } from '@voicematch/protocol';
-import { useRetryKey } from '../hooks/useRetryKey';
 import { request } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
+import { queryKeys } from './queryKeys';
 import { command } from './socket';
-
-const keyOf = (userId: string): string[] => ['chat', userId];
+import { useRetryKey } from './useRetryKey';
 
 export const messageKey = ({ senderId, id }: Message): string => `${senderId} ${id}`;
 
@@ -13,7 +12,7 @@ export function useMessages(userId: string): PagedQuery<Message> {
   return useInfiniteQuery({
     ...paging,
     meta: { persist: true },
-    queryKey: keyOf(userId),
+    queryKey: queryKeys.chat(userId),
     queryFn: ({ pageParam }) =>
       request('GET /friends/:userId/messages', {
         params: { userId },
@@ -24,7 +23,7 @@ export function useMessages(userId: string): PagedQuery<Message> {
 
 /** Adds a live message once and in order, whether its event or its acknowledgement comes first. */
 export function addMessage(friendId: string, message: Message): void {
-  const queryKey = keyOf(friendId);
+  const queryKey = queryKeys.chat(friendId);
   queryClient.setQueryData<InfiniteData<Page<Message>>>(queryKey, (chat) => {
     const [newest, ...older] = chat?.pages ?? [];
     if (!chat || !newest) return chat;

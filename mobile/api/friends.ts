@@ -8,18 +8,19 @@ import {
 import type { Friend, FriendRequest, Relation, RouteReply } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
+import { queryKeys } from './queryKeys';
 
 const meta = { persist: true };
 
 export function refreshFriends(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['friends'] });
+  return queryClient.invalidateQueries({ queryKey: queryKeys.friends });
 }
 
 export function useFriends(): PagedQuery<Friend> {
   return useInfiniteQuery({
     ...paging,
     meta,
-    queryKey: ['friends', 'list'],
+    queryKey: queryKeys.friendList,
     queryFn: ({ pageParam }) => request('GET /friends', { query: { cursor: pageParam } }),
   });
 }
@@ -27,7 +28,7 @@ export function useFriends(): PagedQuery<Friend> {
 export function useFriend(userId: string): UseQueryResult<Friend> {
   return useQuery({
     meta,
-    queryKey: ['friends', 'one', userId],
+    queryKey: queryKeys.friend(userId),
     queryFn: () => request('GET /friends/:userId', { params: { userId } }),
   });
 }
@@ -35,20 +36,20 @@ export function useFriend(userId: string): UseQueryResult<Friend> {
 export function useFriendRequests(): PagedQuery<FriendRequest> {
   return useInfiniteQuery({
     ...paging,
-    queryKey: ['friends', 'requests'],
+    queryKey: queryKeys.friendRequests,
     queryFn: ({ pageParam }) => request('GET /friend-requests', { query: { cursor: pageParam } }),
   });
 }
 
 export function useInbox(): UseQueryResult<RouteReply<'GET /inbox'>> {
-  return useQuery({ queryKey: ['friends', 'inbox'], queryFn: () => request('GET /inbox') });
+  return useQuery({ queryKey: queryKeys.inbox, queryFn: () => request('GET /inbox') });
 }
 
 export function useRelation(userId: string, enabled = true): UseQueryResult<Relation> {
   return useQuery({
     enabled,
     gcTime: 0,
-    queryKey: ['friends', 'relation', userId],
+    queryKey: queryKeys.relation(userId),
     queryFn: () => request('GET /relations/:userId', { params: { userId } }),
   });
 }

@@ -10,10 +10,11 @@ import {
   type RouteSpec,
 } from '@voicematch/protocol';
 import { serverUrl } from '../platform/serverUrl';
-import { remindOfTerms } from '../stores/notices';
-import { currentToken, endSession, showSanction } from '../stores/session';
+import { remindOfTerms } from './accountNotices';
 import { ApiError, OFFLINE, TIMEOUT } from './ApiError';
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { currentToken, endSession, showSanction } from './session';
 
 export { ApiError };
 
@@ -40,7 +41,7 @@ function addressOf(path: string, { params = {}, query = {} }: Input): string {
 }
 
 /** The time limit covers the reply's body too. */
-async function exchange(
+async function fetchText(
   route: Route,
   input: Input,
   token?: string,
@@ -80,13 +81,13 @@ function parse(text: string): unknown {
 }
 
 /** Acts on what a refusal says about the account, whether it came over HTTP or the socket. */
-export function heedRefusal(refusal: ErrorBody): ApiError {
+export function handleRefusal(refusal: ErrorBody): ApiError {
   const { code } = refusal;
   if (code === 'unauthorized' && currentToken()) void endSession();
   if (code === 'suspended' || code === 'banned') showSanction(refusal);
   if (code === 'terms_required') {
     remindOfTerms();
-    void queryClient.invalidateQueries({ queryKey: ['me'] });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.me });
   }
   return new ApiError(refusal);
 }
@@ -98,7 +99,7 @@ export async function request<R extends Route>(
 ): Promise<RouteReply<R>> {
   const spec: RouteSpec = routes[route];
   const token = spec.access === 'public' ? undefined : currentToken();
-  const { ok, text } = await exchange(route, (input ?? {}) as Input, token);
+  const { ok, text } = await fetchText(route, (input ?? {}) as Input, token);
 
   // The reply belongs to an account that has left, and must not reach the next one.
   if (token && token !== currentToken()) {
@@ -106,5 +107,5 @@ export async function request<R extends Route>(
   }
   if (ok) return parse(text) as RouteReply<R>;
 
-  throw heedRefusal(errorBodySchema.safeParse(parse(text)).data ?? UNREADABLE);
+  throw handleRefusal(errorBodySchema.safeParse(parse(text)).data ?? UNREADABLE);
 }

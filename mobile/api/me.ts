@@ -6,17 +6,18 @@ import {
 } from '@tanstack/react-query';
 import type { Me, Profile, RouteInput } from '@voicematch/protocol';
 import { createContext, use } from 'react';
-import { beginSession, endSession } from '../stores/session';
 import { request, type ApiError } from './http';
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { beginSession, endSession } from './session';
 
-const queryKey = ['me'];
+const queryKey = queryKeys.me;
 
 export function useMeQuery(): UseQueryResult<Me> {
   return useQuery({ queryKey, queryFn: () => request('GET /me'), meta: { persist: true } });
 }
 
-/** Asks the server again; the group of screens on show follows its answer. */
+/** Fetches the account again. `Gate` picks the group of screens from it. */
 export function refreshMe(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey });
 }

@@ -8,8 +8,7 @@ import {
 import { MINUTE, type QueuedReport, type ReportDetail, type Verdict } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
-
-const queryKey = ['moderation'];
+import { queryKeys } from './queryKeys';
 
 // The time left is the server's, and other moderators work the same queue.
 const current = { refetchInterval: MINUTE };
@@ -18,7 +17,7 @@ export function useReportQueue(): PagedQuery<QueuedReport> {
   return useInfiniteQuery({
     ...paging,
     ...current,
-    queryKey: [...queryKey, 'queue'],
+    queryKey: queryKeys.reportQueue,
     queryFn: ({ pageParam }) =>
       request('GET /moderation/reports', { query: { cursor: pageParam } }),
   });
@@ -27,7 +26,7 @@ export function useReportQueue(): PagedQuery<QueuedReport> {
 export function useReportDetail(id: string): UseQueryResult<ReportDetail> {
   return useQuery({
     ...current,
-    queryKey: [...queryKey, id],
+    queryKey: queryKeys.report(id),
     gcTime: 0,
     queryFn: () => request('GET /moderation/reports/:id', { params: { id } }),
   });
@@ -43,5 +42,5 @@ export function useVerdict(id: string): UseMutationResult<void, ApiError, Verdic
 }
 
 export function refreshReports(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey });
+  return queryClient.invalidateQueries({ queryKey: queryKeys.moderation });
 }

@@ -9,13 +9,12 @@ import type { QuizResult, Statement } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { updateMe } from './me';
 import { type PagedQuery, paging, queryClient } from './queryClient';
-
-const resultsKey = ['quiz', 'results'];
+import { queryKeys } from './queryKeys';
 
 /** From the server, so that an old app never answers other statements than the ones scored. */
 export function useStatements(): UseQueryResult<Statement[]> {
   return useQuery({
-    queryKey: ['quiz', 'statements'],
+    queryKey: queryKeys.quizStatements,
     queryFn: async () => (await request('GET /quiz')).statements,
   });
 }
@@ -23,7 +22,7 @@ export function useStatements(): UseQueryResult<Statement[]> {
 export function useQuizResults(): PagedQuery<QuizResult> {
   return useInfiniteQuery({
     ...paging,
-    queryKey: resultsKey,
+    queryKey: queryKeys.quizResults,
     queryFn: ({ pageParam }) => request('GET /me/quiz', { query: { cursor: pageParam } }),
     meta: { persist: true },
   });
@@ -37,7 +36,7 @@ export function useSubmitQuiz(
     mutationFn: (answers: number[]) => request('POST /me/quiz', { body: { answers } }),
     onSuccess: async (result) => {
       onScored(result);
-      void queryClient.invalidateQueries({ queryKey: resultsKey });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.quizResults });
       await updateMe((me) => ({
         ...me,
         profile: me.profile && { ...me.profile, type: result.type },

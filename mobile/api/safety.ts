@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack
 import type { ReportDraft, RouteReply } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
+import { queryKeys } from './queryKeys';
 
 export function useBlock(): UseMutationResult<void, ApiError, string> {
   return useMutation({
@@ -27,7 +28,7 @@ export type BlockedMember = RouteReply<'GET /blocks'>['items'][number];
 export function useBlocked(): PagedQuery<BlockedMember> {
   return useInfiniteQuery({
     ...paging,
-    queryKey: ['blocks'],
+    queryKey: queryKeys.blocks,
     queryFn: ({ pageParam }) => request('GET /blocks', { query: { cursor: pageParam } }),
   });
 }

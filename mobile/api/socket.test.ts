@@ -2,13 +2,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { RECONNECT_MS, SILENCE_MS } from '@voicematch/protocol';
 import { Platform } from 'react-native';
 import { serverUrl } from '../platform/serverUrl';
+import { startSearch } from '../stores/actions';
 import { useActivity } from '../stores/activity';
-import { useConnection } from '../stores/connection';
-import { startSearch } from '../stores/intentions';
-import { useSession } from '../stores/session';
 import { fakeSocket } from '../testing/fakeSocket';
 import { become, pass, setAppState, withLiveApp } from '../testing/liveScript';
-import { takeBack } from './socket';
+import { useConnection } from './connection';
+import { useSession } from './session';
+import { reclaimSession } from './socket';
 
 withLiveApp();
 
@@ -50,13 +50,13 @@ test('the wait between attempts grows while idle, and the foreground skips it', 
   expect(dials()).toBe(before + 1);
 });
 
-test('a change of network dials again at once, and reachability is asked of our server', async () => {
+test('a change of network connects again at once, and reachability is asked of our server', async () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({ reachabilityUrl: `${serverUrl}/healthz` }),
   );
-  const [tell] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  const [sendOnce] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
   for (const type of ['wifi', 'wifi', 'cellular'])
-    tell({ type, isConnected: true, details: {} } as never);
+    sendOnce({ type, isConnected: true, details: {} } as never);
   expect(dials()).toBe(2);
 });
 
@@ -92,7 +92,7 @@ test('a tab that was replaced leaves the other alone until asked', async () => {
   await pass(60_000);
   expect(dials()).toBe(1);
   expect(useConnection.getState()).toEqual({ online: false, replaced: true });
-  takeBack();
+  reclaimSession();
   await pass();
   expect(useConnection.getState()).toEqual({ online: true, replaced: false });
 });

@@ -11,18 +11,18 @@ import {
 import { AppState, Platform } from 'react-native';
 import { isAway } from '../platform/away';
 import { watchNetwork } from '../platform/network';
-import { useConnection } from '../stores/connection';
-import { currentToken } from '../stores/session';
 import { createListeners } from '../utils/listeners';
 import { deviceTimeZone } from '../utils/timeZone';
 import { ApiError, OFFLINE, TIMEOUT } from './ApiError';
-import { heedRefusal } from './http';
-import { Lifeline } from './lifeline';
-import { dialServer, type Line } from './transport';
+import { useConnection } from './connection';
+import { handleRefusal } from './http';
+import { ReconnectingSocket } from './reconnectingSocket';
+import { currentToken } from './session';
+import { connectToServer, type Connection } from './transport';
 
 const received = createListeners<{ event: ServerEvent; payload: unknown }>();
 const connected = createListeners();
-let lifeline: Lifeline | null = null;
+let socket: ReconnectingSocket | null = null;
 
 /** Each returns a function that unsubscribes. */
 export const onConnected = connected.add;
@@ -39,10 +39,10 @@ function setOnline(online: boolean): void {
   onlineManager.setOnline(online);
 }
 
-function dial(): void {
-  lifeline?.stop();
+function connect(): void {
+  socket?.stop();
   useConnection.setState({ replaced: false });
-  const own: Lifeline = new Lifeline(dialServer, {
+  const own: ReconnectingSocket = new ReconnectingSocket(connectToServer, {
     handshake: () => ({
       token: currentToken() ?? '',
       timeZone: deviceTimeZone(),
@@ -52,59 +52,59 @@ function dial(): void {
     opened() {
       setOnline(true);
       // The app may have left or returned since the handshake was written.
-      tell('presence', { state: isAway() ? 'away' : 'active' });
-      connected.tell();
+      sendOnce('presence', { state: isAway() ? 'away' : 'active' });
+      connected.emit();
     },
     closed(refusal) {
       setOnline(false);
-      // One that signs the member out, or shows a notice, also closes the socket for good.
-      if (refusal) heedRefusal(refusal);
+      // A refusal that signs the member out, or shows a notice, also closes the socket for good.
+      if (refusal) handleRefusal(refusal);
     },
-    received: (event, payload) => received.tell({ event, payload }),
+    received: (event, payload) => received.emit({ event, payload }),
   });
-  lifeline = own;
-  own.redial();
+  socket = own;
+  own.reconnect();
 }
 
 /** Takes the sign-in back from the tab that took it. */
-export const takeBack = dial;
+export const reclaimSession = connect;
 
 /** Keeps a socket open, until the returned function is called. */
 export function openSocket(): () => void {
-  const hurry = (): void => void (lifeline?.openLine || lifeline?.redial());
-  const restart = (): void => lifeline?.redial();
+  const reconnectIfClosed = (): void => void (socket?.openConnection || socket?.reconnect());
+  const restart = (): void => socket?.reconnect();
   const foreground = AppState.addEventListener('change', () => {
-    tell('presence', { state: isAway() ? 'away' : 'active' });
-    if (!isAway()) hurry();
+    sendOnce('presence', { state: isAway() ? 'away' : 'active' });
+    if (!isAway()) reconnectIfClosed();
   });
   const unsubscribes = [
     () => foreground.remove(),
-    watchNetwork({ lost: restart, moved: restart, reachable: hurry }),
+    watchNetwork({ lost: restart, moved: restart, reachable: reconnectIfClosed }),
     onServerEvent('activity.changed', (activity) =>
-      lifeline?.setBusy(activity.state !== 'idle' && !activity.elsewhere),
+      socket?.setBusy(activity.state !== 'idle' && !activity.elsewhere),
     ),
     // After `revoked`, the next handshake's refusal says why.
     onServerEvent('session.ended', ({ cause }) => {
       if (cause !== 'replaced') return;
-      lifeline?.stop();
+      socket?.stop();
       useConnection.setState({ online: false, replaced: true });
     }),
   ];
-  dial();
+  connect();
   return () => {
     for (const unsubscribe of unsubscribes) unsubscribe();
-    lifeline?.stop();
-    lifeline = null;
+    socket?.stop();
+    socket = null;
     setOnline(true);
   };
 }
 
 /** Sends an event once, if the socket is open, for when a late copy would do more harm than good. */
-export function tell<E extends ClientEvent>(event: E, payload: ClientPayload<E>): void {
-  lifeline?.openLine?.send(event, payload).catch(() => {});
+export function sendOnce<E extends ClientEvent>(event: E, payload: ClientPayload<E>): void {
+  socket?.openConnection?.send(event, payload).catch(() => {});
 }
 
-function lineBy(deadline: number): Promise<Line> {
+function waitForConnection(deadline: number): Promise<Connection> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       unsubscribe();
@@ -113,14 +113,14 @@ function lineBy(deadline: number): Promise<Line> {
     const unsubscribe = onConnected(() => {
       unsubscribe();
       clearTimeout(timer);
-      resolve(lifeline?.openLine as Line);
+      resolve(socket?.openConnection as Connection);
     });
   });
 }
 
 /**
- * Sends an event and resolves to its acknowledgement. Every event is safe to repeat, so one that a
- * short drop swallowed is sent again. It rejects only with an `ApiError`.
+ * Sends an event and resolves to its acknowledgement. An event whose answer was lost in a short
+ * drop is sent again. It rejects only with an `ApiError`.
  */
 export async function command<E extends ClientEvent>(
   event: E,
@@ -129,14 +129,14 @@ export async function command<E extends ClientEvent>(
   const token = currentToken();
   const deadline = Date.now() + RECONNECT_MS;
   for (;;) {
-    const line = lifeline?.openLine ?? (await lineBy(deadline));
+    const connection = socket?.openConnection ?? (await waitForConnection(deadline));
     // What one account asked for must not be sent as the next.
     if (token !== currentToken()) throw new ApiError(OFFLINE);
-    const ack = await line.send(event, payload).catch(() => null);
+    const ack = await connection.send(event, payload).catch(() => null);
     if (ack?.ok) return ack;
-    if (ack) throw heedRefusal(ack);
-    if (line === lifeline?.openLine) {
-      lifeline.redial();
+    if (ack) throw handleRefusal(ack);
+    if (connection === socket?.openConnection) {
+      socket.reconnect();
       throw new ApiError(TIMEOUT);
     }
   }

@@ -5,16 +5,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { RouteReply } from '@voicematch/protocol';
-import { noteRefusal, wasRefusedBefore } from '../stores/notices';
-import { endSession } from '../stores/session';
 import { deviceTimeZone } from '../utils/timeZone';
+import { noteRefusal, wasRefusedBefore } from './accountNotices';
 import { ApiError, request } from './http';
 import { updateMe } from './me';
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { endSession } from './session';
 
 export type Terms = RouteReply<'GET /terms'> & { html: string };
 
-const queryKey = ['terms'];
+const queryKey = queryKeys.terms;
 
 /** The text comes with its version, so what is agreed to is always what was shown. */
 export function useTerms(): UseQueryResult<Terms> {
@@ -29,10 +30,13 @@ export function useTerms(): UseQueryResult<Terms> {
 }
 
 export function useAcceptances(): UseQueryResult<RouteReply<'GET /me/acceptances'>> {
-  return useQuery({ queryKey: ['acceptances'], queryFn: () => request('GET /me/acceptances') });
+  return useQuery({
+    queryKey: queryKeys.acceptances,
+    queryFn: () => request('GET /me/acceptances'),
+  });
 }
 
-async function settle(acceptance: Promise<void>): Promise<void> {
+async function applyAcceptance(acceptance: Promise<void>): Promise<void> {
   try {
     await acceptance;
   } catch (error) {
@@ -43,7 +47,7 @@ async function settle(acceptance: Promise<void>): Promise<void> {
     if (code !== 'already_registered') throw error;
   }
   await updateMe((me) => ({ ...me, user: { ...me.user, registered: true, termsCurrent: true } }));
-  void queryClient.invalidateQueries({ queryKey: ['acceptances'] });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.acceptances });
 }
 
 interface Registration {
@@ -60,7 +64,7 @@ export function useRegister(): UseMutationResult<void, ApiError, Registration> {
         timeZone: deviceTimeZone(),
         refusedBefore: await wasRefusedBefore(),
       };
-      await settle(request('POST /me/registration', { body }));
+      await applyAcceptance(request('POST /me/registration', { body }));
     },
   });
 }
@@ -68,6 +72,6 @@ export function useRegister(): UseMutationResult<void, ApiError, Registration> {
 export function useAcceptTerms(): UseMutationResult<void, ApiError, string> {
   return useMutation({
     mutationFn: (termsVersion: string) =>
-      settle(request('POST /me/acceptances', { body: { termsVersion } })),
+      applyAcceptance(request('POST /me/acceptances', { body: { termsVersion } })),
   });
 }

@@ -10,24 +10,24 @@ import { REQUEST_TIMEOUT_MS } from '@voicematch/protocol';
 import { io } from 'socket.io-client';
 import { serverUrl } from '../platform/serverUrl';
 
-export interface LineListener {
+export interface ConnectionListener {
   opened(): void;
-  /** The line dropped, or never opened. `refusal` is the server's reason, if it gave one. */
+  /** The connection dropped, or never opened. `refusal` is the server's reason, if it gave one. */
   closed(refusal?: ErrorBody): void;
   pinged(): void;
   received(event: ServerEvent, payload: unknown): void;
 }
 
 /** One connection to the server. It does not come back once closed. */
-export interface Line {
-  /** Rejects when the line closes first, or the answer takes too long. */
+export interface Connection {
+  /** Rejects when the connection closes first, or the answer takes too long. */
   send<E extends ClientEvent>(event: E, payload: ClientPayload<E>): Promise<Ack<E>>;
   close(): void;
 }
 
-export type Dial = (handshake: Handshake, listener: LineListener) => Line;
+export type Connect = (handshake: Handshake, listener: ConnectionListener) => Connection;
 
-export const dialServer: Dial = (handshake, listener) => {
+export const connectToServer: Connect = (handshake, listener) => {
   // Socket.IO's own retries can't be hurried, and stop for good at a refusal that would pass.
   const socket = io(serverUrl, {
     auth: handshake,

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { scoreQuiz, STATEMENTS } from '@voicematch/protocol';
+import { beginSession, endSession } from '../api/session';
 import { App } from '../App';
-import { beginSession, endSession } from '../stores/session';
 import { refusal, someMember, stubServer } from '../testing/stubServer';
 
 const press = async (name: string, role = 'button') =>

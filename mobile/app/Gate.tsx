@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useAccountNotices } from '../api/accountNotices';
 import { MeContext, signOut, useMeQuery } from '../api/me';
+import { restoreSession, useSession } from '../api/session';
 import { Button, ErrorState, LoadingState, QueryState, Screen } from '../components/ui';
-import { useNotices } from '../stores/notices';
 import { useQuiz } from '../stores/quiz';
-import { restoreSession, useSession } from '../stores/session';
 import { DeleteAccount } from './account/DeleteAccount';
 import { Sanction } from './account/Sanction';
 import { UnderAge } from './account/UnderAge';
@@ -15,16 +15,16 @@ const keychainLocked = new Error(
   'Your saved sign-in can’t be read. Unlock this device and try again.',
 );
 
-const wayOut = <Button variant="quiet" label="Sign out" onPress={signOut} />;
+const signOutButton = <Button variant="quiet" label="Sign out" onPress={signOut} />;
 
 /** The one place that decides which group of screens is shown. */
 export function Gate(): ReactElement {
   const { phase, session, sanction } = useSession();
-  const { underAge, deleting } = useNotices();
+  const { underAge, deleting } = useAccountNotices();
   if (phase === 'restoring') return <LoadingState />;
   if (phase === 'unreadable') {
     return (
-      <Screen footer={wayOut}>
+      <Screen footer={signOutButton}>
         <ErrorState error={keychainLocked} onRetry={restoreSession} />
       </Screen>
     );
@@ -37,11 +37,11 @@ export function Gate(): ReactElement {
 function AccountGate(): ReactElement {
   const query = useMeQuery();
   const readingResult = useQuiz((quiz) => quiz.firstResult !== null);
-  const deleting = useNotices((notices) => notices.deleting);
+  const deleting = useAccountNotices((notices) => notices.deleting);
   const me = query.data;
   if (!me) {
     return (
-      <Screen footer={query.isError && wayOut}>
+      <Screen footer={query.isError && signOutButton}>
         <QueryState query={query}>{() => null}</QueryState>
       </Screen>
     );

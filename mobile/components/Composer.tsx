@@ -1,8 +1,8 @@
 import { countCharacters, tidyText, type Length } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { useConnection } from '../api/connection';
 import { space } from '../constants';
-import { useConnection } from '../stores/connection';
 import { DiscardGuard, FieldError, IconButton, TextField } from './ui';
 
 interface Props {

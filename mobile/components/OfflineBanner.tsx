@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { takeBack } from '../api/socket';
+import { useConnection } from '../api/connection';
+import { reclaimSession } from '../api/socket';
 import { usePalette } from '../hooks/usePalette';
-import { useConnection } from '../stores/connection';
 import { Notice } from './ui';
 
 /** Puts a strip above the screens while the server can't be reached. */
@@ -20,7 +20,7 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
               banner
               tone="accent"
               message="Voice Match is open in another tab."
-              action={{ label: 'Use here', onPress: takeBack }}
+              action={{ label: 'Use here', onPress: reclaimSession }}
             />
           ) : (
             <Notice

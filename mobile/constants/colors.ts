@@ -78,7 +78,7 @@ export const palettes: Record<Scheme, Palette> = {
   },
 };
 
-const stage = (screen: string): Palette => ({
+const callPalette = (screen: string): Palette => ({
   screen,
   card: 'rgba(255, 255, 255, 0.12)',
   sheet: screen,
@@ -100,9 +100,9 @@ const stage = (screen: string): Palette => ({
 });
 
 /** The purple ground of searching, preview and call. */
-export const stagePalettes: Record<Scheme, Palette> = {
-  light: stage('#4A1D96'),
-  dark: stage('#2E1263'),
+export const callPalettes: Record<Scheme, Palette> = {
+  light: callPalette('#4A1D96'),
+  dark: callPalette('#2E1263'),
 };
 
 /** The same in every scheme, because people know these from their phone's own call screen. */

@@ -1,10 +1,10 @@
 import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import { followAlerts } from '../alerts/followAlerts';
 import type { Topic } from '../alerts/types';
 import { useMe } from '../api/me';
-import type { StackRoutes } from '../app/routes';
+import type { StackRoutes } from '../constants/routes';
 import { push } from '../platform/push';
+import { startNotifications } from '../stores/notifications';
 
 /** Raises notifications while mounted, and opens the screen that a tapped one is about. */
 export function useAlerts(): void {
@@ -19,7 +19,7 @@ export function useAlerts(): void {
       if (route?.name === 'Chat') return `chat/${(route.params as StackRoutes['Chat']).userId}`;
       return undefined;
     }
-    return followAlerts(ownId, onScreen);
+    return startNotifications(ownId, onScreen);
   }, [ownId, container]);
 
   useEffect(

@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
-import { palettes, stagePalettes, type Palette, type Scheme } from '../constants';
+import { palettes, callPalettes, type Palette, type Scheme } from '../constants';
 
-/** True under `Stage`, where every primitive takes the purple stage's colours. */
-export const OnStage = createContext(false);
+/** True under `CallTheme`, where every primitive takes the call screens' colours. */
+export const InCallTheme = createContext(false);
 
 export function useScheme(): Scheme {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -11,5 +11,5 @@ export function useScheme(): Scheme {
 
 export function usePalette(): Palette {
   const scheme = useScheme();
-  return (use(OnStage) ? stagePalettes : palettes)[scheme];
+  return (use(InCallTheme) ? callPalettes : palettes)[scheme];
 }

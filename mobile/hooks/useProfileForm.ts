@@ -3,7 +3,7 @@ import { profileDraftSchema, type Profile } from '@voicematch/protocol';
 import { useState } from 'react';
 import { useForm, type Control, type GlobalError } from 'react-hook-form';
 import { useSaveProfile, type ProfileDraft } from '../api/profile';
-import { showRefusal } from '../utils/formErrors';
+import { showRefusal } from './useSubmit';
 
 export interface ProfileEditor {
   control: Control<ProfileDraft, unknown, ProfileDraft>;

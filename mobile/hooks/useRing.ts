@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { showToast } from '../components/ui';
-import { useConnection } from '../stores/connection';
-import { ring } from '../stores/intentions';
+import { useConnection } from '../api/connection';
+import { ring } from '../stores/actions';
+import { showToast } from '../stores/toast';
 
 /** Props for a button that rings a friend, or the author of an invite. */
 export function useRing(toId: string, postId?: string): { onPress: () => void; disabled: boolean } {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useConnection } from '../api/connection';
 import type { ApiError } from '../api/http';
 import { refreshMe, useOwnProfile } from '../api/me';
-import { dismissLastCall, startSearch } from '../stores/intentions';
-import { useConnection } from '../stores/connection';
+import { dismissLastCall, startSearch } from '../stores/actions';
 import { toFilters, useFilters } from '../stores/filters';
 
 interface Starter {

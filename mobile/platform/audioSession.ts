@@ -6,8 +6,8 @@ import {
   Platform,
 } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import type { AudioRoute, AudioSession, AudioSessionListener } from '../voice/types';
 import { stopChime } from './chime';
+import type { AudioRoute, AudioSession, AudioSessionListener } from './mediaTypes';
 
 export const SPEAKER_AT_FIRST = false;
 

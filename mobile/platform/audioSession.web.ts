@@ -1,4 +1,4 @@
-import type { AudioSession, AudioSessionListener } from '../voice/types';
+import type { AudioSession, AudioSessionListener } from './mediaTypes';
 
 export const SPEAKER_AT_FIRST = true;
 

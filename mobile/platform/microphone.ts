@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices, permissions } from 'react-native-webrtc';
-import type { Microphone, MicrophoneProblem } from '../voice/types';
+import type { Microphone, MicrophoneProblem } from './mediaTypes';
 
 const ANDROID_12 = 31;
 let askedForBluetooth = false;

@@ -1,4 +1,4 @@
-import type { Microphone, MicrophoneProblem } from '../voice/types';
+import type { Microphone, MicrophoneProblem } from './mediaTypes';
 
 const VOICE = { echoCancellation: true, noiseSuppression: true, autoGainControl: true };
 

@@ -21,7 +21,7 @@ export const push: PushService = {
     notification.onclick = () => {
       window.focus();
       notification.close();
-      tapped.tell(topic);
+      tapped.emit(topic);
     };
     shown.set(topic, notification);
   },

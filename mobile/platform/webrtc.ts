@@ -1,5 +1,5 @@
 import { RTCPeerConnection } from 'react-native-webrtc';
-import type { Peer } from '../voice/types';
+import type { Peer } from './mediaTypes';
 
 type NativeConfiguration = ConstructorParameters<typeof RTCPeerConnection>[0];
 

@@ -1,4 +1,4 @@
-import type { Peer } from '../voice/types';
+import type { Peer } from './mediaTypes';
 
 export function createPeer(configuration: RTCConfiguration): Peer {
   return new RTCPeerConnection(configuration);

@@ -1,10 +1,10 @@
 // Draws the app's icons and splash from assets/mark.svg.
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { stagePalettes } from '../constants/colors.ts';
+import { callPalettes } from '../constants/colors.ts';
 
 const assets = join(import.meta.dirname, '../assets');
-const stage = stagePalettes.light.screen;
+const stage = callPalettes.light.screen;
 
 const pictures = [
   { name: 'icon', side: 1024, mark: 640, background: stage },

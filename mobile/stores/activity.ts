@@ -1,19 +1,13 @@
 import {
   isOwn,
-  RECONNECT_MS,
   type Activity,
-  type OwnActivity,
   type Card,
+  type ChannelView,
   type EndReason,
   type Origin,
 } from '@voicematch/protocol';
 import { create } from 'zustand';
-import { command, onServerEvent } from '../api/socket';
-import { isAway } from '../platform/away';
-import { steadyTimeout } from '../utils/steadyTimeout';
-import type { MicrophoneProblem } from '../voice/types';
-import { channelOf, followWithVoice, hearSignal, setVoiceOnline, stopVoice, useCall } from './call';
-import { useConnection } from './connection';
+import type { MicrophoneProblem } from '../platform/mediaTypes';
 
 export interface EndedCall {
   callId: string;
@@ -24,161 +18,149 @@ export interface EndedCall {
   durationMs: number;
 }
 
-interface ActivityState {
+export interface ActivityState {
+  /** What the server last said, unless the member has left that since. */
   activity: Activity;
   /** When the search began, on this device's clock and without its pauses. */
   since: number | null;
   /** When the ticket or the proposal runs out, on this device's clock. */
   deadline: number | null;
+  /** A preview stays on screen until its call's sound is on: drawing the call would delay that. */
+  outgoingPreview: Activity | null;
+  /** The call that the summary screen shows. */
   lastCall: EndedCall | null;
+  /** The reason to show if the current call ends now. */
+  endReason: EndReason;
+  /** Set from Cancel or Hang up until the server agrees that this device is idle. */
+  leaving: { reason?: 'network'; channelName?: string } | null;
+  /** The last proposal that the member skipped or declined. */
+  skippedChannel: string | null;
   microphone: 'unknown' | 'granted' | MicrophoneProblem;
 }
 
+/** What the reducer needs to know of the outside world. */
+export interface Times {
+  now: number;
+  /** When the current call's sound first arrived. */
+  liveSince: number | null;
+}
+
+export type ActivityEvent =
+  | ({ type: 'serverUpdated'; activity: Activity } & Times)
+  | ({ type: 'memberLeft'; reason?: 'network' } & Times)
+  | ({ type: 'reconnectTimedOut' } & Times)
+  | { type: 'memberSkipped' }
+  | { type: 'soundStarted' }
+  | { type: 'callClosed'; reason: EndReason }
+  | { type: 'microphoneChecked'; microphone: ActivityState['microphone'] }
+  | { type: 'summaryDismissed' }
+  | { type: 'causeDismissed' }
+  | { type: 'reset' };
+
 const IDLE: Activity = { state: 'idle' };
-const FIRST_STATE: ActivityState = {
+
+export const INITIAL_ACTIVITY: ActivityState = {
   activity: IDLE,
   since: null,
   deadline: null,
+  outgoingPreview: null,
   lastCall: null,
+  endReason: 'network',
+  leaving: null,
+  skippedChannel: null,
   microphone: 'unknown',
 };
 
-/** What the member is doing, as the server last said. Screens change it through `intentions`. */
-export const useActivity = create<ActivityState>(() => FIRST_STATE);
-
-/** Drawing the call screen would hold up its sound, so it waits for that, at most this long. */
-const DRAW_WITHIN_MS = 120;
-
-let latest: Pick<ActivityState, 'activity' | 'since' | 'deadline'> = FIRST_STATE;
-let endReason: EndReason = 'network';
-/** Set from Cancel or Hang up until the server agrees that this device is idle. */
-let quitting: { reason?: 'network'; channelName?: string } | null = null;
-let skippedChannel: string | null = null;
-
-function draw(): void {
-  const { activity: before, lastCall: earlier } = useActivity.getState();
-  const { activity } = latest;
-  let lastCall = activity.state === 'searching' || activity.state === 'in_call' ? null : earlier;
-  if (
-    before.state === 'in_call' &&
-    !before.elsewhere &&
-    channelOf(activity)?.channelName !== before.call.channelName
-  ) {
-    const { callId, partner, origin } = before.call;
-    const { liveSince } = useCall.getState();
-    lastCall = {
-      callId,
-      partner,
-      origin,
-      reason: endReason,
-      durationMs: liveSince ? Date.now() - liveSince : 0,
-    };
-  }
-  useActivity.setState({ activity, since: latest.since, deadline: latest.deadline, lastCall });
+/** The preview or call that this device is in. */
+export function channelOf(activity: Activity): ChannelView | null {
+  if (!isOwn(activity) || activity.state === 'searching') return null;
+  return activity.state === 'in_call' ? activity.call : activity.proposal;
 }
 
-function adopt(activity: Activity): void {
-  const now = Date.now();
+/** Whether the server still reports something that the member has already left. */
+export function hasLeft({ leaving, skippedChannel }: ActivityState, activity: Activity): boolean {
+  if (!isOwn(activity)) return false;
+  const channelName = channelOf(activity)?.channelName;
+  // A ring that crossed a Cancel is not what the member turned down.
+  const newRing =
+    activity.state === 'previewing' &&
+    activity.proposal.role === 'callee' &&
+    channelName !== leaving?.channelName;
+  return (leaving !== null && !newRing) || channelName === skippedChannel;
+}
+
+function lastCallAfter(state: ActivityState, next: Activity, times: Times): EndedCall | null {
+  const before = state.outgoingPreview ?? state.activity;
+  const call = isOwn(before) && before.state === 'in_call' ? before.call : null;
+  if (call && call.channelName !== channelOf(next)?.channelName) {
+    const { callId, partner, origin } = call;
+    const durationMs = times.liveSince === null ? 0 : times.now - times.liveSince;
+    return { callId, partner, origin, reason: state.endReason, durationMs };
+  }
+  return next.state === 'searching' || next.state === 'in_call' ? null : state.lastCall;
+}
+
+function enter(state: ActivityState, activity: Activity, times: Times): ActivityState {
   const own = isOwn(activity) ? activity : null;
+  const entered = { ...state, activity, lastCall: lastCallAfter(state, activity, times) };
+  if (own?.state === 'in_call') {
+    const outgoingPreview =
+      state.activity.state === 'previewing' ? state.activity : state.outgoingPreview;
+    // Unless the server says otherwise, a call that is gone after a drop was lost to the network.
+    return { ...entered, since: null, outgoingPreview, endReason: 'network' };
+  }
   const ticket = own?.state === 'searching' ? own.ticket : null;
   const timed = ticket ?? (own?.state === 'previewing' ? own.proposal : null);
-  latest = {
-    activity,
-    since: ticket && now - ticket.elapsedMs,
-    deadline: timed && now + timed.expiresInMs,
+  return {
+    ...entered,
+    since: ticket && times.now - ticket.elapsedMs,
+    deadline: timed && times.now + timed.expiresInMs,
+    outgoingPreview: null,
   };
-
-  const beginning =
-    own?.state === 'in_call' && useActivity.getState().activity.state === 'previewing';
-  if (!beginning) draw();
-  // Unless the server says otherwise, a call that is gone after a drop was lost to the network.
-  if (own?.state === 'in_call') endReason = 'network';
-  const switchedOn = followWithVoice(activity, {
-    microphoneFailed(microphone) {
-      useActivity.setState({ microphone });
-      quit();
-    },
-    gaveUp: () => quit('network'),
-  });
-  if (!beginning) return;
-  const timer = setTimeout(draw, DRAW_WITHIN_MS);
-  void switchedOn.then(() => {
-    clearTimeout(timer);
-    draw();
-  });
 }
 
-/** Each of these names what it leaves, so a late or repeated one can't end anything newer. */
-function leave(activity: OwnActivity): Promise<unknown> {
-  if (activity.state === 'searching') return command('ticket.cancel', { id: activity.ticket.id });
-  if (activity.state === 'in_call')
-    return command('call.hangup', { callId: activity.call.callId, reason: quitting?.reason });
-  if (quitting && activity.ticketId) return command('ticket.cancel', { id: activity.ticketId });
-  return command('proposal.decide', { proposalId: activity.proposal.proposalId, decision: 'skip' });
-}
-
-/** What the member has left is not shown again. If the server still has it, it is told again. */
-function hear(activity: Activity): void {
-  const proposal = isOwn(activity) && activity.state === 'previewing' ? activity.proposal : null;
-  // A ring that crossed a Cancel is not what the member turned down.
-  const newRing = proposal?.role === 'callee' && proposal.channelName !== quitting?.channelName;
-  if (!isOwn(activity) || newRing) quitting = null;
-  if (isOwn(activity) && (quitting || channelOf(activity)?.channelName === skippedChannel)) {
-    leave(activity).catch(() => {});
-  } else {
-    adopt(activity);
+/** Pure. `activitySync` feeds it, and does what follows for the socket and the voice. */
+export function reduceActivity(state: ActivityState, event: ActivityEvent): ActivityState {
+  const { activity } = state;
+  const channelName = channelOf(activity)?.channelName;
+  switch (event.type) {
+    case 'serverUpdated':
+      if (hasLeft(state, event.activity)) return state;
+      return enter({ ...state, leaving: null }, event.activity, event);
+    case 'memberLeft': {
+      if (!isOwn(activity)) return state;
+      const leaving = { reason: event.reason, channelName };
+      return enter({ ...state, leaving, endReason: event.reason ?? 'hangup' }, IDLE, event);
+    }
+    case 'reconnectTimedOut':
+      // The call engine times a call's reconnection itself.
+      if (activity.state === 'idle' || (activity.state === 'in_call' && !activity.elsewhere))
+        return state;
+      return enter(state, activity.elsewhere ? IDLE : { state: 'idle', cause: 'dropped' }, event);
+    case 'memberSkipped':
+      return { ...state, skippedChannel: channelName ?? null };
+    case 'soundStarted':
+      return { ...state, outgoingPreview: null };
+    case 'callClosed':
+      return { ...state, endReason: event.reason };
+    case 'microphoneChecked':
+      return { ...state, microphone: event.microphone };
+    case 'summaryDismissed':
+      return { ...state, lastCall: null };
+    case 'causeDismissed':
+      return activity.state === 'idle' ? { ...state, activity: IDLE } : state;
+    case 'reset':
+      return INITIAL_ACTIVITY;
   }
 }
 
-/** Leaves the search, preview or call at once, also offline. */
-export function quit(reason?: 'network'): void {
-  const { activity } = latest;
-  if (!isOwn(activity)) return;
-  quitting = { reason, channelName: channelOf(activity)?.channelName };
-  endReason = reason ?? 'hangup';
-  hear(activity);
-  adopt(IDLE);
+/** What the member is doing. Screens change it through `actions`. */
+export const useActivity = create<ActivityState>(() => INITIAL_ACTIVITY);
+
+export function dispatch(event: ActivityEvent): void {
+  useActivity.setState((state) => reduceActivity(state, event), true);
 }
 
-/** Should the call become ready before the Skip arrives, it is hung up unheard. */
-export function skip(): void {
-  const { activity } = latest;
-  skippedChannel = channelOf(activity)?.channelName ?? null;
-  stopVoice();
-  hear(activity);
-}
-
-/** Follows the server's word on the activity, until the returned function is called. */
-export function followActivity(): () => void {
-  let cancelGiveUp = (): void => {};
-  const forget = (): void => {
-    stopVoice();
-    latest = FIRST_STATE;
-    quitting = skippedChannel = null;
-    useActivity.setState(FIRST_STATE);
-  };
-  const unsubscribes = [
-    onServerEvent('activity.changed', hear),
-    onServerEvent('call.signal', hearSignal),
-    onServerEvent('call.closed', ({ reason }) => void (endReason = reason)),
-    useConnection.subscribe(({ online, replaced }, before) => {
-      if (replaced) return forget();
-      if (online === before.online) return;
-      setVoiceOnline(online);
-      cancelGiveUp();
-      // By then the server has dropped the search. A call keeps its own window.
-      if (!online) cancelGiveUp = steadyTimeout(giveUpSearch, RECONNECT_MS);
-    }),
-  ];
-  function giveUpSearch(): void {
-    const { activity } = latest;
-    if (activity.state === 'idle' || (activity.state === 'in_call' && !activity.elsewhere)) return;
-    if (isAway()) cancelGiveUp = steadyTimeout(giveUpSearch, RECONNECT_MS);
-    else adopt(activity.elsewhere ? IDLE : { state: 'idle', cause: 'dropped' });
-  }
-  return () => {
-    for (const unsubscribe of unsubscribes) unsubscribe();
-    cancelGiveUp();
-    forget();
-  };
-}
+/** The activity that the live screens draw. */
+export const selectShown = (state: ActivityState): Activity =>
+  state.outgoingPreview ?? state.activity;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from '../api/session';
 
 export type AlertKind = 'messages' | 'requests' | 'rings' | 'reports';
 

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isOwn, type Activity, type ChannelView, type Signal } from '@voicematch/protocol';
 import { create } from 'zustand';
-import { command, tell } from '../api/socket';
+import { command, sendOnce } from '../api/socket';
+import type { MicrophoneProblem } from '../platform/mediaTypes';
 import { CallEngine, FIRST_STATUS } from '../voice/engine';
-import type { CallStatus, MicrophoneProblem } from '../voice/types';
+import type { CallStatus } from '../voice/types';
+import { channelOf } from './activity';
 
 /** How the call on this device is going. */
 export const useCall = create<CallStatus>(() => FIRST_STATUS);
 
-export interface VoiceTrouble {
+export interface VoiceFailureHandlers {
   microphoneFailed(problem: MicrophoneProblem): void;
   gaveUp(): void;
 }
@@ -20,22 +22,16 @@ let engine: CallEngine | null = null;
 /** The microphone stays closed until a rejoined call has its mute back. */
 let muteRestored: Promise<void> | null = null;
 
-/** The preview or call that this device is in. */
-export function channelOf(activity: Activity): ChannelView | null {
-  if (!isOwn(activity) || activity.state === 'searching') return null;
-  return activity.state === 'in_call' ? activity.call : activity.proposal;
-}
-
-function createEngine(channel: ChannelView, trouble: VoiceTrouble): CallEngine {
+function createEngine(channel: ChannelView, onFailure: VoiceFailureHandlers): CallEngine {
   const { channelName } = channel;
   useCall.setState(FIRST_STATUS);
   return new CallEngine(channel, {
-    ...trouble,
-    send: (signal) => tell('call.signal', { ...signal, channelName }),
+    ...onFailure,
+    send: (signal) => sendOnce('call.signal', { ...signal, channelName }),
     refreshIce: async () => (await command('call.refresh', { channelName })).ice,
     changed(status) {
       useCall.setState(status);
-      if ('muted' in status || 'interrupted' in status) tellMuted();
+      if ('muted' in status || 'interrupted' in status) sendMuted();
     },
   });
 }
@@ -51,17 +47,20 @@ export function stopVoice(): void {
 }
 
 /** Brings the voice in line with the activity. Resolves once a call's sound is switched on. */
-export async function followWithVoice(activity: Activity, trouble: VoiceTrouble): Promise<void> {
+export async function syncVoice(
+  activity: Activity,
+  onFailure: VoiceFailureHandlers,
+): Promise<void> {
   const channel = channelOf(activity);
   if (engine?.channelName !== channel?.channelName) stopVoice();
   if (!channel || !isOwn(activity)) return;
   if (!engine) {
-    engine = createEngine(channel, trouble);
+    engine = createEngine(channel, onFailure);
     muteRestored = activity.state === 'in_call' ? restoreMute(engine) : null;
   }
   if (activity.state === 'previewing') {
     engine.preview(channel);
-    if (activity.proposal.saidCall) readyMicrophone(channel.channelName);
+    if (activity.proposal.saidCall) openMicrophoneFor(channel.channelName);
   } else if (activity.state === 'in_call') {
     const { partnerReturnsInMs } = activity.call;
     const { sound } = engine;
@@ -70,21 +69,21 @@ export async function followWithVoice(activity: Activity, trouble: VoiceTrouble)
     engine.setPartnerDeadline(partnerReturnsInMs === null ? null : Date.now() + partnerReturnsInMs);
     await Promise.all([begun, opened]);
     // The server forgets it in a restart, and never heard a change made offline.
-    if (engine?.sound === sound) tellMuted();
+    if (engine?.sound === sound) sendMuted();
   }
 }
 
 /** Opens the microphone, once the member has said Call. Nothing is sent before the call is ready. */
-export function readyMicrophone(channelName: string): void {
+export function openMicrophoneFor(channelName: string): void {
   if (engine?.channelName === channelName) void engine.sound.open();
 }
 
-export function hearSignal(signal: Signal): void {
+export function receiveSignal(signal: Signal): void {
   engine?.receive(signal);
 }
 
-function tellMuted(): void {
-  if (engine) tell('call.mute', { callId: engine.channelName, muted: engine.sound.silenced });
+function sendMuted(): void {
+  if (engine) sendOnce('call.mute', { callId: engine.channelName, muted: engine.sound.silenced });
 }
 
 export function setVoiceOnline(online: boolean): void {

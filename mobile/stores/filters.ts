@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MAX_TYPE_FILTERS, type Filters, type Gender, type TypeCode } from '@voicematch/protocol';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from '../api/session';
 
 export interface FilterChoices {
-  /** `same` is kept as a wish, so that it follows a retaken quiz. */
+  /** `same` is stored as a mode and not as a type, so that it follows a retaken quiz. */
   typeMode: 'any' | 'same' | 'chosen';
   chosen: TypeCode[];
   gender: Gender | null;

@@ -1,6 +1,6 @@
 import type { QuizResult } from '@voicematch/protocol';
 import { create } from 'zustand';
-import { onSessionEnd } from './session';
+import { onSessionEnd } from '../api/session';
 
 interface QuizState {
   /** The answers so far, kept while the member looks at another screen. */

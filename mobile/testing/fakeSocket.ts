@@ -6,7 +6,7 @@ import type {
   ServerEvent,
   ServerEvents,
 } from '@voicematch/protocol';
-import type { Dial, LineListener } from '../api/transport';
+import type { Connect, ConnectionListener } from '../api/transport';
 
 type Answers = { [E in ClientEvent]?: (payload: never) => Ack<E> | Promise<Ack<E>> };
 
@@ -18,10 +18,10 @@ class FakeSocket {
   /** Events without an answer here are acknowledged with `ok`. */
   answers: Answers = {};
   private reachable = true;
-  private listener: LineListener | null = null;
+  private listener: ConnectionListener | null = null;
   private unanswered: (() => void)[] = [];
 
-  readonly dial: Dial = (handshake, listener) => {
+  readonly connect: Connect = (handshake, listener) => {
     this.handshakes.push(handshake);
     this.listener = listener;
     if (this.reachable) void Promise.resolve().then(listener.opened);
@@ -29,7 +29,7 @@ class FakeSocket {
       send: (event, payload) =>
         new Promise((resolve, reject) => {
           this.sent.push({ event, payload });
-          this.unanswered.push(() => reject(new Error('The line closed')));
+          this.unanswered.push(() => reject(new Error('The connection closed')));
           void Promise.resolve(this.answers[event]?.(payload as never) ?? { ok: true }).then(
             (ack) => resolve(ack as never),
           );
@@ -46,7 +46,7 @@ class FakeSocket {
     this.listener?.pinged();
   }
 
-  /** Closes the line, and leaves new ones unanswered until `restore`. */
+  /** Closes the connection, and leaves new ones unanswered until `restore`. */
   cut(refusal?: ErrorBody): void {
     this.reachable = false;
     this.listener?.closed(refusal);

@@ -7,10 +7,10 @@ import {
   type Signal,
 } from '@voicematch/protocol';
 import { AppState, type AppStateStatus } from 'react-native';
+import { beginSession, endSession } from '../api/session';
 import { openSocket } from '../api/socket';
-import { followActivity } from '../stores/activity';
-import { decide } from '../stores/intentions';
-import { beginSession, endSession } from '../stores/session';
+import { decide } from '../stores/actions';
+import { startActivitySync } from '../stores/activitySync';
 import { fakeSocket } from './fakeSocket';
 import { sdpFor } from './fakeWebrtc';
 import { stubServer } from './stubServer';
@@ -111,7 +111,7 @@ const closeApp = (): void => closers.splice(0).forEach((close) => close());
 /** Starts the live layer anew, keeping only what is on the device. */
 export async function reopenApp(): Promise<void> {
   closeApp();
-  closers = [followActivity(), openSocket()];
+  closers = [startActivitySync(), openSocket()];
   await pass();
 }
 

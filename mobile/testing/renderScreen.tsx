@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { MeContext, useMeQuery } from '../api/me';
 import { queryClient } from '../api/queryClient';
-import { Navigation, Stack } from '../app/navigation';
+import { queryKeys } from '../api/queryKeys';
+import { Navigation, Stack } from '../components/Navigation';
 import { someMember } from './stubServer';
 
 function Account({ me, children }: { me: Me; children: ReactElement }): ReactElement {
@@ -15,7 +16,7 @@ function Account({ me, children }: { me: Me; children: ReactElement }): ReactEle
 /** Renders one screen as a signed-in member sees it, with an empty cache. */
 export async function renderScreen(ui: ReactElement, me: Me = someMember): Promise<void> {
   queryClient.clear();
-  queryClient.setQueryData(['me'], me);
+  queryClient.setQueryData(queryKeys.me, me);
   await render(
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>

@@ -46,7 +46,9 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
-jest.mock('../api/transport', () => ({ dialServer: require('./fakeSocket').fakeSocket.dial }));
+jest.mock('../api/transport', () => ({
+  connectToServer: require('./fakeSocket').fakeSocket.connect,
+}));
 jest.mock('react-native-webrtc', () => require('./fakeWebrtc'));
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),

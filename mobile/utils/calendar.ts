@@ -10,12 +10,12 @@ export const MONTHS = [
 export const today = (): string => dateIn(deviceTimeZone(), Date.now());
 
 /** `2001-05-04` as `4 May 2001`. */
-export function dateInWords(date: string): string {
+export function formatDate(date: string): string {
   const [year, month = 1, day] = date.split('-').map(Number);
   return `${day} ${MONTHS[month - 1]} ${year}`;
 }
 
-export function momentInWords(instant: number): string {
+export function formatDateTime(instant: number): string {
   return new Date(instant).toLocaleString(undefined, { dateStyle: 'long', timeStyle: 'short' });
 }
 

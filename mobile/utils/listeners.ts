@@ -1,7 +1,7 @@
 export interface Listeners<T> {
   /** Returns a function that removes the listener. */
   add(listener: (value: T) => void): () => void;
-  tell(value: T): void;
+  emit(value: T): void;
 }
 
 export function createListeners<T = void>(): Listeners<T> {
@@ -11,6 +11,6 @@ export function createListeners<T = void>(): Listeners<T> {
       all.add(listener);
       return () => void all.delete(listener);
     },
-    tell: (value) => [...all].forEach((listener) => listener(value)),
+    emit: (value) => [...all].forEach((listener) => listener(value)),
   };
 }

@@ -1,8 +1,8 @@
 import { RECONNECT_MS } from '@voicematch/protocol';
 import InCallManager from 'react-native-incall-manager';
+import { decide } from '../stores/actions';
 import { useActivity } from '../stores/activity';
 import { useCall } from '../stores/call';
-import { decide } from '../stores/intentions';
 import { fakeSocket } from '../testing/fakeSocket';
 import { webrtc } from '../testing/fakeWebrtc';
 import {

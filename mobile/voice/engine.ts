@@ -1,11 +1,12 @@
 import type { CallView, ChannelView, Signal } from '@voicematch/protocol';
 import { SPEAKER_AT_FIRST } from '../platform/audioSession';
-import type { PeerSession } from './peerSession';
-import { StatsMonitor, type Reading } from './statsMonitor';
-import { Negotiator } from './negotiator';
-import { PhaseTracker } from './phaseTracker';
+import type { MicrophoneProblem } from '../platform/mediaTypes';
 import { LocalAudio } from './localAudio';
-import type { CallStatus, MicrophoneProblem, Signalling } from './types';
+import { Negotiator } from './negotiator';
+import type { PeerSession } from './peerSession';
+import { PhaseTracker } from './phaseTracker';
+import { StatsMonitor, type Reading } from './statsMonitor';
+import type { CallStatus, Signalling } from './types';
 
 const TICK_MS = 200;
 

@@ -1,7 +1,8 @@
 import { startAudioSession } from '../platform/audioSession';
-import { holdCallService } from '../platform/foregroundHold';
+import { holdCallService } from '../platform/foregroundService';
+import type { AudioSession, Microphone, MicrophoneProblem } from '../platform/mediaTypes';
 import { openMicrophone } from '../platform/microphone';
-import type { AudioSession, CallStatus, Microphone, MicrophoneProblem } from './types';
+import type { CallStatus } from './types';
 
 export interface LocalAudioListener {
   changed(status: Partial<CallStatus>): void;

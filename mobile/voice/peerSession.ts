@@ -1,7 +1,8 @@
 import type { Description, IceSettings, Signal } from '@voicematch/protocol';
+import type { Peer } from '../platform/mediaTypes';
 import { createPeer } from '../platform/webrtc';
 import { asTwoWay, isTwoWay, tuneOpus } from './sdp';
-import type { Peer, Signalling } from './types';
+import type { Signalling } from './types';
 
 function configuration({ iceServers, iceTransportPolicy }: IceSettings): RTCConfiguration {
   // react-native-webrtc rewrites the servers that it is given.

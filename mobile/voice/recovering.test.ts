@@ -1,7 +1,7 @@
 import { MINUTE, RECONNECT_MS, SILENCE_MS } from '@voicematch/protocol';
+import { hangUp } from '../stores/actions';
 import { useActivity } from '../stores/activity';
 import { setMuted, useCall } from '../stores/call';
-import { hangUp } from '../stores/intentions';
 import { fakeSocket } from '../testing/fakeSocket';
 import { webrtc } from '../testing/fakeWebrtc';
 import {

@@ -1,9 +1,9 @@
 import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
+import { decide, hangUp, ring } from '../stores/actions';
 import { useActivity } from '../stores/activity';
 import { setMuted, setSpeaker, useCall } from '../stores/call';
-import { decide, hangUp, ring } from '../stores/intentions';
 import { fakeSocket } from '../testing/fakeSocket';
 import { webrtc } from '../testing/fakeWebrtc';
 import {

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useChangePassword } from '../../api/account';
 import { FormScreen } from '../../components/FormScreen';
-import { PasswordField, showToast } from '../../components/ui';
-import { showRefusal } from '../../utils/formErrors';
-import type { ScreenProps } from '../routes';
+import { PasswordField } from '../../components/ui';
+import type { ScreenProps } from '../../constants/routes';
+import { useSubmit } from '../../hooks/useSubmit';
+import { showToast } from '../../stores/toast';
 
 export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const change = useChangePassword();
@@ -14,24 +15,18 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): R
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { current: '', password: '' },
   });
-  const submit = form.handleSubmit((passwords) => {
-    if (change.isPending) return;
-    change.mutate(passwords, {
-      onError: (error) => showRefusal(form, error),
-      onSuccess() {
-        showToast('Your password is changed.');
-        navigation.goBack();
-      },
-    });
+  const submission = useSubmit(form, change, {
+    onSuccess() {
+      showToast('Your password is changed.');
+      navigation.goBack();
+    },
   });
 
   return (
     <FormScreen
       intro="This signs you out on your other devices, and cancels any recovery code."
       action="Save"
-      error={form.formState.errors.root}
-      busy={change.isPending}
-      onSubmit={submit}
+      {...submission}
     >
       <PasswordField
         control={form.control}
@@ -46,7 +41,7 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): R
         label="New password"
         hint={`At least ${LENGTHS.password.min} characters.`}
         autoComplete="new-password"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onSubmit}
       />
     </FormScreen>
   );

@@ -3,18 +3,10 @@ import { use, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useDeleteAccount } from '../../api/account';
+import { stopDeleting, useAccountNotices } from '../../api/accountNotices';
 import { MeContext } from '../../api/me';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  FormField,
-  Notice,
-  Screen,
-  showToast,
-  Text,
-} from '../../components/ui';
-import { stopDeleting, useNotices } from '../../stores/notices';
+import { Button, Card, ErrorNotice, FormField, Notice, Screen, Text } from '../../components/ui';
+import { showToast } from '../../stores/toast';
 
 const confirmation = z.object({
   word: z.string().regex(/^\s*delete\s*$/i, 'Type DELETE to confirm.'),
@@ -22,7 +14,7 @@ const confirmation = z.object({
 
 /** Reached from Profile, or shown alone: at its web address, and to a sanctioned account. */
 export function DeleteAccount(): ReactElement {
-  const alone = useNotices((notices) => notices.deleting);
+  const alone = useAccountNotices((notices) => notices.deleting);
   const user = use(MeContext)?.user;
   const deletion = useDeleteAccount(() => showToast('Your account has been deleted.'));
   const form = useForm({

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useAccountNotices } from '../../api/accountNotices';
 import { signOut, useMe } from '../../api/me';
 import { useAcceptTerms } from '../../api/terms';
 import { AgreeBox, TermsView } from '../../components/terms/TermsView';
 import { Button, Screen, Sheet, Text } from '../../components/ui';
+import type { ScreenProps } from '../../constants/routes';
 import { useAgreement } from '../../hooks/useAgreement';
-import { useNotices } from '../../stores/notices';
-import type { ScreenProps } from '../routes';
 
 /** Opens the new terms when they come, and whenever they are in the way. A call stays on top. */
 export function TermsReminder(): null {
   const { navigate } = useNavigation();
   const { termsCurrent } = useMe().user;
-  const reminders = useNotices((notices) => notices.termsReminders);
+  const reminders = useAccountNotices((notices) => notices.termsReminders);
   useEffect(() => {
     if (!termsCurrent) navigate('NewTerms');
   }, [termsCurrent, reminders, navigate]);

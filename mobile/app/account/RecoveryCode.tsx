@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useNewRecoveryCode } from '../../api/account';
 import { useMe } from '../../api/me';
-import { Fact } from '../../components/Fact';
 import { FormScreen } from '../../components/FormScreen';
-import { Button, Card, PasswordField, Screen, showToast, Text } from '../../components/ui';
-import { showRefusal } from '../../utils/formErrors';
-import type { ScreenProps } from '../routes';
+import { LabelledValue } from '../../components/LabelledValue';
+import { Button, Card, PasswordField, Screen, Text } from '../../components/ui';
+import type { ScreenProps } from '../../constants/routes';
+import { useSubmit } from '../../hooks/useSubmit';
+import { showToast } from '../../stores/toast';
 
 async function copy(code: string): Promise<void> {
   const copied = await setStringAsync(code).catch(() => false);
@@ -23,9 +24,7 @@ export function RecoveryCode({ navigation }: ScreenProps<'RecoveryCode'>): React
     resolver: zodResolver(passwordOnlySchema),
     defaultValues: { password: '' },
   });
-  const submit = form.handleSubmit((body) => {
-    if (!made.isPending) made.mutate(body, { onError: (error) => showRefusal(form, error) });
-  });
+  const submission = useSubmit(form, made);
 
   if (made.data) {
     const { code } = made.data;
@@ -35,8 +34,8 @@ export function RecoveryCode({ navigation }: ScreenProps<'RecoveryCode'>): React
           Keep this somewhere safe. It works once, and we can’t show it again.
         </Text>
         <Card>
-          <Fact name="Username" value={username} />
-          <Fact name="Your code" value={code} />
+          <LabelledValue name="Username" value={username} />
+          <LabelledValue name="Your code" value={code} />
         </Card>
         <Button
           variant="secondary"
@@ -51,16 +50,14 @@ export function RecoveryCode({ navigation }: ScreenProps<'RecoveryCode'>): React
     <FormScreen
       intro="We have no e-mail address for you, so a code is your only way back in if you forget your password. A new code replaces the last one."
       action="Make a code"
-      error={form.formState.errors.root}
-      busy={made.isPending}
-      onSubmit={submit}
+      {...submission}
     >
       <PasswordField
         control={form.control}
         name="password"
         label="Password"
         autoComplete="current-password"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onSubmit}
       />
     </FormScreen>
   );

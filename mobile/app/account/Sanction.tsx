@@ -1,11 +1,11 @@
 import type { ErrorBody } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { useRecheckSanction } from '../../api/account';
+import { useAccountNotices } from '../../api/accountNotices';
 import { signOut } from '../../api/me';
-import { Fact } from '../../components/Fact';
+import { LabelledValue } from '../../components/LabelledValue';
 import { Button, Card, EmptyState, ErrorNotice, Screen } from '../../components/ui';
-import { useNotices } from '../../stores/notices';
-import { momentInWords } from '../../utils/calendar';
+import { formatDateTime } from '../../utils/calendar';
 
 export function Sanction({ sanction: { code, notice } }: { sanction: ErrorBody }): ReactElement {
   const recheck = useRecheckSanction();
@@ -34,15 +34,17 @@ export function Sanction({ sanction: { code, notice } }: { sanction: ErrorBody }
       />
       {notice && (
         <Card>
-          <Fact name="Reason" value={notice.reason} />
-          {notice.until !== null && <Fact name="Ends" value={momentInWords(notice.until)} />}
-          <Fact name="If this is a mistake, write to" value={notice.contact} />
+          <LabelledValue name="Reason" value={notice.reason} />
+          {notice.until !== null && (
+            <LabelledValue name="Ends" value={formatDateTime(notice.until)} />
+          )}
+          <LabelledValue name="If this is a mistake, write to" value={notice.contact} />
         </Card>
       )}
       <Button
         variant="dangerSoft"
         label="Delete account"
-        onPress={() => useNotices.setState({ deleting: true })}
+        onPress={() => useAccountNotices.setState({ deleting: true })}
       />
     </Screen>
   );

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { absoluteUrl } from '../../api/absoluteUrl';
 import { useMe } from '../../api/me';
 import { useAcceptances, useTerms } from '../../api/terms';
-import { Fact } from '../../components/Fact';
+import { LabelledValue } from '../../components/LabelledValue';
 import { MenuSection } from '../../components/profile/MenuSection';
 import { Card, MenuRow, Notice, QueryState, Screen } from '../../components/ui';
-import { absoluteUrl } from '../../utils/absoluteUrl';
-import { momentInWords } from '../../utils/calendar';
+import { formatDateTime } from '../../utils/calendar';
 
 const open = (path: string) => (): void => void Linking.openURL(absoluteUrl(path));
 
@@ -33,7 +33,7 @@ export function TermsReceipt(): ReactElement {
                 key={acceptedAt}
                 icon="document-text-outline"
                 title={`Terms ${version}`}
-                hint={`Accepted ${momentInWords(acceptedAt)}`}
+                hint={`Accepted ${formatDateTime(acceptedAt)}`}
                 onPress={open(url)}
               />
             ))
@@ -54,8 +54,8 @@ export function TermsReceipt(): ReactElement {
       </MenuSection>
       {operator && (
         <Card>
-          <Fact name="Voice Match is run by" value={operator.name} />
-          <Fact name="Contact" value={operator.contact} />
+          <LabelledValue name="Voice Match is run by" value={operator.name} />
+          <LabelledValue name="Contact" value={operator.contact} />
         </Card>
       )}
     </Screen>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useAccountNotices } from '../../api/accountNotices';
 import { Button, EmptyState, Screen } from '../../components/ui';
-import { useNotices } from '../../stores/notices';
 
 export function UnderAge(): ReactElement {
   return (
-    <Screen footer={<Button label="OK" onPress={() => useNotices.setState({ underAge: false })} />}>
+    <Screen
+      footer={<Button label="OK" onPress={() => useAccountNotices.setState({ underAge: false })} />}
+    >
       <EmptyState
         icon="hourglass-outline"
         title="Voice Match is for adults"

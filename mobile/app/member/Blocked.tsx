@@ -1,16 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBlocked, useUnblock, type BlockedMember } from '../../api/safety';
-import {
-  Avatar,
-  Button,
-  ConfirmSheet,
-  PagedList,
-  Screen,
-  showToast,
-  Text,
-} from '../../components/ui';
+import { Avatar, Button, ConfirmSheet, PagedList, Screen, Text } from '../../components/ui';
 import { space } from '../../constants';
+import { showToast } from '../../stores/toast';
 
 function UnblockSheet({
   member: { id, nickname },

@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useOwnProfile } from '../../api/me';
 import { ProfileFields } from '../../components/profile/ProfileFields';
-import { Button, DiscardGuard, ErrorNotice, Screen, showToast } from '../../components/ui';
+import { Button, DiscardGuard, ErrorNotice, Screen } from '../../components/ui';
+import type { ScreenProps } from '../../constants/routes';
 import { useProfileForm } from '../../hooks/useProfileForm';
-import type { ScreenProps } from '../routes';
+import { showToast } from '../../stores/toast';
 
 export function EditProfile({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const editor = useProfileForm(useOwnProfile());

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FilterForm } from '../../components/match/FilterForm';
-import { Orbit } from '../../components/match/Orbit';
+import { TypeCircle } from '../../components/match/TypeCircle';
 import { Button, EmptyState, ErrorNotice, IconButton, Notice, Screen } from '../../components/ui';
 import { useStartSearch } from '../../hooks/useStartSearch';
+import { endElsewhere } from '../../stores/actions';
 import { useActivity } from '../../stores/activity';
-import { endElsewhere } from '../../stores/intentions';
 
 export function RecentCallsButton(): ReactElement {
   const { navigate } = useNavigation();
@@ -62,7 +62,7 @@ export function MatchTab(): ReactElement {
         </>
       }
     >
-      <Orbit />
+      <TypeCircle />
       <FilterForm />
     </Screen>
   );

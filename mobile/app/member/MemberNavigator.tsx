@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
+import { Navigation, Stack, stackOptions } from '../../components/Navigation';
 import { ChangePassword } from '../account/ChangePassword';
 import { DeleteAccount } from '../account/DeleteAccount';
 import { NewTerms, TermsReminder } from '../account/NewTerms';
 import { RecoveryCode } from '../account/RecoveryCode';
 import { TermsReceipt } from '../account/TermsReceipt';
-import { Navigation, Stack, stackOptions } from '../navigation';
 import { Blocked } from './Blocked';
 import { Compose } from './board/Compose';
 import { Thread } from './board/Thread';
 import { EditProfile } from './EditProfile';
 import { Chat } from './friends/Chat';
-import { Live } from './live/Live';
+import { LiveShell } from './live/LiveShell';
 import { Report } from './moderation/Report';
 import { Reports } from './moderation/Reports';
 import { Notifications } from './Notifications';
@@ -22,7 +22,7 @@ import { Tabs } from './Tabs';
 export function MemberNavigator(): ReactElement {
   return (
     <Navigation>
-      <Live>
+      <LiveShell>
         <Stack.Navigator screenOptions={stackOptions}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
 
@@ -92,7 +92,7 @@ export function MemberNavigator(): ReactElement {
           />
         </Stack.Navigator>
         <TermsReminder />
-      </Live>
+      </LiveShell>
     </Navigation>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { PushPermission } from '../../alerts/types';
 import { useMe } from '../../api/me';
 import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { Card, Checkbox, ErrorNotice, Notice, QueryState, Screen, Text } from '../../components/ui';
 import { push } from '../../platform/push';
 import { useAlertChoices, type AlertKind } from '../../stores/alertChoices';
@@ -14,9 +15,9 @@ const kinds: { kind: AlertKind; label: string }[] = [
   { kind: 'reports', label: 'New reports' },
 ];
 
-const queryKey = ['pushPermission'];
+const queryKey = queryKeys.pushPermission;
 
-function Standing({
+function PermissionNotice({
   permission,
   ask,
 }: {
@@ -70,7 +71,7 @@ export function Notifications(): ReactElement {
       <QueryState query={permission}>
         {(standing) => (
           <>
-            <Standing permission={standing} ask={ask.mutate} />
+            <PermissionNotice permission={standing} ask={ask.mutate} />
             <ErrorNotice error={ask.error} />
             {standing === 'granted' && (
               <Card role="group" aria-label="Notify me of">

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { followEntitlement } from '../../api/billing';
+import { watchEntitlement } from '../../api/billing';
 import { AdBanner } from '../../components/billing/AdBanner';
 import { renderScreen } from '../../testing/renderScreen';
 import { refusal, someMember, stubServer } from '../../testing/stubServer';
@@ -24,7 +24,7 @@ async function confirmPurchase(refused?: ReturnType<typeof refusal>) {
 }
 
 let stopFollowing: () => void;
-beforeEach(() => void (stopFollowing = followEntitlement()));
+beforeEach(() => void (stopFollowing = watchEntitlement()));
 afterEach(() => stopFollowing());
 
 test('a purchase shows the plan with its end date, and hides the ad', async () => {

@@ -2,6 +2,7 @@ import { FREE_GENDER_SEARCHES } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoreAction, useSubscription, type Subscription } from '../../api/billing';
+import { useConnection } from '../../api/connection';
 import { useMe } from '../../api/me';
 import { TestCheckout } from '../../components/billing/TestCheckout';
 import {
@@ -15,8 +16,7 @@ import {
   Text,
 } from '../../components/ui';
 import { space } from '../../constants';
-import { useConnection } from '../../stores/connection';
-import { momentInWords } from '../../utils/calendar';
+import { formatDateTime } from '../../utils/calendar';
 
 const benefits = [
   {
@@ -37,7 +37,7 @@ const outcomes = {
 
 function Offer({ premium, expiresAt, plan }: Subscription): ReactElement {
   const { genderSearchesLeft } = useMe();
-  const ending = expiresAt === null ? 'No end date' : `Until ${momentInWords(expiresAt)}`;
+  const ending = expiresAt === null ? 'No end date' : `Until ${formatDateTime(expiresAt)}`;
   const subtitle = premium ? ending : plan?.priceText;
   return (
     <>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { beginSession, useSession } from '../../stores/session';
+import { beginSession, useSession } from '../../api/session';
 import { renderScreen } from '../../testing/renderScreen';
 import { someMember, stubServer } from '../../testing/stubServer';
 import { ProfileTab } from './ProfileTab';

@@ -6,7 +6,7 @@ import { Questionnaire } from '../../components/quiz/Questionnaire';
 import { ResultView } from '../../components/quiz/ResultView';
 import { Button, Icon, PagedList, Screen, Text, Touchable, TypeBadge } from '../../components/ui';
 import { space } from '../../constants';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../constants/routes';
 
 export function RetakeQuiz({ navigation }: ScreenProps<'RetakeQuiz'>): ReactElement {
   return <Questionnaire onScored={(result) => navigation.replace('QuizResult', { result })} />;

@@ -7,8 +7,8 @@ import { NameLine } from '../../components/NameLine';
 import { openMemberSheet } from '../../components/safety/MemberSheets';
 import { Avatar, IconButton, PagedList, Screen, Text } from '../../components/ui';
 import { space } from '../../constants';
+import { formatTimestamp } from '../../utils/formatTimestamp';
 import { stopwatch } from '../../utils/stopwatch';
-import { when } from '../../utils/when';
 
 function Row({
   call: { id, partner, startedAt, endedAt, endReason },
@@ -16,7 +16,7 @@ function Row({
   call: RecentCall;
 }): ReactElement {
   const facts = [
-    when(startedAt),
+    formatTimestamp(startedAt),
     endedAt !== null && `lasted ${stopwatch(endedAt - startedAt)}`,
     endReason === 'network' && 'dropped',
   ];

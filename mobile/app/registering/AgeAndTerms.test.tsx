@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { useAccountNotices, wasRefusedBefore } from '../../api/accountNotices';
 import { queryClient } from '../../api/queryClient';
+import { beginSession, useSession } from '../../api/session';
 import { serverUrl } from '../../platform/serverUrl';
-import { useNotices, wasRefusedBefore } from '../../stores/notices';
-import { beginSession, useSession } from '../../stores/session';
 import { renderScreen } from '../../testing/renderScreen';
 import { refusal, someMember, stubServer } from '../../testing/stubServer';
 import { AgeAndTerms } from './AgeAndTerms';
@@ -56,7 +56,7 @@ test('a child is signed out without ticking, and the device remembers', async ()
   await pick(new Date().getFullYear() - 12);
   await fireEvent.press(proceed());
   await waitFor(() => expect(useSession.getState().session).toBeNull());
-  expect(useNotices.getState().underAge).toBe(true);
+  expect(useAccountNotices.getState().underAge).toBe(true);
   expect(await wasRefusedBefore()).toBe(true);
 });
 

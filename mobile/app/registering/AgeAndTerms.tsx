@@ -1,22 +1,22 @@
 import { ADULT_AGE } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useGiveUpName } from '../../api/account';
+import { useDiscardUsername } from '../../api/account';
 import { useMe } from '../../api/me';
 import { useRegister } from '../../api/terms';
 import { StepHeader } from '../../components/StepHeader';
+import { DateField } from '../../components/terms/DateField';
 import { AgreeBox, TermsView } from '../../components/terms/TermsView';
 import { Button, ErrorNotice, FieldError, Screen, Text } from '../../components/ui';
 import { space } from '../../constants';
 import { useAgreement } from '../../hooks/useAgreement';
-import { DateField } from '../../platform/DateField';
-import { dateInWords, readBirthDate } from '../../utils/calendar';
+import { formatDate, readBirthDate } from '../../utils/calendar';
 
 export function AgeAndTerms(): ReactElement {
   const { username } = useMe().user;
   const agreement = useAgreement();
   const register = useRegister();
-  const discard = useGiveUpName();
+  const discard = useDiscardUsername();
   const [birthDate, setBirthDate] = useState('');
   const { age, fault } = readBirthDate(birthDate);
   // Someone who is too young is never asked to agree to anything.
@@ -62,7 +62,7 @@ export function AgeAndTerms(): ReactElement {
           <Text variant="small" tone={age === undefined ? 'quiet' : 'text'} aria-live="polite">
             {age === undefined
               ? 'Other members never see this.'
-              : `${dateInWords(birthDate)}. You are ${age}. This can’t be changed later.`}
+              : `${formatDate(birthDate)}. You are ${age}. This can’t be changed later.`}
           </Text>
         )}
       </View>

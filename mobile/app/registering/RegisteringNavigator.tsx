@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useMe } from '../../api/me';
+import { Navigation, Stack } from '../../components/Navigation';
 import { useQuiz } from '../../stores/quiz';
-import { Navigation, Stack } from '../navigation';
 import { AgeAndTerms } from './AgeAndTerms';
 import { FirstQuiz, FirstResult } from './FirstQuiz';
 import { ProfileSetup } from './ProfileSetup';

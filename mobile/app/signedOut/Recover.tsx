@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRecover } from '../../api/account';
 import { FormScreen } from '../../components/FormScreen';
-import { FormField, PasswordField, showToast } from '../../components/ui';
-import { showRefusal } from '../../utils/formErrors';
-import type { ScreenProps } from '../routes';
+import { FormField, PasswordField } from '../../components/ui';
+import type { ScreenProps } from '../../constants/routes';
+import { useSubmit } from '../../hooks/useSubmit';
+import { showToast } from '../../stores/toast';
 
 export function Recover({ navigation, route }: ScreenProps<'Recover'>): ReactElement {
   const recover = useRecover();
@@ -14,24 +15,18 @@ export function Recover({ navigation, route }: ScreenProps<'Recover'>): ReactEle
     resolver: zodResolver(recoverySchema),
     defaultValues: { username: route.params.username, code: '', password: '' },
   });
-  const submit = form.handleSubmit((recovery) => {
-    if (recover.isPending) return;
-    recover.mutate(recovery, {
-      onError: (error) => showRefusal(form, error),
-      onSuccess() {
-        showToast('Now sign in with your new password.');
-        navigation.goBack();
-      },
-    });
+  const submission = useSubmit(form, recover, {
+    onSuccess() {
+      showToast('Now sign in with your new password.');
+      navigation.goBack();
+    },
   });
 
   return (
     <FormScreen
       intro="Enter the recovery code that you made in Profile. Without one, an account can’t be recovered."
       action="Set password"
-      error={form.formState.errors.root}
-      busy={recover.isPending}
-      onSubmit={submit}
+      {...submission}
     >
       <FormField
         control={form.control}
@@ -55,7 +50,7 @@ export function Recover({ navigation, route }: ScreenProps<'Recover'>): ReactEle
         label="New password"
         hint={`At least ${LENGTHS.password.min} characters.`}
         autoComplete="new-password"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onSubmit}
       />
     </FormScreen>
   );

@@ -3,31 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import { credentialsSchema, LENGTHS } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import type { ApiErrorCode } from '../../api/ApiError';
+import { useAccountNotices } from '../../api/accountNotices';
 import { useSignIn } from '../../api/me';
 import { FormScreen } from '../../components/FormScreen';
 import { Button, FormField, PasswordField } from '../../components/ui';
-import { useNotices } from '../../stores/notices';
-import { showRefusal } from '../../utils/formErrors';
-
-const fieldAtFault: Partial<Record<ApiErrorCode, 'username' | 'password'>> = {
-  unauthorized: 'password',
-  name_unavailable: 'username',
-};
+import { useSubmit } from '../../hooks/useSubmit';
 
 export function SignIn(): ReactElement {
   const { navigate } = useNavigation();
-  const deleting = useNotices((notices) => notices.deleting);
+  const deleting = useAccountNotices((notices) => notices.deleting);
   const signIn = useSignIn();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { username: '', password: '' },
   });
-  const submit = form.handleSubmit((credentials) => {
-    if (signIn.isPending) return;
-    signIn.mutate(credentials, {
-      onError: (error) => showRefusal(form, error, fieldAtFault[error.code]),
-    });
+  const submission = useSubmit(form, signIn, {
+    fieldForCode: { unauthorized: 'password', name_unavailable: 'username' },
   });
 
   return (
@@ -38,9 +29,7 @@ export function SignIn(): ReactElement {
           : 'Enter your username and password. If you’re new, make them up now and we’ll start your account.'
       }
       action="Continue"
-      error={form.formState.errors.root}
-      busy={signIn.isPending}
-      onSubmit={submit}
+      {...submission}
     >
       <FormField
         control={form.control}
@@ -61,7 +50,7 @@ export function SignIn(): ReactElement {
         hint={`At least ${LENGTHS.password.min} characters.`}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onSubmit}
       />
       <Button
         variant="quiet"

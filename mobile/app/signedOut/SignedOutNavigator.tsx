@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useNotices } from '../../stores/notices';
-import { Navigation, Stack, stackOptions } from '../navigation';
+import { useAccountNotices } from '../../api/accountNotices';
+import { Navigation, Stack, stackOptions } from '../../components/Navigation';
 import { Recover } from './Recover';
 import { SignIn } from './SignIn';
 import { Welcome } from './Welcome';
 
 export function SignedOutNavigator(): ReactElement {
-  const deleting = useNotices((notices) => notices.deleting);
+  const deleting = useAccountNotices((notices) => notices.deleting);
   return (
     <Navigation>
       <Stack.Navigator

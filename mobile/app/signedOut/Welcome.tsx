@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, Screen, Text } from '../../components/ui';
 import { Slides, type Slide } from '../../components/welcome/Slides';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../constants/routes';
 
 const slides: Slide[] = [
   {

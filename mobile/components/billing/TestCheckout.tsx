@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTestCheckout } from '../../billing/localBilling';
+import { useTestCheckout } from '../../api/localBilling';
 import { ConfirmSheet } from '../ui';
 
 const cancel = (): void => useTestCheckout.getState().answer?.(false);

@@ -5,7 +5,7 @@ import { useDeletePost } from '../../api/board';
 import { useMe } from '../../api/me';
 import { space } from '../../constants';
 import { useRing } from '../../hooks/useRing';
-import { when } from '../../utils/when';
+import { formatTimestamp } from '../../utils/formatTimestamp';
 import { NameLine } from '../NameLine';
 import { openMemberSheet } from '../safety/MemberSheets';
 import { Avatar, Button, ConfirmSheet, IconButton, Text } from '../ui';
@@ -32,7 +32,7 @@ export function PostView({ post, reply, onOpen }: Props): ReactElement {
         <View style={styles.grow}>
           <NameLine card={author} />
           <Text variant="caption" tone="quiet">
-            {when(post.createdAt)}
+            {formatTimestamp(post.createdAt)}
           </Text>
         </View>
         {own ? (

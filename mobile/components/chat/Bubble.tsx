@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
-import { when } from '../../utils/when';
+import { formatTimestamp } from '../../utils/formatTimestamp';
 import { Text, Touchable } from '../ui';
 
 interface Props {
@@ -19,7 +19,7 @@ export const Bubble = memo(function Bubble({ message, onOptions }: Props): React
     <>
       <Text tone={onOptions ? 'text' : 'onPrimary'}>{message.text}</Text>
       <Text variant="caption" tone={onOptions ? 'quiet' : 'onPrimary'} style={styles.time}>
-        {when(message.sentAt)}
+        {formatTimestamp(message.sentAt)}
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useConnection } from '../../api/connection';
 import { useAnswerRequest, useAskToBeFriends, useRelation } from '../../api/friends';
-import { useConnection } from '../../stores/connection';
 import { Button, ErrorNotice, Notice } from '../ui';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { FriendRequest } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../api/connection';
 import { useAnswerRequest, useFriendRequests } from '../../api/friends';
 import { space } from '../../constants';
-import { useConnection } from '../../stores/connection';
 import { NameLine } from '../NameLine';
 import { Avatar, Button, Card, ErrorNotice, Text } from '../ui';
 

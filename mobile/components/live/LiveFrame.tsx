@@ -12,8 +12,8 @@ interface Props {
   clock: ReactNode;
   /** Adds the buttons that report and block this partner. */
   subject?: { partner: Card; callId?: string };
-  /** Holds those buttons back. */
-  settling?: boolean;
+  /** Disables those buttons. */
+  tapsBlocked?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -41,7 +41,7 @@ export function LiveFrame({
   status,
   clock,
   subject,
-  settling,
+  tapsBlocked,
   footer,
   children,
 }: Props): ReactElement {
@@ -54,7 +54,7 @@ export function LiveFrame({
         <Corner
           icon="flag-outline"
           label="Report"
-          disabled={settling}
+          disabled={tapsBlocked}
           onPress={() => openMemberSheet('report', subject)}
         />
       )}
@@ -68,7 +68,7 @@ export function LiveFrame({
         <Corner
           icon="ban"
           label="Leave and block"
-          disabled={settling}
+          disabled={tapsBlocked}
           onPress={() => leaveAndBlock(subject)}
         />
       )}

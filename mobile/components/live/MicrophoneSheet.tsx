@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { openMicrophoneSettings } from '../../platform/microphone';
+import { checkMicrophone, dismissMicrophone } from '../../stores/actions';
 import { useActivity } from '../../stores/activity';
-import { checkMicrophone, dismissMicrophone } from '../../stores/intentions';
 import { Button, Card, IconDisc, Sheet, Text } from '../ui';
 
 const problems = {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants';
-import { chooseAvatar } from '../../utils/photo';
+import { chooseAvatar } from '../../platform/photo';
 import { Avatar, Button, FieldError, Text } from '../ui';
 
 interface Props {

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { create } from 'zustand';
 import { useAskToBeFriends, useRelation } from '../../api/friends';
 import { useBlock } from '../../api/safety';
-import { useActivity } from '../../stores/activity';
-import { channelOf } from '../../stores/call';
-import { decide, dismissLastCall, hangUp } from '../../stores/intentions';
-import { onSessionEnd } from '../../stores/session';
+import { onSessionEnd } from '../../api/session';
+import { decide, dismissLastCall, hangUp } from '../../stores/actions';
+import { useActivity, channelOf } from '../../stores/activity';
+import { showToast } from '../../stores/toast';
+import { ActionMenu, ConfirmSheet, type MenuAction } from '../ui';
 import { ReportSheet, type ReportTarget } from './ReportSheet';
-import { ActionMenu, ConfirmSheet, showToast, type MenuAction } from '../ui';
 
 interface Subject {
   partner: Card;

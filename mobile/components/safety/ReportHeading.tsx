@@ -2,8 +2,8 @@ import type { QueuedReport } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants';
-import { reasonLabels, timeLeftInWords } from './reportWords';
 import { Badge, Icon, Text } from '../ui';
+import { reasonLabels, formatTimeLeft } from './reportLabels';
 
 interface Props {
   report: QueuedReport;
@@ -25,7 +25,7 @@ export function ReportHeading({ report, resolved }: Props): ReactElement {
         </View>
       )}
       {!resolved && (
-        <Badge label={timeLeftInWords(remainingMs)} tone={urgent ? 'danger' : 'primary'} />
+        <Badge label={formatTimeLeft(remainingMs)} tone={urgent ? 'danger' : 'primary'} />
       )}
     </View>
   );

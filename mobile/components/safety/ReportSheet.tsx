@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReport } from '../../api/safety';
 import { space } from '../../constants';
-import { Button, ChoiceRow, ErrorNotice, Sheet, showToast, TextField } from '../ui';
-import { reasonLabels } from './reportWords';
+import { showToast } from '../../stores/toast';
+import { Button, ChoiceRow, ErrorNotice, Sheet, TextField } from '../ui';
+import { reasonLabels } from './reportLabels';
 
 const reasons = Object.keys(reasonLabels) as ReportDraft['reason'][];
 

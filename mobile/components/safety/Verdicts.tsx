@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVerdict } from '../../api/moderation';
 import { space } from '../../constants';
-import { Button, ConfirmSheet, showToast } from '../ui';
+import { showToast } from '../../stores/toast';
+import { Button, ConfirmSheet } from '../ui';
 
 /** What acting on a report does to the thing reported. A call leaves nothing to remove. */
 const removals: Record<ReportDetail['targetKind'], string> = {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { absoluteUrl } from '../../api/absoluteUrl';
 import { radius } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { useSwatches } from '../../hooks/useTypeColors';
-import { absoluteUrl } from '../../utils/absoluteUrl';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

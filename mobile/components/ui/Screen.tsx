@@ -13,7 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
-import { Revealer, useRevealer, ViewportHeight } from '../../hooks/useReveal';
+import { ScrollerContext, useScroller, ViewportHeight } from '../../hooks/useScrollIntoView';
 
 interface Props {
   children: ReactNode;
@@ -38,7 +38,7 @@ export function Screen({
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const underHeader = use(HeaderShownContext);
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
-  const [reveal, scrollProps] = useRevealer();
+  const [scrollIntoView, scrollProps] = useScroller();
   const [height, setHeight] = useState(0);
   const frame = {
     backgroundColor: usePalette().screen,
@@ -63,9 +63,9 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}
           >
-            <Revealer value={reveal}>
+            <ScrollerContext value={scrollIntoView}>
               <ViewportHeight value={height}>{children}</ViewportHeight>
-            </Revealer>
+            </ScrollerContext>
           </ScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>

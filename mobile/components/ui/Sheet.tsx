@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { columnWidth, radius, space } from '../../constants';
-import { OnStage, usePalette } from '../../hooks/usePalette';
-import { Revealer } from '../../hooks/useReveal';
+import { InCallTheme, usePalette } from '../../hooks/usePalette';
+import { ScrollerContext } from '../../hooks/useScrollIntoView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -26,13 +26,13 @@ interface Props {
 export function Sheet({ visible, ...props }: Props): ReactElement | null {
   if (use(Covered) || !visible) return null;
   const panel = (
-    <OnStage value={false}>
+    <InCallTheme value={false}>
       <InSheet value>
-        <Revealer value={null}>
+        <ScrollerContext value={null}>
           <Panel {...props} />
-        </Revealer>
+        </ScrollerContext>
       </InSheet>
-    </OnStage>
+    </InCallTheme>
   );
   // iOS can drop a modal that opens as another closes, which is how a menu leads to a form.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{panel}</FullWindowOverlay>;

@@ -4,7 +4,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space, typeScale } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
-import { useReveal } from '../../hooks/useReveal';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { SheetInput } from '../../platform/SheetInput';
 import { FieldError } from './FieldError';
 import { InSheet } from './Sheet';
@@ -37,7 +37,7 @@ export function TextField({
 }: Props): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const field = useReveal(focused && (error ?? 'focused'));
+  const field = useScrollIntoView(focused && (error ?? 'focused'));
   const Input = (use(InSheet) ? SheetInput : TextInput) as typeof TextInput;
   const length = limit === undefined ? 0 : countCharacters(tidyText(input.value ?? ''));
   const edge = error ? palette.danger : focused ? palette.primary : palette.outline;

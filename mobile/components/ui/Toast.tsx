@@ -1,20 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { radius, space } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
+import { useToast } from '../../stores/toast';
 import { Text } from './Text';
 
 const visibleMs = 4000;
-
-const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
-
-/** Confirms something that is done. An error that needs an answer belongs beside its control. */
-export function showToast(message: string): void {
-  useToast.setState({ toast: { message } });
-}
 
 export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);

@@ -7,7 +7,7 @@ import { KindSwitch } from '../../../components/board/KindSwitch';
 import { PostView } from '../../../components/board/PostView';
 import { IconButton, PagedList, Screen } from '../../../components/ui';
 import { space } from '../../../constants';
-import type { TabRoutes } from '../../routes';
+import type { TabRoutes } from '../../../constants/routes';
 
 const empty = {
   invite: {

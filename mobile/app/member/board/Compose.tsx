@@ -3,11 +3,11 @@ import { LENGTHS, postDraftSchema } from '@voicematch/protocol';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useCreatePost } from '../../../api/board';
+import { useConnection } from '../../../api/connection';
 import { KindSwitch } from '../../../components/board/KindSwitch';
 import { Button, DiscardGuard, FormField, Screen } from '../../../components/ui';
-import { useConnection } from '../../../stores/connection';
-import { showRefusal } from '../../../utils/formErrors';
-import type { ScreenProps } from '../../routes';
+import type { ScreenProps } from '../../../constants/routes';
+import { showRefusal } from '../../../hooks/useSubmit';
 
 const prompts = {
   invite: {

@@ -5,8 +5,8 @@ import { useCreatePost, usePost, useReplies } from '../../../api/board';
 import { PostView } from '../../../components/board/PostView';
 import { Composer } from '../../../components/Composer';
 import { EmptyState, PagedList, QueryState, Screen } from '../../../components/ui';
+import type { ScreenProps } from '../../../constants/routes';
 import { usePalette } from '../../../hooks/usePalette';
-import type { ScreenProps } from '../../routes';
 
 export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactElement {
   const { id } = route.params;

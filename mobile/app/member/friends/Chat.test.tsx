@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ClientPayload, Friend } from '@voicematch/protocol';
 import type { ComponentProps } from 'react';
-import { beginSession, endSession } from '../../../stores/session';
+import { beginSession, endSession } from '../../../api/session';
 import { fakeSocket } from '../../../testing/fakeSocket';
 import { renderScreen } from '../../../testing/renderScreen';
 import { someMember, stubServer } from '../../../testing/stubServer';
 import { BoardTab } from '../board/BoardTab';
-import { Live } from '../live/Live';
+import { LiveShell } from '../live/LiveShell';
 import { Chat } from './Chat';
 import { FriendsTab } from './FriendsTab';
 
@@ -45,9 +45,9 @@ afterEach(() => act(endSession));
 test('a failed send keeps its text and its id, and the message shows once', async () => {
   const props = { route: { params: { userId: 'theo' } } } as ComponentProps<typeof Chat>;
   await renderScreen(
-    <Live>
+    <LiveShell>
       <Chat {...props} />
-    </Live>,
+    </LiveShell>,
   );
   await screen.findByText('No messages yet');
   fakeSocket.answers['message.send'] = () => ({
@@ -79,9 +79,9 @@ test('a screen reader can unfriend without swiping', async () => {
 
 test('Call on an invite rings its author', async () => {
   await renderScreen(
-    <Live>
+    <LiveShell>
       <BoardTab {...({ route: {} } as ComponentProps<typeof BoardTab>)} />
-    </Live>,
+    </LiveShell>,
   );
   await press('Call Theo');
   await waitFor(() =>

@@ -10,10 +10,10 @@ import { Composer } from '../../../components/Composer';
 import { openMemberSheet } from '../../../components/safety/MemberSheets';
 import { Covered, EmptyState, PagedList, Screen } from '../../../components/ui';
 import { space } from '../../../constants';
-import type { ScreenProps } from '../../routes';
+import type { ScreenProps } from '../../../constants/routes';
 
 /** Whether the member can see this screen right now. */
-function useInSight(): boolean {
+function useIsVisible(): boolean {
   const appInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const covered = use(Covered);
   return useIsFocused() && appInFront && !covered;
@@ -24,7 +24,7 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
   const { data: friend, error } = useFriend(userId);
   const messages = useMessages(userId);
   const send = useChatSender(userId);
-  const inSight = useInSight();
+  const visible = useIsVisible();
   const newest = messages.data?.pages[0]?.items.find(({ senderId }) => senderId === userId)?.sentAt;
 
   const openOptions = useCallback(
@@ -34,8 +34,8 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
   );
 
   useEffect(() => {
-    if (inSight && newest) markRead(userId, newest);
-  }, [inSight, newest, userId]);
+    if (visible && newest) markRead(userId, newest);
+  }, [visible, newest, userId]);
 
   if (error?.code === 'not_friends' || error?.code === 'not_found') {
     return (

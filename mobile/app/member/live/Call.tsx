@@ -12,9 +12,9 @@ import { radius, space } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useNow } from '../../../hooks/useNow';
 import { usePalette } from '../../../hooks/usePalette';
-import { useSettling } from '../../../hooks/useSettling';
+import { useTapGuard } from '../../../hooks/useTapGuard';
+import { hangUp } from '../../../stores/actions';
 import { setMuted, setSpeaker, useCall } from '../../../stores/call';
-import { hangUp } from '../../../stores/intentions';
 import { starterFor } from '../../../utils/starters';
 import { secondsUntil, stopwatch } from '../../../utils/stopwatch';
 
@@ -61,13 +61,13 @@ function MutedBadge({ call }: { call: CallView }): ReactElement {
 export function Call({ call }: { call: CallView }): ReactElement {
   const { partner } = call;
   const own = useOwnProfile().type;
-  const settling = useSettling();
+  const tapsBlocked = useTapGuard();
   const size = usePortraitSize();
   // Everything but the voice level, which changes several times a second.
   const { phase, muted, speaker, route, interrupted, silentMicrophone, weak } = useCall(
     useShallow(({ partnerLevel, ...rest }) => rest),
   );
-  const trouble =
+  const onFailure =
     (interrupted && 'Another app is using your phone’s sound, so you can’t be heard.') ||
     (silentMicrophone && !muted && 'No sound is coming from your microphone.') ||
     (weak && phase === 'live' && 'Weak connection');
@@ -77,10 +77,10 @@ export function Call({ call }: { call: CallView }): ReactElement {
       status={statuses[phase]}
       clock={<Clock />}
       subject={call}
-      settling={settling}
+      tapsBlocked={tapsBlocked}
       footer={
         <>
-          {trouble ? <Notice tone="accent" message={trouble} /> : null}
+          {onFailure ? <Notice tone="accent" message={onFailure} /> : null}
           <ControlRow>
             <RoundControl
               icon={muted ? 'mic-off' : 'mic'}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { PROPOSAL_MS, RING_MS, type ProposalView } from '@voicematch/protocol';
 import { useEffect, type ReactElement } from 'react';
+import { useConnection } from '../../../api/connection';
 import { useOwnProfile } from '../../../api/me';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { CountdownRing, usePortraitSize } from '../../../components/live/Rings';
@@ -10,13 +11,12 @@ import { Identity } from '../../../components/profile/Identity';
 import { Avatar, Card, ErrorNotice, Text } from '../../../components/ui';
 import { space } from '../../../constants';
 import { useNow } from '../../../hooks/useNow';
-import { useSettling } from '../../../hooks/useSettling';
 import { useStayAwake } from '../../../hooks/useStayAwake';
+import { useTapGuard } from '../../../hooks/useTapGuard';
 import { startChime, stopChime } from '../../../platform/chime';
 import { haptics } from '../../../platform/haptics';
+import { decide } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
-import { useConnection } from '../../../stores/connection';
-import { decide } from '../../../stores/intentions';
 import { secondsUntil } from '../../../utils/stopwatch';
 
 const MATCH_CHIME_MS = 1500;
@@ -37,7 +37,7 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
   const { partner, role, saidCall } = proposal;
   const own = useOwnProfile().type;
   const size = usePortraitSize();
-  const settling = useSettling();
+  const tapsBlocked = useTapGuard();
   const deadline = useActivity((state) => state.deadline) ?? 0;
   const online = useConnection((connection) => connection.online);
   const yes = useMutation({ mutationFn: () => decide('call') });
@@ -71,7 +71,7 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
       }
       clock={<SecondsLeft deadline={deadline} />}
       subject={{ partner }}
-      settling={settling}
+      tapsBlocked={tapsBlocked}
       footer={
         <>
           <ErrorNotice error={yes.error} />
@@ -80,7 +80,7 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
               icon={role === 'match' ? 'close' : 'call'}
               kind={role === 'match' ? undefined : 'hangUp'}
               label={words[role].no}
-              disabled={settling}
+              disabled={tapsBlocked}
               onPress={() => decide('skip')}
             />
             {role !== 'caller' && (
@@ -88,7 +88,7 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
                 icon={saidCall ? 'checkmark' : 'call'}
                 kind="accept"
                 label={words[role].yes}
-                disabled={settling || saidCall || yes.isPending || !online}
+                disabled={tapsBlocked || saidCall || yes.isPending || !online}
                 onPress={accept}
               />
             )}

@@ -1,16 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { SECOND, type Outlook, type TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
+import { useConnection } from '../../../api/connection';
 import { useOwnProfile } from '../../../api/me';
+import { queryKeys } from '../../../api/queryKeys';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { SearchRing, usePortraitSize } from '../../../components/live/Rings';
 import { Avatar, Button, Card, ErrorNotice, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
-import { useSettling } from '../../../hooks/useSettling';
 import { useStayAwake } from '../../../hooks/useStayAwake';
+import { useTapGuard } from '../../../hooks/useTapGuard';
+import { cancelSearch, fetchOutlook, widenSearch } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
-import { useConnection } from '../../../stores/connection';
-import { cancelSearch, fetchOutlook, widenSearch } from '../../../stores/intentions';
 import { genderOptions } from '../../../utils/gender';
 import { stopwatch } from '../../../utils/stopwatch';
 
@@ -22,9 +23,9 @@ const outlooks: Record<Outlook, string> = {
   others_filters: 'Others are searching, but for someone else. We’ll ring when someone fits.',
 };
 
-function wishOf({ types, gender }: TicketView): string {
-  const wishes = [types.join(', '), genderOptions.find(({ value }) => value === gender)?.label];
-  return `Searching for ${wishes.filter(Boolean).join(' · ') || 'anyone'}`;
+function describeFilters({ types, gender }: TicketView): string {
+  const parts = [types.join(', '), genderOptions.find(({ value }) => value === gender)?.label];
+  return `Searching for ${parts.filter(Boolean).join(' · ') || 'anyone'}`;
 }
 
 function Elapsed(): ReactElement {
@@ -43,11 +44,11 @@ export function Searching({ ticket, resumed }: Props): ReactElement {
   const { nickname, avatarUrl } = useOwnProfile();
   const size = usePortraitSize();
   const online = useConnection((connection) => connection.online);
-  const settling = useSettling();
-  const wish = wishOf(ticket);
+  const tapsBlocked = useTapGuard();
+  const filters = describeFilters(ticket);
   const widen = useMutation({ mutationFn: widenSearch });
   const { data: outlook } = useQuery({
-    queryKey: ['outlook', ticket.id, wish],
+    queryKey: queryKeys.outlook(ticket.id, ticket),
     queryFn: () => fetchOutlook(),
     enabled: online,
     refetchInterval: 4 * SECOND,
@@ -66,7 +67,12 @@ export function Searching({ ticket, resumed }: Props): ReactElement {
               ? 'No call this time. You’ve kept your place.'
               : 'Nobody hears you until you both press Call.'}
           </Text>
-          <Button label="Cancel" variant="secondary" disabled={settling} onPress={cancelSearch} />
+          <Button
+            label="Cancel"
+            variant="secondary"
+            disabled={tapsBlocked}
+            onPress={cancelSearch}
+          />
         </>
       }
     >
@@ -74,7 +80,7 @@ export function Searching({ ticket, resumed }: Props): ReactElement {
         <Avatar nickname={nickname} url={avatarUrl} size={size} />
       </SearchRing>
       <Text variant="subtitle" center>
-        {wish}
+        {filters}
       </Text>
       <Card style={{ alignSelf: 'stretch' }}>
         <Text aria-live="polite" variant="small" center>

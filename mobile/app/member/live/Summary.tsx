@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FriendButton } from '../../../components/friends/FriendButton';
-import { openMemberSheet } from '../../../components/safety/MemberSheets';
 import { usePortraitSize } from '../../../components/live/Rings';
 import { Identity } from '../../../components/profile/Identity';
+import { openMemberSheet } from '../../../components/safety/MemberSheets';
 import { Avatar, Button, ErrorNotice, IconButton, Screen, Text } from '../../../components/ui';
 import { space } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useSettling } from '../../../hooks/useSettling';
 import { useStartSearch } from '../../../hooks/useStartSearch';
+import { useTapGuard } from '../../../hooks/useTapGuard';
+import { dismissLastCall } from '../../../stores/actions';
 import type { EndedCall } from '../../../stores/activity';
-import { dismissLastCall } from '../../../stores/intentions';
 import { stopwatch } from '../../../utils/stopwatch';
 
 export function Summary({ call }: { call: EndedCall }): ReactElement {
   const { partner, reason, durationMs } = call;
   const { start, starting, disabled, error } = useStartSearch();
-  const settling = useSettling();
+  const tapsBlocked = useTapGuard();
   const size = usePortraitSize();
   const ending = reason === 'network' ? 'Connection lost' : 'Call ended';
   useAnnouncement(ending);
@@ -37,7 +37,7 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
             label="Match again"
             icon="mic"
             loading={starting}
-            disabled={disabled || settling}
+            disabled={disabled || tapsBlocked}
             onPress={start}
           />
         </>

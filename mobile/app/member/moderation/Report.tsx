@@ -2,14 +2,14 @@ import type { Evidence, ReportDetail } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReportDetail } from '../../../api/moderation';
-import { ReportHeading } from '../../../components/safety/ReportHeading';
-import { Verdicts } from '../../../components/safety/Verdicts';
 import { MenuSection } from '../../../components/profile/MenuSection';
+import { ReportHeading } from '../../../components/safety/ReportHeading';
+import { reasonLabels, targetLabels } from '../../../components/safety/reportLabels';
+import { Verdicts } from '../../../components/safety/Verdicts';
 import { Avatar, Badge, Card, Notice, QueryState, Screen, Text } from '../../../components/ui';
 import { space } from '../../../constants';
-import { reasonLabels, targetLabels } from '../../../components/safety/reportWords';
-import { when } from '../../../utils/when';
-import type { ScreenProps } from '../../routes';
+import type { ScreenProps } from '../../../constants/routes';
+import { formatTimestamp } from '../../../utils/formatTimestamp';
 
 const outcomes = {
   none: 'Dismissed',
@@ -20,7 +20,13 @@ const outcomes = {
 
 const standings = { suspended: 'Suspended', banned: 'Banned', deleted: 'Account deleted' };
 
-function Kept({ report, evidence }: { report: ReportDetail; evidence: Evidence }): ReactElement {
+function EvidenceView({
+  report,
+  evidence,
+}: {
+  report: ReportDetail;
+  evidence: Evidence;
+}): ReactElement {
   const { targetKind, targetStatus, avatarUrl } = report;
   return (
     <>
@@ -54,7 +60,7 @@ function Details({ report }: { report: ReportDetail }): ReactElement {
       <View style={styles.heading}>
         <ReportHeading report={report} resolved={action !== null} />
         <Text variant="small" tone="quiet">
-          {targetLabels[targetKind]} · reported {when(report.createdAt)}
+          {targetLabels[targetKind]} · reported {formatTimestamp(report.createdAt)}
           {targetKind === 'call' && '. Calls aren’t recorded.'}
         </Text>
       </View>
@@ -70,14 +76,14 @@ function Details({ report }: { report: ReportDetail }): ReactElement {
           <Text selectable>{note}</Text>
         </MenuSection>
       )}
-      {evidence && <Kept report={report} evidence={evidence} />}
+      {evidence && <EvidenceView report={report} evidence={evidence} />}
       <MenuSection title="Other reports about this member">
         {earlier.length === 0 && <Text tone="quiet">None</Text>}
         {earlier.map((other) => (
           <View key={other.id}>
             <Text>{reasonLabels[other.reason]}</Text>
             <Text variant="small" tone="quiet">
-              {when(other.createdAt)} · {other.action ? outcomes[other.action] : 'Open'}
+              {formatTimestamp(other.createdAt)} · {other.action ? outcomes[other.action] : 'Open'}
             </Text>
           </View>
         ))}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReportQueue } from '../../../api/moderation';
 import { ReportHeading } from '../../../components/safety/ReportHeading';
+import { targetLabels } from '../../../components/safety/reportLabels';
 import { PagedList, Screen, Text, Touchable } from '../../../components/ui';
 import { space } from '../../../constants';
-import { targetLabels } from '../../../components/safety/reportWords';
-import type { ScreenProps } from '../../routes';
+import type { ScreenProps } from '../../../constants/routes';
 
 function Row({ report, onPress }: { report: QueuedReport; onPress: () => void }): ReactElement {
   const { targetKind, evidence } = report;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HOUR, MINUTE, type ReportDetail } from '@voicematch/protocol';
-import { timeLeftInWords } from '../../../components/safety/reportWords';
+import { formatTimeLeft } from '../../../components/safety/reportLabels';
 import { renderScreen } from '../../../testing/renderScreen';
 import { refusal, stubServer } from '../../../testing/stubServer';
 import { Blocked } from '../Blocked';
@@ -29,7 +29,7 @@ test.each([
   [HOUR - 1, '59 min left'],
   [-5 * MINUTE, '5 min overdue'],
   [-30 * HOUR, '30 h overdue'],
-])('%i ms reads “%s”', (ms, words) => expect(timeLeftInWords(ms)).toBe(words));
+])('%i ms reads “%s”', (ms, words) => expect(formatTimeLeft(ms)).toBe(words));
 
 test('an urgent report is flagged in the queue, and opens', async () => {
   stubServer({ 'GET /moderation/reports': () => ({ items: [onCall], next: null }) });

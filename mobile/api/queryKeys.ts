@@ -1,0 +1,36 @@
+import type { Filters, PostKind } from '@voicematch/protocol';
+
+/** Every key of the query cache. Invalidating a key also invalidates the keys that start with it. */
+export const queryKeys = {
+  me: ['me'],
+  terms: ['terms'],
+  acceptances: ['acceptances'],
+  subscription: ['subscription'],
+  pushPermission: ['pushPermission'],
+
+  quizStatements: ['quiz', 'statements'],
+  quizResults: ['quiz', 'results'],
+
+  outlook: (ticketId: string, { types, gender }: Filters) => ['outlook', ticketId, types, gender],
+  calls: ['calls'],
+
+  board: ['board'],
+  threads: (kind: PostKind) => ['board', kind],
+  post: (id: string) => ['board', 'post', id],
+  replies: (id: string) => ['board', 'replies', id],
+
+  friends: ['friends'],
+  friendList: ['friends', 'list'],
+  friend: (userId: string) => ['friends', 'one', userId],
+  friendRequests: ['friends', 'requests'],
+  inbox: ['friends', 'inbox'],
+  relation: (userId: string) => ['friends', 'relation', userId],
+
+  chats: ['chat'],
+  chat: (userId: string) => ['chat', userId],
+
+  blocks: ['blocks'],
+  moderation: ['moderation'],
+  reportQueue: ['moderation', 'queue'],
+  report: (id: string) => ['moderation', id],
+} as const;

@@ -1,0 +1,102 @@
+import { isOwn, RECONNECT_MS, type Activity, type OwnActivity } from '@voicematch/protocol';
+import { useConnection } from '../api/connection';
+import { command, onServerEvent } from '../api/socket';
+import { isAway } from '../platform/away';
+import { awakeTimeout } from '../utils/awakeTimeout';
+import { dispatch, hasLeft, useActivity, type ActivityEvent, type Times } from './activity';
+import { receiveSignal, setVoiceOnline, stopVoice, syncVoice, useCall } from './call';
+
+/** The longest that the call screen waits for the call's sound. */
+const DRAW_WITHIN_MS = 120;
+
+const times = (): Times => ({ now: Date.now(), liveSince: useCall.getState().liveSince });
+
+/** Applies an event, and brings the voice in line if the activity changed. */
+function apply(event: ActivityEvent): void {
+  const before = useActivity.getState().activity;
+  dispatch(event);
+  const { activity, outgoingPreview } = useActivity.getState();
+  if (activity === before) return;
+  const soundOn = syncVoice(activity, {
+    microphoneFailed(microphone) {
+      dispatch({ type: 'microphoneChecked', microphone });
+      quit();
+    },
+    gaveUp: () => quit('network'),
+  });
+  if (!outgoingPreview) return;
+  const showCall = (): void => {
+    clearTimeout(timer);
+    dispatch({ type: 'soundStarted' });
+  };
+  const timer = setTimeout(showCall, DRAW_WITHIN_MS);
+  void soundOn.then(showCall);
+}
+
+/** Each command names what it leaves, so a late or repeated one can't end anything newer. */
+function leaveCommand(activity: OwnActivity): Promise<unknown> {
+  const { leaving } = useActivity.getState();
+  if (activity.state === 'searching') return command('ticket.cancel', { id: activity.ticket.id });
+  if (activity.state === 'in_call')
+    return command('call.hangup', { callId: activity.call.callId, reason: leaving?.reason });
+  if (leaving && activity.ticketId) return command('ticket.cancel', { id: activity.ticketId });
+  return command('proposal.decide', { proposalId: activity.proposal.proposalId, decision: 'skip' });
+}
+
+/** A failure needs no handling: the server repeats the activity on connecting, and this runs again. */
+function sendLeave(activity: Activity): void {
+  if (isOwn(activity)) leaveCommand(activity).catch(() => {});
+}
+
+function onActivityChanged(activity: Activity): void {
+  if (hasLeft(useActivity.getState(), activity)) sendLeave(activity);
+  else apply({ type: 'serverUpdated', activity, ...times() });
+}
+
+/** Leaves the search, preview or call at once, also offline. */
+export function quit(reason?: 'network'): void {
+  const { activity } = useActivity.getState();
+  apply({ type: 'memberLeft', reason, ...times() });
+  sendLeave(activity);
+}
+
+/** Should the call become ready before the Skip arrives, it is hung up unheard. */
+export function skip(): void {
+  dispatch({ type: 'memberSkipped' });
+  stopVoice();
+  sendLeave(useActivity.getState().activity);
+}
+
+function reset(): void {
+  stopVoice();
+  dispatch({ type: 'reset' });
+}
+
+/** Keeps the activity and the voice in step with the server, until the returned function is called. */
+export function startActivitySync(): () => void {
+  let cancelTimeout = (): void => {};
+  /** The server drops a search whose socket stays closed this long, unless the app is away. */
+  function awaitReconnect(): void {
+    cancelTimeout = awakeTimeout(
+      () => (isAway() ? awaitReconnect() : apply({ type: 'reconnectTimedOut', ...times() })),
+      RECONNECT_MS,
+    );
+  }
+  const unsubscribes = [
+    onServerEvent('activity.changed', onActivityChanged),
+    onServerEvent('call.signal', receiveSignal),
+    onServerEvent('call.closed', ({ reason }) => dispatch({ type: 'callClosed', reason })),
+    useConnection.subscribe(({ online, replaced }, before) => {
+      if (replaced) return reset();
+      if (online === before.online) return;
+      setVoiceOnline(online);
+      cancelTimeout();
+      if (!online) awaitReconnect();
+    }),
+  ];
+  return () => {
+    for (const unsubscribe of unsubscribes) unsubscribe();
+    cancelTimeout();
+    reset();
+  };
+}

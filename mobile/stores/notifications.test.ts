@@ -1,0 +1,105 @@
+import type { Activity, Card } from '@voicematch/protocol';
+import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
+import type { Topic } from '../alerts/types';
+import { openSocket } from '../api/socket';
+import { fakeSocket } from '../testing/fakeSocket';
+import { useActivity } from './activity';
+import { useAlertChoices } from './alertChoices';
+import { startNotifications } from './notifications';
+
+const ada: Card = { id: 'ada', nickname: 'Ada', avatarUrl: null, type: 'INTJ', bio: '' };
+const ringing = {
+  state: 'previewing',
+  elsewhere: false,
+  proposal: { proposalId: 'ring-1', role: 'callee', partner: ada },
+} as Activity;
+const system = jest.mocked(Notifications);
+let onScreen: Topic | undefined;
+let stops: (() => void)[];
+
+const settled = () => new Promise((resolve) => setTimeout(resolve));
+const receive = (text: string, from = ada) =>
+  fakeSocket.emit('message.new', { id: text, senderId: from.id, toId: '', text, sentAt: 1, from });
+
+async function shown() {
+  await settled();
+  return system.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+}
+
+beforeEach(async () => {
+  await settled();
+  jest.clearAllMocks();
+  system.getPermissionsAsync.mockResolvedValue({ granted: true } as never);
+  useAlertChoices.setState({ messages: true, requests: true, rings: true });
+  useActivity.setState({ activity: { state: 'idle' } });
+  AppState.currentState = 'active';
+  onScreen = undefined;
+  stops = [openSocket(), startNotifications('me', () => onScreen)];
+  await settled();
+});
+afterEach(() => stops.forEach((stop) => stop()));
+
+test('a message and a request are announced, and reading takes the message down', async () => {
+  receive('Hello');
+  fakeSocket.emit('friend.request', { id: 'request', from: ada });
+  fakeSocket.emit('chat.read', { friendId: 'ada' });
+  expect(await shown()).toMatchObject([
+    { identifier: 'chat/ada', content: { title: 'Ada', body: 'Hello', sound: true } },
+    { identifier: 'requests', content: { title: 'Ada' } },
+  ]);
+  expect(system.dismissNotificationAsync.mock.calls).toEqual([['chat/ada']]);
+});
+
+test('own messages and those of the chat in view are not announced', async () => {
+  receive('Mine', { ...ada, id: 'me' });
+  onScreen = 'chat/ada';
+  receive('Seen');
+  AppState.currentState = 'background';
+  receive('Unseen');
+  expect(await shown()).toMatchObject([{ content: { body: 'Unseen' } }]);
+});
+
+test('nothing is announced of a kind that is off, or without permission', async () => {
+  useAlertChoices.setState({ requests: false });
+  fakeSocket.emit('friend.request', { id: 'request', from: ada });
+  await settled();
+  system.getPermissionsAsync.mockResolvedValue({ granted: false } as never);
+  receive('Hello');
+  expect(await shown()).toEqual([]);
+});
+
+test('a moderator who is away is told of a new report', async () => {
+  AppState.currentState = 'background';
+  fakeSocket.emit('report.new', { id: 'report' });
+  expect(await shown()).toMatchObject([{ identifier: 'reports' }]);
+});
+
+test('during a call an alert makes no sound', async () => {
+  useActivity.setState({ activity: { state: 'in_call', elsewhere: false, call: {} } as Activity });
+  receive('Hello');
+  expect(await shown()).toMatchObject([
+    { content: { sound: false }, trigger: { channelId: 'silent' } },
+  ]);
+});
+
+test('a ring is announced once, only in the background, and until it ends', async () => {
+  useActivity.setState({ activity: ringing });
+  useActivity.setState({ activity: { state: 'idle' } });
+  expect(await shown()).toEqual([]);
+
+  system.dismissNotificationAsync.mockClear();
+  AppState.currentState = 'background';
+  useActivity.setState({ activity: ringing });
+  useActivity.setState({ activity: { ...ringing } });
+  expect(await shown()).toMatchObject([{ identifier: 'ring', content: { sound: false } }]);
+  useActivity.setState({ activity: { state: 'idle' } });
+  await settled();
+  expect(system.dismissNotificationAsync.mock.calls).toEqual([['ring']]);
+});
+
+test("signing out takes down all of the account's notifications", async () => {
+  stops.splice(0).forEach((stop) => stop());
+  await settled();
+  expect(system.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
