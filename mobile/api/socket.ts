@@ -11,6 +11,7 @@ import {
 import { AppState, Platform } from 'react-native';
 import { isAway } from '../platform/away';
 import { watchNetwork } from '../platform/network';
+import { clockNow } from '../utils/clock';
 import { createListeners } from '../utils/listeners';
 import { deviceTimeZone } from '../utils/timeZone';
 import { ApiError, OFFLINE, TIMEOUT } from './ApiError';
@@ -109,7 +110,7 @@ function waitForConnection(deadline: number): Promise<Connection> {
     const timer = setTimeout(() => {
       unsubscribe();
       reject(new ApiError(OFFLINE));
-    }, deadline - Date.now());
+    }, deadline - clockNow());
     const unsubscribe = onConnected(() => {
       unsubscribe();
       clearTimeout(timer);
@@ -127,7 +128,7 @@ export async function command<E extends ClientEvent>(
   payload: ClientPayload<E>,
 ): Promise<AckData<E>> {
   const token = currentToken();
-  const deadline = Date.now() + RECONNECT_MS;
+  const deadline = clockNow() + RECONNECT_MS;
   for (;;) {
     const connection = socket?.openConnection ?? (await waitForConnection(deadline));
     // What one account asked for must not be sent as the next.

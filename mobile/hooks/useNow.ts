@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
+import { clockNow } from '../utils/clock';
 
-/** The time, read afresh on each tick, so that it is right after timers were frozen. */
+/** `clockNow`, read afresh on each tick, so that it is right after timers were frozen. */
 export function useNow(everyMs = 250): number {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(clockNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
+    const timer = setInterval(() => setNow(clockNow()), everyMs);
     return () => clearInterval(timer);
   }, [everyMs]);
   return now;

@@ -1,38 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import type { Filters } from '@voicematch/protocol';
 import { useConnection } from '../api/connection';
 import type { ApiError } from '../api/http';
 import { refreshMe, useOwnProfile } from '../api/me';
 import { dismissLastCall, startSearch } from '../stores/actions';
+import { useActivity } from '../stores/activity';
 import { toFilters, useFilters } from '../stores/filters';
 
-interface Starter {
+/** Why a search can't be started. */
+export type StartObstacle = 'offline' | 'elsewhere' | 'no_types';
+
+interface SearchStarter {
+  filters: Filters;
   start: () => void;
   starting: boolean;
-  disabled: boolean;
+  obstacle: StartObstacle | null;
   error: ApiError | null;
 }
 
-/** Starts a search with the remembered filters. Past the free limit, it opens Premium instead. */
-export function useStartSearch(): Starter {
+/**
+ * Starts a search with the remembered filters, or with `only` in their place. Past the free limit
+ * of gender searches, it opens Premium instead.
+ */
+export function useStartSearch(only?: Filters): SearchStarter {
   const navigation = useNavigation();
   const { type } = useOwnProfile();
   const choices = useFilters();
+  const filters = only ?? toFilters(choices, type);
   const online = useConnection((connection) => connection.online);
+  const elsewhere = useActivity(({ activity }) => activity.state !== 'idle' && activity.elsewhere);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => startSearch(toFilters(choices, type)),
-    onSettled(started, refusal) {
+    mutationFn: () => startSearch(filters),
+    onError(refusal) {
       // The account may have changed, as with new terms.
-      if (refusal) void refreshMe();
-      if (started) navigation.navigate('Tabs', { screen: 'Match' }, { pop: true });
-      if (refusal?.code === 'gender_limit') navigation.navigate('Premium');
-      if (started || refusal?.code === 'gender_limit') dismissLastCall();
+      void refreshMe();
+      if (refusal.code !== 'gender_limit') return;
+      navigation.navigate('Premium');
+      dismissLastCall();
     },
   });
+
+  function findObstacle(): StartObstacle | null {
+    if (!online) return 'offline';
+    if (elsewhere) return 'elsewhere';
+    const noTypes = !only && choices.typeMode === 'chosen' && choices.chosen.length === 0;
+    return noTypes ? 'no_types' : null;
+  }
   return {
+    filters,
     start: () => mutate(),
     starting: isPending,
-    disabled: !online || (choices.typeMode === 'chosen' && choices.chosen.length === 0),
+    obstacle: findObstacle(),
     error: error?.code === 'gender_limit' ? null : error,
   };
 }

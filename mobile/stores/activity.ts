@@ -21,9 +21,9 @@ export interface EndedCall {
 export interface ActivityState {
   /** What the server last said, unless the member has left that since. */
   activity: Activity;
-  /** When the search began, on this device's clock and without its pauses. */
+  /** When the search began, by `clockNow` and without its pauses. */
   since: number | null;
-  /** When the ticket or the proposal runs out, on this device's clock. */
+  /** When the ticket or the proposal runs out, by `clockNow`. */
   deadline: number | null;
   /** A preview stays on screen until its call's sound is on: drawing the call would delay that. */
   outgoingPreview: Activity | null;

@@ -3,13 +3,14 @@ import { useConnection } from '../api/connection';
 import { command, onServerEvent } from '../api/socket';
 import { isAway } from '../platform/away';
 import { awakeTimeout } from '../utils/awakeTimeout';
+import { clockNow } from '../utils/clock';
 import { dispatch, hasLeft, useActivity, type ActivityEvent, type Times } from './activity';
 import { receiveSignal, setVoiceOnline, stopVoice, syncVoice, useCall } from './call';
 
 /** The longest that the call screen waits for the call's sound. */
 const DRAW_WITHIN_MS = 120;
 
-const times = (): Times => ({ now: Date.now(), liveSince: useCall.getState().liveSince });
+const times = (): Times => ({ now: clockNow(), liveSince: useCall.getState().liveSince });
 
 /** Applies an event, and brings the voice in line if the activity changed. */
 function apply(event: ActivityEvent): void {

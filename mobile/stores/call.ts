@@ -3,6 +3,7 @@ import { isOwn, type Activity, type ChannelView, type Signal } from '@voicematch
 import { create } from 'zustand';
 import { command, sendOnce } from '../api/socket';
 import type { MicrophoneProblem } from '../platform/mediaTypes';
+import { clockNow } from '../utils/clock';
 import { CallEngine, FIRST_STATUS } from '../voice/engine';
 import type { CallStatus } from '../voice/types';
 import { channelOf } from './activity';
@@ -66,7 +67,7 @@ export async function syncVoice(
     const { sound } = engine;
     const opened = muteRestored?.then(() => sound.open()) ?? sound.open();
     const begun = engine.begin(activity.call);
-    engine.setPartnerDeadline(partnerReturnsInMs === null ? null : Date.now() + partnerReturnsInMs);
+    engine.setPartnerDeadline(partnerReturnsInMs === null ? null : clockNow() + partnerReturnsInMs);
     await Promise.all([begun, opened]);
     // The server forgets it in a restart, and never heard a change made offline.
     if (engine?.sound === sound) sendMuted();

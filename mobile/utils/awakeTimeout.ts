@@ -1,4 +1,5 @@
 import { SECOND } from '@voicematch/protocol';
+import { clockNow } from './clock';
 
 /**
  * A timeout that starts over when it fires long after it was due. The app was asleep then, and
@@ -7,8 +8,8 @@ import { SECOND } from '@voicematch/protocol';
 export function awakeTimeout(expire: () => void, ms: number): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const arm = (): void => {
-    const due = Date.now() + ms;
-    timer = setTimeout(() => (Date.now() - due > 2 * SECOND ? arm() : expire()), ms);
+    const due = clockNow() + ms;
+    timer = setTimeout(() => (clockNow() - due > 2 * SECOND ? arm() : expire()), ms);
   };
   arm();
   return () => clearTimeout(timer);

@@ -1,6 +1,7 @@
 import type { CallView, ChannelView, Signal } from '@voicematch/protocol';
 import { SPEAKER_AT_FIRST } from '../platform/audioSession';
 import type { MicrophoneProblem } from '../platform/mediaTypes';
+import { clockNow } from '../utils/clock';
 import { LocalAudio } from './localAudio';
 import { Negotiator } from './negotiator';
 import type { PeerSession } from './peerSession';
@@ -71,7 +72,7 @@ export class CallEngine {
   /** Starts the call, once both have pressed Call. Resolves without waiting for the partner. */
   async begin(call: CallView): Promise<void> {
     if (this.tracker) return;
-    this.tracker = new PhaseTracker(Date.now(), this.previewed ? 0 : call.elapsedMs);
+    this.tracker = new PhaseTracker(clockNow(), this.previewed ? 0 : call.elapsedMs);
     const { session } = this.negotiator;
     // Queued first, so that a new connection is two-way from its first offer.
     const enabling = this.enableAudio();
@@ -130,13 +131,13 @@ export class CallEngine {
     const { tracker } = this;
     if (this.closed || !tracker) return;
 
-    tracker.observe(!!reading?.hasSound && reading.alive, Date.now());
+    tracker.observe(!!reading?.hasSound && reading.alive, clockNow());
     const giveUpAt = this.publish({
       partnerLevel: reading?.partnerLevel ?? 0,
       weak: reading?.weak ?? false,
       silentMicrophone: reading?.silentMicrophone ?? false,
     });
-    if (giveUpAt !== null && Date.now() >= giveUpAt) return this.host.gaveUp();
+    if (giveUpAt !== null && clockNow() >= giveUpAt) return this.host.gaveUp();
     if (tracker.needsRepair && this.canSignal) this.negotiator.repairIfOverdue();
     this.timer = setTimeout(() => void this.tick(), TICK_MS);
   }
@@ -148,12 +149,12 @@ export class CallEngine {
       this.monitored = { session, monitor: new StatsMonitor() };
     const { monitor } = this.monitored;
     const report = await session.stats();
-    return report && monitor.read(report, Date.now(), this.sound.silenced);
+    return report && monitor.read(report, clockNow(), this.sound.silenced);
   }
 
   private publish(more?: Partial<CallStatus>): number | null {
     if (!this.tracker || this.closed) return null;
-    const status = this.tracker.status(Date.now());
+    const status = this.tracker.status(clockNow());
     this.host.changed({ ...status, ...more });
     return status.giveUpAt;
   }

@@ -1,6 +1,7 @@
 import { SECOND, type Description, type IceSettings, type Signal } from '@voicematch/protocol';
 import pLimit from 'p-limit';
 import { uuid } from '../platform/uuid';
+import { clockNow } from '../utils/clock';
 import { PeerSession } from './peerSession';
 import type { Signalling } from './types';
 
@@ -70,13 +71,13 @@ export class Negotiator {
 
   /** A connection made during the preview was silent on purpose, so its audio timeout starts now. */
   startAudioWait(): void {
-    if (this.session?.connected) this.attemptedAt = Date.now();
+    if (this.session?.connected) this.attemptedAt = clockNow();
   }
 
   /** Repairs, unless the last attempt may yet succeed. */
   repairIfOverdue(): void {
     const timeout = this.awaitingReply || this.session?.failed ? REPLY_MS : ATTEMPT_MS;
-    if (Date.now() - this.attemptedAt >= timeout) this.repair();
+    if (clockNow() - this.attemptedAt >= timeout) this.repair();
   }
 
   receive(signal: Signal): void {
@@ -100,7 +101,7 @@ export class Negotiator {
   }
 
   private handleRequest(request: Repair): void {
-    const offerOnItsWay = this.awaitingReply && Date.now() - this.attemptedAt < REPLY_MS;
+    const offerOnItsWay = this.awaitingReply && clockNow() - this.attemptedAt < REPLY_MS;
     if (request === 'restart') return offerOnItsWay ? undefined : this.repair();
     this.enqueue(async () => {
       if (offerOnItsWay && this.session?.round === 0) return;
@@ -159,17 +160,17 @@ export class Negotiator {
   }
 
   private async refreshIce(): Promise<void> {
-    if (Date.now() - this.iceRefreshedAt < FRESH_ICE_MS) return;
+    if (clockNow() - this.iceRefreshedAt < FRESH_ICE_MS) return;
     try {
       this.ice = await this.options.signalling.refreshIce();
-      this.iceRefreshedAt = Date.now();
+      this.iceRefreshedAt = clockNow();
     } catch {
       // The credentials in hand are usually still good.
     }
   }
 
   private noteAttempt(): void {
-    this.attemptedAt = Date.now();
+    this.attemptedAt = clockNow();
     this.awaitingReply = true;
   }
 

@@ -16,6 +16,7 @@ import {
   talk,
   withLiveApp,
 } from '../testing/liveScript';
+import { clockNow } from '../utils/clock';
 
 withLiveApp();
 beforeEach(() => talk());
@@ -64,7 +65,7 @@ test('one window covers trouble of every kind', async () => {
 test('an offer waits for a partner whose socket is down', async () => {
   webrtc.flowing = false;
   await ready({ partnerReturnsInMs: 8000 });
-  expect(useCall.getState()).toMatchObject({ phase: 'reconnecting', giveUpAt: Date.now() + 8000 });
+  expect(useCall.getState()).toMatchObject({ phase: 'reconnecting', giveUpAt: clockNow() + 8000 });
   await pass(6000);
   expect(sentSignals()).toHaveLength(1);
   await ready();
@@ -107,7 +108,7 @@ test('a reload rejoins the call muted, with its time, and asks for a new connect
   await partnerDescribes('offer', 'sendrecv', { connection: 'new', round: 0 });
   await pass(200);
   expect(useCall.getState()).toMatchObject({ phase: 'live', muted: true });
-  expect(Date.now() - useCall.getState().liveSince!).toBeGreaterThanOrEqual(MINUTE);
+  expect(clockNow() - useCall.getState().liveSince!).toBeGreaterThanOrEqual(MINUTE);
 });
 
 test('the call survives a minute of frozen timers', async () => {
@@ -118,7 +119,7 @@ test('the call survives a minute of frozen timers', async () => {
   expect(useCall.getState()).toMatchObject({ phase: 'live', liveSince });
   expect(fakeSocket.handshakes).toHaveLength(1);
   hangUp();
-  expect(useActivity.getState().lastCall?.durationMs).toBe(Date.now() - liveSince!);
+  expect(useActivity.getState().lastCall?.durationMs).toBe(clockNow() - liveSince!);
 });
 
 test('Hang up offline ends the call here, and tells the server on its return', async () => {

@@ -42,7 +42,7 @@ function Elsewhere({ calling }: { calling: boolean }): ReactElement {
 
 export function MatchTab(): ReactElement {
   const activity = useActivity((state) => state.activity);
-  const { start, starting, disabled, error } = useStartSearch();
+  const { start, starting, obstacle, error } = useStartSearch();
   if (activity.state !== 'idle' && activity.elsewhere)
     return <Elsewhere calling={activity.state === 'in_call'} />;
 
@@ -58,7 +58,13 @@ export function MatchTab(): ReactElement {
             <Notice tone="accent" message="Your search ended when the connection dropped." />
           )}
           <ErrorNotice error={error} />
-          <Button label="Start" icon="mic" loading={starting} disabled={disabled} onPress={start} />
+          <Button
+            label="Start"
+            icon="mic"
+            loading={starting}
+            disabled={obstacle !== null}
+            onPress={start}
+          />
         </>
       }
     >

@@ -8,6 +8,7 @@ import { fakeSocket } from '../../../testing/fakeSocket';
 import { webrtc } from '../../../testing/fakeWebrtc';
 import { renderScreen } from '../../../testing/renderScreen';
 import { refusal, stubServer } from '../../../testing/stubServer';
+import { clockNow } from '../../../utils/clock';
 import { MatchTab } from '../MatchTab';
 import { LiveShell } from './LiveShell';
 
@@ -180,6 +181,6 @@ test.each([
   [{ phase: 'reconnecting' }, /Trying for \d+ s more/],
 ] as const)('a call shows its onFailure: %j', async (status, words) => {
   await talk();
-  await act(async () => useCall.setState({ giveUpAt: Date.now() + 8000, ...status }));
+  await act(async () => useCall.setState({ giveUpAt: clockNow() + 8000, ...status }));
   expect(screen.getByText(words)).toBeOnTheScreen();
 });

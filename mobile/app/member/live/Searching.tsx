@@ -12,7 +12,7 @@ import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useTapGuard } from '../../../hooks/useTapGuard';
 import { cancelSearch, fetchOutlook, widenSearch } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
-import { genderOptions } from '../../../utils/gender';
+import { describeFilters } from '../../../utils/describeFilters';
 import { stopwatch } from '../../../utils/stopwatch';
 
 const outlooks: Record<Outlook, string> = {
@@ -22,11 +22,6 @@ const outlooks: Record<Outlook, string> = {
     'You’ve already met everyone who is searching today. We’ll ring when someone new arrives.',
   others_filters: 'Others are searching, but for someone else. We’ll ring when someone fits.',
 };
-
-function describeFilters({ types, gender }: TicketView): string {
-  const parts = [types.join(', '), genderOptions.find(({ value }) => value === gender)?.label];
-  return `Searching for ${parts.filter(Boolean).join(' · ') || 'anyone'}`;
-}
 
 function Elapsed(): ReactElement {
   const now = useNow();
@@ -45,7 +40,7 @@ export function Searching({ ticket, resumed }: Props): ReactElement {
   const size = usePortraitSize();
   const online = useConnection((connection) => connection.online);
   const tapsBlocked = useTapGuard();
-  const filters = describeFilters(ticket);
+  const filters = `Searching for ${describeFilters(ticket)}`;
   const widen = useMutation({ mutationFn: widenSearch });
   const { data: outlook } = useQuery({
     queryKey: queryKeys.outlook(ticket.id, ticket),

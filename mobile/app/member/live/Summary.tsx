@@ -2,21 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FriendButton } from '../../../components/friends/FriendButton';
 import { usePortraitSize } from '../../../components/live/Rings';
+import { MatchAgain } from '../../../components/match/MatchAgain';
 import { Identity } from '../../../components/profile/Identity';
 import { openMemberSheet } from '../../../components/safety/MemberSheets';
-import { Avatar, Button, ErrorNotice, IconButton, Screen, Text } from '../../../components/ui';
+import { Avatar, Button, IconButton, Screen, Text } from '../../../components/ui';
 import { space } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useStartSearch } from '../../../hooks/useStartSearch';
-import { useTapGuard } from '../../../hooks/useTapGuard';
 import { dismissLastCall } from '../../../stores/actions';
 import type { EndedCall } from '../../../stores/activity';
 import { stopwatch } from '../../../utils/stopwatch';
 
 export function Summary({ call }: { call: EndedCall }): ReactElement {
   const { partner, reason, durationMs } = call;
-  const { start, starting, disabled, error } = useStartSearch();
-  const tapsBlocked = useTapGuard();
   const size = usePortraitSize();
   const ending = reason === 'network' ? 'Connection lost' : 'Call ended';
   useAnnouncement(ending);
@@ -30,18 +27,7 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
           <IconButton icon="close" label="Done" onPress={dismissLastCall} />
         </View>
       }
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label="Match again"
-            icon="mic"
-            loading={starting}
-            disabled={disabled || tapsBlocked}
-            onPress={start}
-          />
-        </>
-      }
+      footer={<MatchAgain />}
     >
       <View style={styles.partner}>
         <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
