@@ -54,7 +54,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       {
         icon: './assets/notification-icon.png',
-        color: stagePalettes.light.screen,
+        color: callPalettes.light.screen,
         // The plugin puts them in the app, where react-native-incall-manager finds its two as well.
         sounds: [
           './assets/sounds/ring.wav',
