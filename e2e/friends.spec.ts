@@ -1,3 +1,4 @@
+// "check N" is an acceptance check from the list in docs/development.md.
 import type { Page } from '@playwright/test';
 import { ERRORS, HOUR, PAGE_SIZE, REMATCH_MS } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';

@@ -1,3 +1,4 @@
+// "check N" is an acceptance check from the list in docs/development.md.
 import {
   FREE_GENDER_SEARCHES,
   HOUR,
@@ -34,53 +35,56 @@ const theo = {
   bio: 'Ask me about my sourdough. I dare you.',
 } as const;
 
-test('check 4: two members see each other’s card, both press Call, and they hear each other', async ({
-  openMember,
-}) => {
-  const [a, b] = [
-    await openMember(juniper, { tone: 440, prepare: watchMedia }),
-    await openMember(theo, { tone: 880, prepare: watchMedia }),
-  ];
-  await checkScreen(a.page, 'match');
-  await b.page.getByRole('radio', { name: 'Choose' }).click();
-  await expect(button(b.page, 'Start')).toBeDisabled();
-  await b.page.getByRole('checkbox', { name: 'INFP' }).click();
-  await checkScreen(b.page, 'match-types');
+test(
+  'check 4: two members see each other’s card, both press Call, and they hear each other',
+  { tag: '@audio' },
+  async ({ openMember }) => {
+    const device = { prepare: watchMedia, context: { reducedMotion: 'no-preference' } } as const;
+    const [a, b] = [
+      await openMember(juniper, { ...device, tone: 440 }),
+      await openMember(theo, { ...device, tone: 880 }),
+    ];
+    await checkScreen(a.page, 'match');
+    await b.page.getByRole('radio', { name: 'Choose' }).click();
+    await expect(button(b.page, 'Start')).toBeDisabled();
+    await b.page.getByRole('checkbox', { name: 'INFP' }).click();
+    await checkScreen(b.page, 'match-types');
 
-  await meet(a, b);
-  await expect(
-    b.page.getByText('Night trains, old maps and too much tea.', { exact: true }),
-  ).toBeVisible();
-  for (const trait of ['Imaginative', 'Spontaneous'])
-    await expect(b.page.getByText(trait)).toBeVisible();
-  await screenshot(a.page, 'preview');
-  await button(a.page, 'Call').click();
-  for (const { page } of [a, b])
-    await expect.poll(() => mediaSummary(page)).toMatchObject({ connected: 1, audioPackets: 0 });
-  await button(b.page, 'Call').click();
-  await expectToHear(a.page, 880);
-  await expectToHear(b.page, 440);
-  expect((await mediaSummary(a.page)).route).toEqual(['relay', 'relay']);
+    await meet(a, b);
+    await expect(
+      b.page.getByText('Night trains, old maps and too much tea.', { exact: true }),
+    ).toBeVisible();
+    for (const trait of ['Imaginative', 'Spontaneous'])
+      await expect(b.page.getByText(trait)).toBeVisible();
+    await screenshot(a.page, 'preview');
+    await button(a.page, 'Call').click();
+    for (const { page } of [a, b])
+      await expect.poll(() => mediaSummary(page)).toMatchObject({ connected: 1, audioPackets: 0 });
+    await button(b.page, 'Call').click();
+    await expectToHear(a.page, 880);
+    await expectToHear(b.page, 440);
+    expect((await mediaSummary(a.page)).route).toEqual(['relay', 'relay']);
 
-  for (const { page } of [a, b])
-    await expect(page.getByRole('timer')).toHaveText(/^0:(0[2-9]|[1-5]\d)$/);
-  const starter = await a.page.getByText(/\?$/).filter({ visible: true }).innerText();
-  await expect(b.page.getByText(starter)).toBeVisible();
-  await a.page.getByRole('switch', { name: 'Mute' }).click();
-  await expect(b.page.getByText('Juniper is muted')).toBeVisible();
-  await expectToHear(b.page, null);
-  await checkScreen(a.page, 'call');
+    for (const { page } of [a, b])
+      await expect(page.getByRole('timer')).toHaveText(/^0:(0[2-9]|[1-5]\d)$/);
+    const starter = await a.page.getByText(/\?$/).filter({ visible: true }).innerText();
+    await expect(b.page.getByText(starter)).toBeVisible();
+    await a.page.getByRole('switch', { name: 'Mute' }).click();
+    await expect(b.page.getByText('Juniper is muted')).toBeVisible();
+    await expectToHear(b.page, null);
+    await checkScreen(a.page, 'call');
 
-  await button(a.page, 'Hang up').click();
-  for (const { page } of [a, b]) await expect(page.getByText(/You talked for/)).toBeVisible();
-  await checkScreen(a.page, 'summary');
-  await button(b.page, 'Match again').click();
-  await expectSearching(b.page);
-  await button(a.page, 'Done').click();
-  await button(a.page, 'Recent calls').click();
-  await expect(a.page.getByText('Theo', { exact: true })).toBeVisible();
-  await checkScreen(a.page, 'recent-calls');
-});
+    await button(a.page, 'Hang up').click();
+    for (const { page } of [a, b]) await expect(page.getByText(/You talked for/)).toBeVisible();
+    await checkScreen(a.page, 'summary');
+    await button(b.page, 'Match again').click();
+    await expectSearching(b.page);
+    await button(a.page, 'Done').click();
+    await button(a.page, 'Recent calls').click();
+    await expect(a.page.getByText('Theo', { exact: true })).toBeVisible();
+    await checkScreen(a.page, 'recent-calls');
+  },
+);
 
 test('check 5: after a Skip both search on, and meet again only after 24 hours', async ({
   server,

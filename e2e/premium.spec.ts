@@ -1,3 +1,4 @@
+// "check N" is an acceptance check from the list in docs/development.md.
 import type { Page } from '@playwright/test';
 import { DAY, FREE_GENDER_SEARCHES } from '@voicematch/protocol';
 import { button, checkScreen, expect, expectSearching, openTab, test } from './support';

@@ -1,3 +1,4 @@
+// "check N" is an acceptance check from the list in docs/development.md.
 import { PERSONALITIES, STATEMENTS } from '@voicematch/protocol';
 import { button, checkScreen, expect, openTab, takeQuiz, test } from './support';
 

@@ -1,3 +1,4 @@
+// "check N" is an acceptance check from the list in docs/development.md.
 import { DAY } from '@voicematch/protocol';
 import {
   agreeBox,

@@ -1,3 +1,4 @@
+// "check N" is an acceptance check from the list in docs/development.md.
 import type { Page } from '@playwright/test';
 import { HOUR, MINUTE } from '@voicematch/protocol';
 import sharp from 'sharp';

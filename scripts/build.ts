@@ -9,7 +9,7 @@ import { root, secondsSince, succeeds } from './run';
 const NOT_SOURCE = /^(node_modules|android|ios|testing|expo-env\.d\.ts)$|\.test\.tsx?$/;
 
 function fingerprint(workspace: string): string {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(process.env.QUICK_BUILD ?? '');
   const files = globSync(['package*.json', 'scripts/b*.ts', `{protocol,${workspace}}/**/*.*`], {
     cwd: root,
     exclude: (path) => NOT_SOURCE.test(basename(path)),

@@ -1,4 +1,4 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn, type SpawnOptions, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { accessSync, constants } from 'node:fs';
 import { delimiter, join } from 'node:path';
@@ -10,11 +10,23 @@ export function environment(more?: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
   return { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...more };
 }
 
+interface RunOptions extends SpawnOptions {
+  /** Runs the command at a low priority, and collects its output here. */
+  background?: Buffer[];
+}
+
 /** Runs a command line in the project's folder. */
-export async function succeeds(command: string, options: SpawnOptions = {}): Promise<boolean> {
+export async function succeeds(
+  command: string,
+  { background, ...options }: RunOptions = {},
+): Promise<boolean> {
+  const stdio: StdioOptions = background ? ['ignore', 'pipe', 'pipe'] : 'inherit';
   const env = environment(options.env);
-  const child = spawn(command, { cwd: root, shell: true, stdio: 'inherit', ...options, env });
-  const [code] = await once(child, 'exit');
+  const line = background ? `nice ${command}` : command;
+  const child = spawn(line, { cwd: root, shell: true, stdio, ...options, env });
+  for (const stream of [child.stdout, child.stderr])
+    stream?.on('data', (chunk: Buffer) => background?.push(chunk));
+  const [code] = await once(child, 'close');
   return code === 0;
 }
 

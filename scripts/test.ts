@@ -1,59 +1,48 @@
-// Runs every check, or those named as arguments, and goes on after a failure.
-import { globSync } from 'node:fs';
-import { provideChromium } from './provideChromium';
-import { findProgram, root, secondsSince, succeeds } from './run';
-import { startThrowawayPostgres } from './throwawayPostgres';
+// Runs every check, or those named as arguments, several at a time. A failure stops none of the
+// others. With one check named, any further arguments go to its test tool.
+import { availableParallelism } from 'node:os';
+import { checks, type Check } from './checks';
+import { secondsSince, succeeds } from './run';
 
-const skipped: string[] = [];
-
-async function all(...commands: string[]): Promise<boolean> {
-  let passed = true;
-  for (const command of commands) passed = (await succeeds(command)) && passed;
-  return passed;
-}
-
-const checks: Record<string, () => Promise<boolean>> = {
-  lint: () => all('eslint . --max-warnings 0', 'prettier --check .'),
-  unused: () => all('knip', 'knip --cycles'),
-  types: () => all(...globSync('*/tsconfig.json', { cwd: root }).map((file) => `tsc -p ${file}`)),
-  async server() {
-    const given = process.env.TEST_POSTGRES_URL;
-    await using postgres = given ? undefined : await startThrowawayPostgres();
-    const url = given || postgres?.url;
-    if (!url) {
-      skipped.push(
-        'the tests on PostgreSQL, several servers included. Install PostgreSQL, or set TEST_POSTGRES_URL.',
-      );
-    }
-    return await succeeds('vitest run', { env: { TEST_POSTGRES_URL: url } });
-  },
-  app: () => succeeds('npm test --silent -w mobile'),
-  phones: () => succeeds('npm run --silent build:phones -w mobile'),
-  async browser() {
-    if (!findProgram(['turnserver'])) skipped.push('the calls through coturn. Install coturn.');
-    return (
-      (await provideChromium()) &&
-      (await succeeds('tsx scripts/build.ts')) &&
-      succeeds('playwright test')
-    );
-  },
-};
-
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(checks);
-const unknown = names.find((name) => !(name in checks));
-if (unknown) {
+const given = process.argv.slice(2);
+const firstOther = given.findIndex((word) => !Object.hasOwn(checks, word));
+const named = firstOther === -1 ? given : given.slice(0, firstOther);
+const toolArguments = given.slice(named.length);
+if (toolArguments.length > 0 && named.length !== 1) {
   console.error(
-    `There is no check named ${unknown}. There are: ${Object.keys(checks).join(', ')}.`,
+    `There is no check named ${toolArguments[0]}. There are: ${Object.keys(checks).join(', ')}.`,
   );
   process.exit(1);
 }
 
+const chosen = Object.entries(checks).filter(([name]) => !named.length || named.includes(name));
 const results: string[] = [];
-for (const name of names) {
-  console.log(`\n=== ${name}`);
+const skipped: string[] = [];
+
+/** The first check prints as it goes. Each of the others prints in one piece when it ends. */
+async function runCheck(name: string, check: Check): Promise<void> {
+  const first = name === chosen[0]?.[0];
+  const output: Buffer[] = [];
   const began = Date.now();
-  const passed = await checks[name]?.().catch((error: Error) => console.error(error.message));
+  if (first) console.log(`=== ${name}`);
+  const passed = await check({
+    toolArguments: toolArguments.map((word) => `'${word.replaceAll("'", `'\\''`)}'`).join(' '),
+    skip: (what) => skipped.push(`SKIPPED ${what}`),
+    run: (command, env) =>
+      // The first is the browser tests, whose calls keep real time, so the rest give way to it.
+      first ? succeeds(command, { env }) : succeeds(command, { env, background: output }),
+  }).catch((error: Error) => console.error(error.message));
+  if (!first) console.log(`\n=== ${name}\n${Buffer.concat(output)}`);
   if (!passed) process.exitCode = 1;
   results.push(`${passed ? 'ok     ' : 'FAILED '} ${name} (${secondsSince(began)})`);
 }
-console.log(['', ...results, ...skipped.map((what) => `SKIPPED ${what}`)].join('\n'));
+
+const began = Date.now();
+const queue = chosen.values();
+const lanes = Math.max(2, Math.ceil(availableParallelism() * 0.75));
+await Promise.all(
+  Array.from({ length: lanes }, async () => {
+    for (const [name, check] of queue) await runCheck(name, check);
+  }),
+);
+console.log(['', ...results, ...skipped, `${secondsSince(began)} in all`].join('\n'));

@@ -2,13 +2,14 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Seeded, Traits } from '../../server/testing/seed';
+import type { Traits } from '../../server/testing/seed';
 import {
   TestServer,
   type TestMember,
   type TestServerOptions,
 } from '../../server/testing/testServer';
 import { chromiumOptions } from './chromium';
+import { signedIn, type Account } from './session';
 import { toneWav } from './tone';
 
 const webDir = process.env.WEB_DIR ?? join(import.meta.dirname, '../../dist/web');
@@ -34,7 +35,7 @@ interface Fixtures {
   /** The real server, new for each test, serving the web build. */
   server: TestServer;
   /** Opens the app on a new device: at Welcome, or signed in to `account`. */
-  openApp(options?: DeviceOptions & { account?: Pick<Seeded, 'id' | 'token'> }): Promise<Page>;
+  openApp(options?: DeviceOptions & { account?: Account }): Promise<Page>;
   /** Seeds a member and opens the app as them, at the tabs. */
   openMember(traits?: Traits, options?: DeviceOptions): Promise<Person>;
 }
@@ -43,7 +44,7 @@ export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
   server: async ({ serverOptions }, use) => {
-    if (!existsSync(webDir)) throw new Error('Build the app first: npm run build:web -w mobile');
+    if (!existsSync(webDir)) throw new Error('Build the app first: npm run build');
     const server = await TestServer.start({
       ...serverOptions,
       settings: { webDir, ...serverOptions.settings },
@@ -63,17 +64,9 @@ export const test = base.extend<Fixtures>({
         await writeFile(file, toneWav(tone));
         browser = opened.use(await playwright.chromium.launch(chromiumOptions(file)));
       }
-      const localStorage = account
-        ? [
-            {
-              name: 'voicematch.session',
-              value: JSON.stringify({ token: account.token, userId: account.id }),
-            },
-          ]
-        : [];
       const context = await browser.newContext({
         permissions: ['microphone'],
-        storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
+        ...(account && signedIn(url, account)),
         ...options,
       });
       opened.use(context).on('weberror', (crash) => crashes.push(crash.error()));

@@ -1,6 +1,20 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import type axe from 'axe-core';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+const RULES = {
+  light: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  // The schemes differ in colour alone, and these are the rules above that look at colour.
+  dark: ['color-contrast', 'link-in-text-block'],
+};
 
 const SCHEMES = ['dark', 'light'] as const;
 const PHONES = [
@@ -17,25 +31,25 @@ async function showIn(page: Page, colorScheme: 'light' | 'dark'): Promise<void> 
   });
 }
 
+function violations(page: Page, runOnly: string[]): Promise<string[]> {
+  return page.evaluate(async (runOnly) => {
+    const options: axe.RunOptions = { runOnly, iframes: false, resultTypes: ['violations'] };
+    const { violations } = await window.axe.run(options);
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+    );
+  }, runOnly);
+}
+
 /** Checks what is on screen against WCAG 2.2 AA, in light and dark. */
 export async function expectAccessible(page: Page): Promise<void> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${AXE_SOURCE};0`);
   for (const scheme of SCHEMES) {
     await showIn(page, scheme);
     // Retried, because a control that is fading in has too little contrast for a moment.
-    await expect(async () => {
-      const { violations } = await new AxeBuilder({ page })
-        // One pass in the page itself; the other mode opens a second page for each check.
-        .setLegacyMode()
-        .options({
-          iframes: false,
-          runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-        })
-        .analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-      );
-      expect(found, `axe, in ${scheme}`).toEqual([]);
-    }).toPass({ timeout: 15_000 });
+    await expect
+      .poll(() => violations(page, RULES[scheme]), { message: `axe, in ${scheme}` })
+      .toEqual([]);
   }
 }
 

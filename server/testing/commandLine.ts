@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Environment } from '../cli/settingsSchema';
+import manifest from '../../package.json' with { type: 'json' };
+
+export const builtCommand = join(import.meta.dirname, '../..', manifest.bin.voicematch);
 
 const fromSource = [
   process.execPath,
@@ -11,10 +14,7 @@ const fromSource = [
 ];
 
 /** The shipped command. It starts faster than the source, but has to be built first. */
-export const built = [
-  process.execPath,
-  join(import.meta.dirname, '../../dist/server/voicematch.js'),
-];
+export const built = [process.execPath, builtCommand];
 
 export interface CommandOptions {
   /** The whole of its settings: none are inherited. Ports are free ones unless they are given. */

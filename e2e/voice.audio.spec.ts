@@ -4,6 +4,7 @@ import { bothCall, button, expect, expectToHear, heardPitch, mediaSummary, meet 
 import { expectToHearEachOther, test } from './support/callers';
 import { chromiumOptions } from './support/chromium';
 import { hasCoturn, startCoturn } from './support/coturn';
+import { signedIn } from './support/session';
 import { toneWav } from './support/tone';
 
 const connectedEarly = (page) =>
@@ -194,13 +195,12 @@ test('two windows of a browser with no networking flags can call', async ({
   });
   const [ada, ben] = await Promise.all(
     ['Ada', 'Ben'].map(async (nickname) => {
-      const { id: userId, token } = await server.member({ nickname });
-      const page = await browser.newPage({ permissions: ['microphone'] });
-      await page.addInitScript(
-        (session) => localStorage.setItem('voicematch.session', session),
-        JSON.stringify({ token, userId }),
-      );
-      await page.goto(server.url.replace('127.0.0.1', 'localhost'));
+      const url = server.url.replace('127.0.0.1', 'localhost');
+      const page = await browser.newPage({
+        permissions: ['microphone'],
+        ...signedIn(url, await server.member({ nickname })),
+      });
+      await page.goto(url);
       return { page, nickname };
     }),
   );
