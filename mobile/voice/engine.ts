@@ -17,6 +17,7 @@ export const FIRST_STATUS: CallStatus = {
   giveUpAt: null,
   muted: false,
   interrupted: false,
+  paused: false,
   speaker: SPEAKER_AT_FIRST,
   route: SPEAKER_AT_FIRST ? 'speaker' : 'earpiece',
   partnerLevel: 0,

@@ -11,7 +11,7 @@ export interface LocalAudioListener {
   failed(problem: MicrophoneProblem): void;
 }
 
-/** The microphone, the audio session and the foreground service: acquired and released once per call. */
+/** A call's microphone, audio session and foreground service, each acquired and released once. */
 export class LocalAudio {
   private microphone: Microphone | null = null;
   private opening: Promise<void> | null = null;
@@ -19,6 +19,8 @@ export class LocalAudio {
   private releaseService: (() => void) | null = null;
   private muted = false;
   private interrupted = false;
+  private paused = false;
+  private partner: MediaStreamTrack | null = null;
   private closed = false;
 
   constructor(
@@ -31,7 +33,7 @@ export class LocalAudio {
   }
 
   get silenced(): boolean {
-    return this.muted || this.interrupted;
+    return this.muted || this.interrupted || this.paused;
   }
 
   async open(): Promise<void> {
@@ -71,7 +73,16 @@ export class LocalAudio {
   }
 
   play(partner: MediaStreamTrack): void {
+    this.partner = partner;
+    this.applyMute();
     this.session?.play(partner);
+  }
+
+  /** Stops the sound both ways and keeps the connection. The member's own mute is left as it is. */
+  setPaused(paused: boolean): void {
+    this.paused = paused;
+    this.applyMute();
+    this.listener.changed({ paused });
   }
 
   setMuted(muted: boolean): void {
@@ -98,6 +109,7 @@ export class LocalAudio {
   /** The track stays attached, because iOS puts an app that stops recording to sleep. */
   private applyMute(): void {
     if (this.microphone) this.microphone.track.enabled = !this.silenced;
+    if (this.partner) this.partner.enabled = !this.paused;
   }
 
   private releaseMicrophone(): void {

@@ -15,6 +15,8 @@ export interface CallStatus {
   giveUpAt: number | null;
   muted: boolean;
   interrupted: boolean;
+  /** Sound is stopped both ways, as while the member writes a report. */
+  paused: boolean;
   speaker: boolean;
   route: AudioRoute;
   /** The loudness of the partner's voice, from 0 to 1. */
