@@ -13,7 +13,7 @@ export const REMATCH_MS = DAY;
 /** How long a search or a call waits for a dropped device, or for sound. */
 export const RECONNECT_MS = 10 * SECOND;
 /** How often the server pings a device that is searching, previewing or in a call. */
-export const PULSE_MS = 1.5 * SECOND;
+export const PING_MS = 1.5 * SECOND;
 /** Such a device counts as dropped, on either end, after this long without a ping or its answer. */
 export const SILENCE_MS = 3.5 * SECOND;
 export const MAX_TYPE_FILTERS = 4;

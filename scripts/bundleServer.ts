@@ -23,5 +23,5 @@ export async function bundleServer(outdir: string): Promise<void> {
     },
     logLevel: 'warning',
   });
-  await cp(join(root, 'server/legal/texts'), join(outdir, 'texts'), { recursive: true });
+  await cp(join(root, 'server/features/legal/texts'), join(outdir, 'texts'), { recursive: true });
 }

@@ -2,8 +2,8 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { readEnvironment } from '../server/cli/envFile';
-import { readSettings } from '../server/cli/settings';
+import { readEnvironment } from '../server/config/envFile';
+import { readSettings } from '../server/config/settings';
 import { environment, root } from './run';
 
 const appPort = process.env.RCT_METRO_PORT ?? '8081';

@@ -5,7 +5,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
-import { version } from '../server/cli/installation';
+import { version } from '../server/config/installation';
 import { backUp } from '../server/operations/backup';
 import { search } from '../server/testing/matchmaking';
 import { register, signIn, signUp } from '../server/testing/signUp';

@@ -4,32 +4,33 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
-import { startChores, type Chore } from './chores';
-import type { Settings } from './cli/settings';
-import { systemClock, type Clock } from './clock';
-import { openClusterExchange } from './cluster/exchange';
+import { allFeatures } from './allFeatures';
+import { openClusterDispatcher } from './cluster/clusterDispatcher';
+import { openSoloDispatcher } from './cluster/dispatcher';
 import { openSharedLimits } from './cluster/sharedLimits';
-import type { Context } from './context';
+import type { Settings } from './config/settings';
 import { claimSqlite } from './db/claim';
 import { openStorage } from './db/storage';
-import type { Doors } from './doors';
-import { features } from './features';
+import type { Context } from './features/context';
+import { publishLegal } from './features/legal/publish';
+import type { Eraser, FeatureRegistry } from './features/registry';
+import { oldestOpenReportAt } from './features/safety/queue';
 import { createContentFilter } from './filter/contentFilter';
-import { createHttp, guardHttp } from './http/door';
 import { routeAdder } from './http/routes';
+import { createHttp, guardHttp } from './http/server';
 import { serveWebApp } from './http/webApp';
-import { publishLegal } from './legal/publish';
 import { addSecurityHeaders } from './operations/headers';
+import { startJobs, type Job } from './operations/jobs';
 import { createLog } from './operations/log';
 import { serveMetrics } from './operations/metrics';
 import { describeRoutes } from './operations/openApi';
-import { createRateLimit, inMemory } from './rateLimits';
 import { openRelay } from './relay/open';
-import { createSocketServer, guardSockets } from './socket/door';
 import { EventTable } from './socket/events';
-import { Hub } from './socket/hub';
-import type { Happenings } from './switchboard/commands';
-import { openSoloExchange } from './switchboard/exchange';
+import { LocalSockets } from './socket/localSockets';
+import { createSocketServer, guardSockets } from './socket/server';
+import type { DomainEvents } from './switchboard/switchboard';
+import { systemClock, type Clock } from './utils/clock';
+import { createRateLimit, inMemory } from './utils/rateLimits';
 
 export interface RunningServer {
   port: number;
@@ -56,7 +57,7 @@ export async function startServer(
   }
 }
 
-/** Leaves on `opened` the way to undo each step. */
+/** Starts each part, and adds its clean-up to `opened`. */
 async function assemble(
   settings: Settings,
   clock: Clock,
@@ -69,62 +70,76 @@ async function assemble(
   const storage = await openStorage(database, log);
   const { db } = storage;
   opened.defer(() => db.destroy());
-  const basics = { ...storage, settings, clock, log, happenings: new EventEmitter() as Happenings };
+  const basics = {
+    ...storage,
+    settings,
+    clock,
+    log,
+    domainEvents: new EventEmitter() as DomainEvents,
+  };
   const legal = await publishLegal(basics);
   const relay = await openRelay(basics);
   opened.defer(relay.close);
 
   const http = createHttp(basics);
   const io = createSocketServer(http.server);
-  const hub = new Hub();
+  const localSockets = new LocalSockets();
   const serverId = randomUUID();
   opened.defer(async () => {
     io.engine.close();
     await http.close();
   });
-  const parts = { ...basics, legal, relay: relay.access, hub, io, serverId };
-  const exchange = await (database.kind === 'postgres'
-    ? openClusterExchange({ ...parts, url: database.url })
-    : openSoloExchange(parts));
-  opened.defer(exchange.stop);
+  const parts = { ...basics, legal, relay: relay.access, localSockets, io, serverId };
+  const dispatcher = await (database.kind === 'postgres'
+    ? openClusterDispatcher({ ...parts, url: database.url })
+    : openSoloDispatcher(parts));
+  opened.defer(dispatcher.stop);
   const limitStore = storage.pool ? await openSharedLimits(storage.pool) : inMemory;
 
   const context: Context = {
     ...basics,
     legal,
     filter: createContentFilter(settings),
-    switchboard: exchange,
-    post: exchange.post,
+    switchboard: dispatcher,
+    emit: dispatcher.emit,
     rateLimit: (rule) => createRateLimit(limitStore, rule),
   };
   const events = new EventTable(context);
   const routes: RunningServer['served']['routes'] = [];
-  const chores: Chore[] = [];
-  const doors: Doors = {
+  const jobs: Job[] = [];
+  const erasers: Eraser[] = [];
+  const registry: FeatureRegistry = {
     http,
     route: routeAdder(http),
     event: events.add,
-    chore: (chore) => void chores.push(chore),
+    job: (job) => void jobs.push(job),
+    onDeletion: (eraser) => void erasers.push(eraser),
+    erasers,
   };
   await addSecurityHeaders(http, settings);
   guardHttp(http, context);
-  guardSockets(context, { io, hub, events, serverId });
+  guardSockets(context, { io, localSockets, events, serverId, switchboard: dispatcher });
   await serveWebApp(http, settings.webDir);
   // From here on: the web app's files are all public, and too many to list.
   http.addHook('onRoute', ({ method, url, config }) => {
     routes.push({ method: String(method), url, access: config?.access ?? 'member' });
   });
   await describeRoutes(http);
-  doors.route('GET /healthz', async () => {
+  registry.route('GET /healthz', async () => {
     await sql`select 1`.execute(db);
     return { ok: true };
   });
-  for (const feature of features) await feature(doors, context);
+  for (const feature of allFeatures) await feature(registry, context);
 
-  const metrics = settings.metrics && (await serveMetrics(context, settings.metrics));
+  const metrics =
+    settings.metrics &&
+    (await serveMetrics(
+      { ...context, oldestOpenReportAt: () => oldestOpenReportAt(db) },
+      settings.metrics,
+    ));
   opened.defer(() => metrics?.close());
   await http.listen({ host: settings.host, port: settings.port });
-  opened.defer(startChores(context, chores));
+  opened.defer(startJobs(context, jobs));
   return {
     port: (http.server.address() as AddressInfo).port,
     turnPort: relay.port,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
-  PULSE_MS,
+  PING_MS,
   type Activity,
   type CallView,
   type ProposalView,
@@ -34,8 +34,8 @@ export async function pass(ms = 0): Promise<void> {
   let left = ms;
   do {
     fakeSocket.ping();
-    await jest.advanceTimersByTimeAsync(Math.min(left, PULSE_MS));
-  } while ((left -= PULSE_MS) > 0);
+    await jest.advanceTimersByTimeAsync(Math.min(left, PING_MS));
+  } while ((left -= PING_MS) > 0);
 }
 
 export async function become(activity: Activity): Promise<void> {

@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
-import type { DatabaseAddress } from '../db/storage';
-import type { Settings } from './settings';
+import type { DatabaseAddress, Settings } from '../config/settings';
 
 function describeDatabase(database: DatabaseAddress): string {
   if (database.kind === 'sqlite') {

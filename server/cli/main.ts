@@ -1,8 +1,8 @@
 import { Command } from 'commander';
-import { readEnvironment } from './envFile';
-import { version } from './installation';
+import { readEnvironment } from '../config/envFile';
+import { version } from '../config/installation';
+import { readSettings, type Settings } from '../config/settings';
 import type { MemberCommandName } from './members';
-import { readSettings, type Settings } from './settings';
 
 // Each command imports only what it uses, so that the short ones start quickly.
 

@@ -1,11 +1,12 @@
 import type { Role } from '@voicematch/protocol';
-import { findUser, foldUsername, heldNameId, type User } from '../accounts/usernames';
+import type { Settings } from '../config/settings';
 import { openExistingStorage } from '../db/storage';
 import type { Db } from '../db/tables';
+import { acceptancesOf } from '../features/registration/acceptances';
+import { liftBan } from '../features/safety/operator';
+import { updateAccount, type User } from '../members/accounts';
+import { findUser, foldUsername, releaseSanctionedName } from '../members/usernames';
 import { createLog } from '../operations/log';
-import { acceptancesOf } from '../registration/acceptances';
-import { liftBan, setRole } from '../safety/operator';
-import type { Settings } from './settings';
 
 /** A command about one member. It resolves to what to print. */
 type MemberCommand = (db: Db, username: string) => Promise<string>;
@@ -24,7 +25,7 @@ const giveRole =
     const user = await requireUser(db, username);
     if (user.termsVersion === null)
       throw new Error(`${user.username} has not finished registering.`);
-    await setRole(db, user.id, role);
+    await updateAccount(db, user.id, { role });
     return `${user.username} ${outcome}.`;
   };
 
@@ -33,12 +34,8 @@ const commands = {
   dismiss: giveRole('member', 'is not a moderator'),
 
   async unban(db, username) {
-    const released = await db
-      .deleteFrom('heldNames')
-      .where('id', '=', await heldNameId(db, foldUsername(username)))
-      .where('cause', '=', 'sanction')
-      .executeTakeFirst();
-    if (released.numDeletedRows > 0) return 'That account was deleted. Its username is free again.';
+    if (await releaseSanctionedName(db, foldUsername(username)))
+      return 'That account was deleted. Its username is free again.';
     const user = await requireUser(db, username);
     return `${user.username} ${(await liftBan(db, user.id)) ? 'can sign in again' : 'was not banned or suspended'}.`;
   },

@@ -1,9 +1,9 @@
 import { SECOND } from '@voicematch/protocol';
 import { existsSync } from 'node:fs';
+import { builtWebApp } from '../config/installation';
+import type { Settings } from '../config/settings';
 import { startServer } from '../server';
 import { explainListenFailure, welcome } from './announce';
-import { builtWebApp } from './installation';
-import type { Settings } from './settings';
 
 /** How long slow clients may hold up a stop. Short, so that a restart fits in a call's 10 s window. */
 const GRACE_MS = 3 * SECOND;

@@ -4,9 +4,9 @@ import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { version } from '../config/installation';
 import { runCommand, spawnServer } from '../testing/commandLine';
 import { createTestDatabase } from '../testing/testDatabase';
-import { version } from './installation';
 
 async function freshFolder() {
   const { env, drop } = await createTestDatabase(false);

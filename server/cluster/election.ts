@@ -10,7 +10,7 @@ const RETRY_MS = 100;
 /** PostgreSQL ends the session of a leader that is silent for this long, which frees the lock. */
 const FROZEN_MS = 2000;
 
-export interface Reign {
+export interface Leadership {
   /** The lock is still held. */
   confirmed(): void;
   end(): Promise<void>;
@@ -34,12 +34,12 @@ function openSession(url: string, log: Logger): Db {
 
 /**
  * Competes for the advisory lock until aborted. Each time that it wins, `begin` is given the
- * connection that holds the lock and a new term, and the reign that it returns is ended when that is lost.
+ * connection that holds the lock and a new term, and the leadership that it returns is ended when that is lost.
  */
-export async function campaign(
+export async function runElection(
   url: string,
   log: Logger,
-  begin: (db: Db, term: number) => Reign,
+  begin: (db: Db, term: number) => Leadership,
   signal: AbortSignal,
 ): Promise<void> {
   const pause = (ms: number): Promise<void> => sleep(ms, undefined, { signal });
@@ -47,19 +47,20 @@ export async function campaign(
     const db = openSession(url, log);
     const tryLock = sql<{ term: number | null }>`
       select case when pg_try_advisory_lock(${LEADER_LOCK}) then txid_current() end as term`;
-    let reign: Reign | undefined;
+    let leadership: Leadership | undefined;
     try {
       let term;
       while (!(term = (await tryLock.execute(db)).rows[0]?.term)) await pause(RETRY_MS);
       log.info('this server now runs the switchboard');
-      for (reign = begin(db, term); ; reign.confirmed()) {
+      for (leadership = begin(db, term); ; leadership.confirmed()) {
         await pause(HEARTBEAT_MS);
         await sql`select 1`.execute(db);
       }
     } catch (error) {
-      if (reign && !signal.aborted) log.warn({ err: error }, 'this server lost the switchboard');
+      if (leadership && !signal.aborted)
+        log.warn({ err: error }, 'this server lost the switchboard');
     }
-    await reign?.end();
+    await leadership?.end();
     await db.destroy();
     await pause(HEARTBEAT_MS).catch(() => {});
   }

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import type { Command, Outcome } from '../switchboard/commands';
+import type { OutboundEvent } from '../members/outboundEvents';
 import { Runner, type RunnerParts } from '../switchboard/runner';
-import type { Letter } from '../socket/letters';
+import type { Command, Outcome } from '../switchboard/steps/commands';
 import type { Message } from './messages';
 
-export interface LeaderParts extends Omit<RunnerParts, 'post'> {
+export interface LeaderParts extends Omit<RunnerParts, 'emit'> {
   term: number;
-  post(letters: Letter[], term: number): void;
+  emit(events: OutboundEvent[], term: number): void;
   publish(message: Message): void;
 }
 
@@ -14,12 +14,12 @@ export interface LeaderParts extends Omit<RunnerParts, 'post'> {
 export class Leader {
   readonly #runner: Runner;
   /** Servers that have said hello, and of whose messages none was lost since. */
-  readonly #inStep = new Set<string>();
+  readonly #synced = new Set<string>();
 
   constructor(private readonly parts: LeaderParts) {
     this.#runner = new Runner({
       ...parts,
-      post: (letters) => parts.post(letters, parts.term),
+      emit: (events) => parts.emit(events, parts.term),
       confirm: () => sql`select 1`.execute(parts.db),
     });
     this.beat();
@@ -30,28 +30,28 @@ export class Leader {
   }
 
   beat(): void {
-    this.parts.publish({ type: 'lead', term: this.parts.term, known: [...this.#inStep] });
+    this.parts.publish({ type: 'lead', term: this.parts.term, known: [...this.#synced] });
   }
 
   receive(message: Message, from: string): void {
     const { term, publish } = this.parts;
     if (message.type === 'hello' && message.term === term) {
-      this.#inStep.add(from);
-      for (const command of message.rollCall) void this.run(command);
+      this.#synced.add(from);
+      for (const command of message.connectionCommands) void this.run(command);
     }
-    if (message.type !== 'command' || message.term !== term || !this.#inStep.has(from)) return;
+    if (message.type !== 'command' || message.term !== term || !this.#synced.has(from)) return;
     void this.run(message.command).then((outcome) =>
       publish({ type: 'outcome', term, to: from, id: message.id, outcome }),
     );
   }
 
-  /** Its later commands would overtake the lost ones, so it must say hello and send them all again. */
+  /** A server's message was lost. Its later commands would overtake the lost ones, so it must say hello and send them all again. */
   missed(serverId: string): void {
-    this.#inStep.delete(serverId);
+    this.#synced.delete(serverId);
   }
 
   lose(serverId: string): void {
-    this.#inStep.delete(serverId);
+    this.#synced.delete(serverId);
     void this.run({ kind: 'serverLost', serverId });
   }
 

@@ -1,5 +1,5 @@
-import type { Letter } from '../socket/letters';
-import type { Command, Outcome } from '../switchboard/commands';
+import type { OutboundEvent } from '../members/outboundEvents';
+import type { Command, Outcome } from '../switchboard/steps/commands';
 
 export const HEARTBEAT_MS = 300;
 
@@ -9,9 +9,9 @@ export type Message =
   | { type: 'lead'; term: number; known: string[] }
   | { type: 'alive' }
   | { type: 'leaving' }
-  /** A server joins a term: its roll call replaces whatever the leader knew of its sockets. */
-  | { type: 'hello'; term: number; rollCall: Command[] }
+  /** A server joins a term: its list of connections replaces whatever the leader knew of its sockets. */
+  | { type: 'hello'; term: number; connectionCommands: Command[] }
   | { type: 'command'; term: number; id: number; command: Command }
   | { type: 'outcome'; term: number; to: string; id: number; outcome: Outcome }
-  /** With a term, the letters are the switchboard's, and worthless once that term is over. */
-  | { type: 'letters'; term?: number; letters: Letter[] };
+  /** With a term, the events are the switchboard's, and worthless once that term is over. */
+  | { type: 'events'; term?: number; events: OutboundEvent[] };

@@ -1,12 +1,8 @@
 import { sql, type Kysely } from 'kysely';
 import { pino } from 'pino';
+import type { DatabaseAddress } from '../config/settings';
 import { claimSqlite } from '../db/claim';
-import {
-  openExistingStorage,
-  openStorage,
-  requireSqliteFile,
-  type DatabaseAddress,
-} from '../db/storage';
+import { openExistingStorage, openStorage, requireSqliteFile } from '../db/storage';
 import { LEADER_LOCK } from './election';
 
 type AnyDb = Kysely<Record<string, Record<string, unknown>>>;

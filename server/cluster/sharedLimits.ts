@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import type { LimitStore } from '../rateLimits';
+import type { LimitStore } from '../utils/rateLimits';
 
 /** Counts in PostgreSQL, so that a limit holds across servers. The library keeps its own table. */
 export async function openSharedLimits(pool: pg.Pool): Promise<LimitStore> {

@@ -5,10 +5,10 @@ import { rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { spawnServer } from '../testing/commandLine';
-import { Dice } from '../testing/dice';
 import { search } from '../testing/matchmaking';
 import { requestAt } from '../testing/request';
 import { openSeeding, seedFriendship, seedMember } from '../testing/seed';
+import { SeededRandom } from '../testing/seededRandom';
 import { createTestDatabase } from '../testing/testDatabase';
 import { TestSocket } from '../testing/testSocket';
 
@@ -60,11 +60,11 @@ test(
     const { env, drop } = await createTestDatabase(false);
     onTestFinished(drop);
     const members = await seedFriends(env, 6);
-    const dice = new Dice(9);
+    const random = new SeededRandom(9);
     const acknowledged = [];
     for (let round = 0; round < 20; round++) {
       const server = await spawnServer({ env });
-      const enough = acknowledged.length + 20 + dice.below(60);
+      const enough = acknowledged.length + 20 + random.below(60);
       const writers = members.map(async (member) => {
         const socket = await TestSocket.connect(server.url, member);
         while (acknowledged.length < enough) await write(server.url, member, socket, acknowledged);

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from '@voicematch/protocol';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { Refusal } from '../refusal';
+import { Refusal } from '../utils/refusal';
 
 interface Order<Row> {
   /** The columns to order by: a number such as a time, then an id that breaks ties. */

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Db } from './tables';
 
 /** A random secret that is made once and kept in the database, where every server finds it. */
-export async function keptSecret(db: Db, name: string): Promise<string> {
+export async function storedSecret(db: Db, name: string): Promise<string> {
   const kept = await db
     .selectFrom('secrets')
     .select('value')

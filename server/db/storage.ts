@@ -3,12 +3,11 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { DatabaseAddress } from '../config/settings';
 import { makeFolderFor } from './claim';
 import { migrate, pendingMigrations } from './migrate';
 import { emptyLog, openSqlite, sqliteDialect } from './sqlite';
 import type { Db } from './tables';
-
-export type DatabaseAddress = { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string };
 
 export interface Storage {
   db: Db;

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { readFileSync } from 'node:fs';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
-import type { Settings } from '../cli/settings';
-import { Refusal } from '../refusal';
+import type { Settings } from '../config/settings';
+import { Refusal } from '../utils/refusal';
 import { holdsContactDetails } from './contactDetails';
 import { ORDINARY, ORDINARY_PHRASES, PHRASES, STEMS, UNSPACED, WORDS } from './wordLists';
 import { flatten, splitCamelCase, wordsOf } from './words';

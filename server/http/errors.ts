@@ -1,14 +1,14 @@
 import { ERRORS, type ErrorBody } from '@voicematch/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { explain } from '../failures';
-import { Refusal } from '../refusal';
+import { toErrorBody } from '../utils/errors';
+import { Refusal } from '../utils/refusal';
 
 function bodyFor(error: FastifyError, request: FastifyRequest): ErrorBody {
   if (error instanceof Refusal) return error.body;
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal('too_large').body;
   if (status < 500) return new Refusal('invalid', error.message).body;
-  return explain(error, request.log);
+  return toErrorBody(error, request.log);
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

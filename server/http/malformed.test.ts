@@ -1,9 +1,9 @@
 import { clientEvents, handshakeSchema, routes } from '@voicematch/protocol';
 import { describe, expect, test } from 'vitest';
-import { Dice } from '../testing/dice';
 import { mangled } from '../testing/mangle';
 import { callingPair } from '../testing/matchmaking';
 import { seedFriendship } from '../testing/seed';
+import { SeededRandom } from '../testing/seededRandom';
 import { serverForTest } from '../testing/serverForTest';
 
 const TRIES = 40;
@@ -31,7 +31,7 @@ const encode = (value) =>
 describe('generated input causes no crash and no 5xx', () => {
   test('in any route', { timeout: 300_000 }, async () => {
     const { server, a, ids } = await scene();
-    const dice = new Dice(4);
+    const random = new SeededRandom(4);
     const faults = [];
     for (const [route, spec] of Object.entries(routes)) {
       const caller = route.startsWith('DELETE') && !spec.params ? await server.member() : a;
@@ -41,7 +41,7 @@ describe('generated input causes no crash and no 5xx', () => {
         attempt++
       ) {
         const [params, query, body] = [spec.params, spec.query, spec.body].map(
-          (part) => part && mangled(part, dice, ids),
+          (part) => part && mangled(part, random, ids),
         );
         const search = Object.entries(query ?? {})
           .map(([name, value]) => `${encode(name)}=${encode(value)}`)
@@ -58,7 +58,7 @@ describe('generated input causes no crash and no 5xx', () => {
 
   test('in any event or handshake', async () => {
     const { server, a, ids } = await scene();
-    const dice = new Dice(5);
+    const random = new SeededRandom(5);
     const faults = [];
     const check = (sent, { code }) => ['internal', 'try_again'].includes(code) && faults.push(sent);
     // Those that end the call come last.
@@ -68,14 +68,14 @@ describe('generated input causes no crash and no 5xx', () => {
     for (const [event, schema] of events) {
       const socket = await a.connect();
       for (let attempt = 0; attempt < 2 * TRIES; attempt++) {
-        const payload = mangled(schema, dice, ids);
+        const payload = mangled(schema, random, ids);
         check({ event, payload }, await socket.send(event, payload));
       }
     }
     for (let attempt = 0; attempt < TRIES; attempt++) {
       const auth = {
-        ...Object(mangled(handshakeSchema, dice, ids)),
-        ...(dice.chance(70) && { token: a.token }),
+        ...Object(mangled(handshakeSchema, random, ids)),
+        ...(random.chance(70) && { token: a.token }),
       };
       check(auth, await server.connect(auth).catch((refusal) => refusal));
     }

@@ -7,7 +7,7 @@ import {
   type Routes,
 } from '@voicematch/protocol';
 import type { FastifyInstance } from 'fastify';
-import type { Caller } from '../accounts/sessions';
+import type { Caller } from '../members/sessions';
 
 type RouteRequest<R extends Route> = CheckedInput<R> & {
   /** The client's address. */

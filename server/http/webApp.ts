@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '../refusal';
+import { Refusal } from '../utils/refusal';
 
 /** Files whose names hold a hash of their content. */
 const FINGERPRINTED = /[.-][0-9a-f]{32}[.@]/;

@@ -3,10 +3,11 @@ import { Kysely } from 'kysely';
 import { existsSync } from 'node:fs';
 import { mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import type { DatabaseAddress } from '../config/settings';
 import { claimSqlite, makeFolderFor } from '../db/claim';
 import { pendingMigrations } from '../db/migrate';
 import { sqliteDialect } from '../db/sqlite';
-import { requireSqliteFile, type DatabaseAddress } from '../db/storage';
+import { requireSqliteFile } from '../db/storage';
 import type { Db } from '../db/tables';
 
 function sqliteFile(database: DatabaseAddress): string {

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { BlockList, isIPv4 } from 'node:net';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { readEnvironment } from '../cli/envFile';
-import { readSettings } from '../cli/settings';
+import { readEnvironment } from '../config/envFile';
+import { readSettings } from '../config/settings';
 
 const pathOf = (name) => join(import.meta.dirname, '../../deploy', name);
 const read = (name) => readFileSync(pathOf(name), 'utf8');

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
-import type { Settings } from '../cli/settings';
+import type { Settings } from '../config/settings';
 
 const SELF = "'self'";
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { issueToken } from '../accounts/sessions';
+import { issueToken } from '../members/sessions';
 import { serverForTest } from '../testing/serverForTest';
 
 test('a body past 16 KB is refused as too large', async () => {

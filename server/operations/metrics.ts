@@ -3,8 +3,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
-import type { Context } from '../context';
-import { oldestOpenReportAt } from '../safety/queue';
+import type { BaseContext } from '../baseContext';
+import type { DomainEvents, Switchboard } from '../switchboard/switchboard';
+
+interface Sources extends Pick<BaseContext, 'clock' | 'log'> {
+  domainEvents: DomainEvents;
+  switchboard: Switchboard;
+  oldestOpenReportAt(): Promise<number | undefined>;
+}
 
 const END_REASONS: EndReason[] = ['hangup', 'network', 'report'];
 
@@ -16,7 +22,12 @@ const CENSUS = {
 } as const;
 
 /** Starts counting. Returns a function that reads every metric. */
-function measure({ db, clock, happenings, switchboard }: Context): () => Promise<string> {
+function measure({
+  clock,
+  domainEvents,
+  switchboard,
+  oldestOpenReportAt,
+}: Sources): () => Promise<string> {
   const registry = new Registry();
   const named = (
     name: string,
@@ -32,14 +43,14 @@ function measure({ db, clock, happenings, switchboard }: Context): () => Promise
     ...named('time_to_match_seconds', 'How long a search waited for a proposal'),
     buckets: [0.1, 1, 2, 5, 10, 30, 60, 120, 300],
   });
-  happenings.on('proposed', ({ waitedMs }) => waits.observe(waitedMs / SECOND));
+  domainEvents.on('proposed', ({ waitedMs }) => waits.observe(waitedMs / SECOND));
 
   const ended = new Counter({
     ...named('calls_ended_total', 'Calls that ended, by reason'),
     labelNames: ['reason'],
   });
   for (const reason of END_REASONS) ended.inc({ reason }, 0);
-  happenings.on('callEnded', ({ reason }) => ended.inc({ reason }));
+  domainEvents.on('callEnded', ({ reason }) => ended.inc({ reason }));
 
   const gauges = Object.entries(CENSUS).map(
     ([name, help]) => [name as keyof typeof CENSUS, new Gauge(named(name, help))] as const,
@@ -52,14 +63,14 @@ function measure({ db, clock, happenings, switchboard }: Context): () => Promise
     const census = await switchboard.send({ kind: 'census' });
     for (const [name, gauge] of gauges) gauge.set(census[name]);
     const now = clock.now();
-    reportAge.set((now - ((await oldestOpenReportAt(db)) ?? now)) / SECOND);
+    reportAge.set((now - ((await oldestOpenReportAt()) ?? now)) / SECOND);
     return registry.metrics();
   };
 }
 
 /** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. */
 export async function serveMetrics(
-  context: Context,
+  context: Sources,
   address: { host: string; port: number },
 ): Promise<{ port: number; close(): void }> {
   const read = measure(context);

@@ -3,7 +3,7 @@ import { errorBodySchema } from '@voicematch/protocol';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../cli/installation';
+import { version } from '../config/installation';
 
 /** Serves `/openapi.json`, which describes every route that is added after it and has a summary. */
 export async function describeRoutes(http: FastifyInstance): Promise<void> {

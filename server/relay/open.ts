@@ -1,5 +1,7 @@
-import type { Context } from '../context';
-import { keptSecret } from '../db/secrets';
+import type { Logger } from 'pino';
+import type { Settings } from '../config/settings';
+import { storedSecret } from '../db/secrets';
+import type { Db } from '../db/tables';
 import type { RelayAccess } from './credentials';
 import { startTrialRelay } from './trialRelay';
 
@@ -15,8 +17,12 @@ export async function openRelay({
   settings,
   db,
   log,
-}: Pick<Context, 'settings' | 'db' | 'log'>): Promise<OpenRelay> {
-  const secret = settings.turnSecret ?? (await keptSecret(db, 'relay'));
+}: {
+  settings: Settings;
+  db: Db;
+  log: Logger;
+}): Promise<OpenRelay> {
+  const secret = settings.turnSecret ?? (await storedSecret(db, 'relay'));
   if (settings.turnUrls)
     return { access: { urls: settings.turnUrls, secret }, close: async () => {} };
   const { port, close } = await startTrialRelay({

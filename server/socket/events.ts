@@ -5,12 +5,12 @@ import {
   type ClientEvent,
   type ClientPayload,
 } from '@voicematch/protocol';
-import { admit } from '../accounts/gate';
-import { findCaller, type Caller } from '../accounts/sessions';
-import type { Context } from '../context';
-import { checked, explain } from '../failures';
-import { Refusal } from '../refusal';
-import type { Line } from '../switchboard/commands';
+import type { BaseContext } from '../baseContext';
+import { requireAccess } from '../members/access';
+import { findCaller, type Caller } from '../members/sessions';
+import type { Connection } from '../switchboard/steps/commands';
+import { checked, toErrorBody } from '../utils/errors';
+import { Refusal } from '../utils/refusal';
 import type { MemberSocket } from './memberSocket';
 
 const EVENTS_PER_SECOND = 100;
@@ -19,7 +19,7 @@ type EventAccess = Extract<Access, 'member' | 'current_terms'>;
 type Handler<E extends ClientEvent> = (
   payload: ClientPayload<E>,
   caller: Caller,
-  line: Line,
+  connection: Connection,
 ) => Promise<AckData<E>>;
 
 /** Serves a socket event that the protocol declares. What it resolves to joins the `ok`. */
@@ -33,7 +33,7 @@ export type AddEvent = <E extends ClientEvent>(
 export class EventTable {
   readonly #entries = new Map<unknown, { handle: Handler<ClientEvent>; access: EventAccess }>();
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: BaseContext) {}
 
   readonly add: AddEvent = (event, handle, access = 'member') => {
     this.#entries.set(event, { handle: handle as Handler<ClientEvent>, access });
@@ -50,7 +50,7 @@ export class EventTable {
       const payload = typeof args[0] === 'function' ? undefined : args[0];
       ack = { ok: true, ...(await this.#dispatch(socket, event, payload ?? {})) };
     } catch (error) {
-      ack = { ok: false, ...explain(error, this.context.log) };
+      ack = { ok: false, ...toErrorBody(error, this.context.log) };
     }
     if (typeof acknowledge === 'function') acknowledge(ack);
   }
@@ -71,8 +71,8 @@ export class EventTable {
       data.caller.termsVersion !== context.legal.termsVersion
     ) {
       // They may have accepted the new terms since the socket connected.
-      data.caller = admit(context, await findCaller(context, data.token), entry.access);
+      data.caller = requireAccess(context, await findCaller(context, data.token), entry.access);
     }
-    return entry.handle(input, data.caller, data.line);
+    return entry.handle(input, data.caller, data.connection);
   }
 }

@@ -1,11 +1,11 @@
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
-import type { Caller } from '../accounts/sessions';
-import type { Line } from '../switchboard/commands';
+import type { Caller } from '../members/sessions';
+import type { Connection } from '../switchboard/steps/commands';
 
 interface SocketData {
   caller: Caller;
   token: string;
-  line: Line;
+  connection: Connection;
   /** How many revocations this server had seen when the token was checked. */
   revocationsSeen: number;
   /** Events received in the current second. */

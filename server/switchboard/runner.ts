@@ -1,50 +1,51 @@
 import { SECOND } from '@voicematch/protocol';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import type { Context } from '../context';
-import { Refusal } from '../refusal';
-import { Board, type Rules } from './board';
-import type { Command, CommandKind, Line, Outcome } from './commands';
-import { nextDue } from './deadlines';
-import { readFacts } from './facts';
-import type { Facts } from './model';
-import { membersIn, restore, rowsOf } from './rows';
-import { flush, learn, membersToRead, step } from './step';
+import type { BaseContext } from '../baseContext';
+import type { Emit } from '../members/outboundEvents';
+import { Refusal } from '../utils/refusal';
+import { readSnapshots } from './snapshots';
+import type { Command, CommandKind, Connection, Outcome } from './steps/commands';
+import { nextDue } from './steps/deadlines';
+import type { MemberSnapshot } from './steps/model';
+import { membersIn, restore, rowsOf } from './steps/rows';
+import { SwitchboardState, type Rules } from './steps/state';
+import { applySnapshots, flush, membersToRead, step } from './steps/step';
 import { commit, readLiveRows } from './store';
+import type { DomainEvents } from './switchboard';
 
-export interface RunnerParts extends Pick<
-  Context,
-  'db' | 'clock' | 'log' | 'legal' | 'happenings' | 'post'
-> {
+export interface RunnerParts extends Pick<BaseContext, 'db' | 'clock' | 'log' | 'legal'> {
+  domainEvents: DomainEvents;
+  emit: Emit;
   rules: Rules;
   /** Rejects if another server has taken over. A commit shows that too, but not every batch writes. */
   confirm?(): Promise<unknown>;
 }
 
-interface Job {
+interface Queued {
   command: Command;
   finish(outcome: Outcome): void;
 }
 
 const BATCH_SIZE = 500;
 /** After a batch of this many, the next gathers for a few milliseconds: a commit is the main cost. */
-const CROWD = 6;
+const BUSY_BATCH = 6;
 const GATHER_MS = 5;
 const RETRY_MS = SECOND / 2;
 export const FAILED: Outcome = { refused: new Refusal('try_again').body };
 
-/** Nobody sends these twice, so they wait out a database failure instead of being refused. */
-const ABOUT_LINES = new Set<CommandKind>(['connect', 'disconnect', 'serverLost', 'presence']);
+/** No client retries these, so they are kept through a database failure instead of being refused. */
+const ABOUT_CONNECTIONS = new Set<CommandKind>(['connect', 'disconnect', 'serverLost', 'presence']);
 
 /**
  * The one writer. It applies commands in order, commits each batch in one transaction, and only then
  * sends the batch's events and answers. After any failure it rebuilds its state from the tables.
  */
 export class Runner {
-  #board: Board | null = null;
-  readonly #lines = new Map<string, readonly Line[]>();
-  #queue: Job[] = [];
+  #state: SwitchboardState | null = null;
+  readonly #connections = new Map<string, readonly Connection[]>();
+  #queue: Queued[] = [];
   #working: Promise<void> | null = null;
-  #alarm = { at: Infinity, callOff: (): void => {} };
+  #timer = { at: Infinity, cancel: (): void => {} };
   #retry: NodeJS.Timeout | undefined;
   #stopped = false;
   #gatherUntil = 0;
@@ -52,8 +53,8 @@ export class Runner {
   constructor(private readonly parts: RunnerParts) {}
 
   run(command: Command): Promise<Outcome> {
-    const resting = this.#retry !== undefined && !ABOUT_LINES.has(command.kind);
-    if (this.#stopped || resting) return Promise.resolve(FAILED);
+    const retrying = this.#retry !== undefined && !ABOUT_CONNECTIONS.has(command.kind);
+    if (this.#stopped || retrying) return Promise.resolve(FAILED);
     return new Promise((finish) => {
       this.#queue.push({ command, finish });
       this.#working ??= this.#work();
@@ -64,7 +65,7 @@ export class Runner {
   async stop(): Promise<void> {
     this.#stopped = true;
     await this.#working;
-    this.#alarm.callOff();
+    this.#timer.cancel();
     clearTimeout(this.#retry);
     for (const { finish } of this.#queue.splice(0)) finish(FAILED);
   }
@@ -75,38 +76,40 @@ export class Runner {
       const gatherMs = this.#gatherUntil - performance.now();
       await (gatherMs > 0 ? sleep(gatherMs) : nextTurn());
       if (this.#retry) break;
-      const jobs = this.#queue.splice(0, BATCH_SIZE);
+      const batch = this.#queue.splice(0, BATCH_SIZE);
       try {
-        await this.#apply(jobs);
+        await this.#apply(batch);
       } catch (error) {
-        this.#fail(jobs, error);
+        this.#fail(batch, error);
       }
-      const crowded = jobs.length >= CROWD && jobs.length < BATCH_SIZE;
-      this.#gatherUntil = crowded ? performance.now() + GATHER_MS : 0;
+      const busy = batch.length >= BUSY_BATCH && batch.length < BATCH_SIZE;
+      this.#gatherUntil = busy ? performance.now() + GATHER_MS : 0;
     }
     this.#working = null;
   }
 
-  async #apply(jobs: Job[]): Promise<void> {
-    const { db, clock, post, happenings } = this.parts;
-    const board = (this.#board ??= await this.#rebuild());
-    const commands = jobs.map(({ command }) => command);
+  async #apply(batch: Queued[]): Promise<void> {
+    const { db, clock, emit, domainEvents } = this.parts;
+    const state = (this.#state ??= await this.#rebuild());
+    const commands = batch.map(({ command }) => command);
     const userIds = [...new Set(commands.flatMap(membersToRead))];
     const ticketIds = commands.flatMap((command) => (command.kind === 'start' ? command.id : []));
-    if (userIds.length > 0) learn(board, await this.#read(userIds, ticketIds), clock.now());
-    const outcomes = commands.map((command) => step(board, command, clock.now()));
-    const output = flush(board);
+    if (userIds.length > 0)
+      applySnapshots(state, await this.#read(userIds, ticketIds), clock.now());
+    const outcomes = commands.map((command) => step(state, command, clock.now()));
+    const output = flush(state);
     if (!(await commit(db, rowsOf(output)))) await this.parts.confirm?.();
 
-    if (output.letters.length > 0) post(output.letters);
-    jobs.forEach(({ finish }, index) => finish(outcomes[index] as Outcome));
-    for (const happening of output.happenings) happenings.emit(happening.kind, happening as never);
-    this.#setAlarm(nextDue(board)?.wakeAt ?? Infinity);
+    if (output.events.length > 0) emit(output.events);
+    batch.forEach(({ finish }, index) => finish(outcomes[index] as Outcome));
+    for (const domainEvent of output.domainEvents)
+      domainEvents.emit(domainEvent.kind, domainEvent as never);
+    this.#setTimer(nextDue(state)?.deadlineAt ?? Infinity);
   }
 
-  #read(userIds: string[], ticketIds: string[]): Promise<Map<string, Facts>> {
+  #read(userIds: string[], ticketIds: string[]): Promise<Map<string, MemberSnapshot>> {
     const { db, clock, legal } = this.parts;
-    return readFacts(db, {
+    return readSnapshots(db, {
       userIds,
       ticketIds,
       termsVersion: legal.termsVersion,
@@ -115,34 +118,35 @@ export class Runner {
   }
 
   /** What restoring changes is committed with the batch that follows. */
-  async #rebuild(): Promise<Board> {
+  async #rebuild(): Promise<SwitchboardState> {
     const { db, clock, rules } = this.parts;
     const rows = await readLiveRows(db);
-    const board = new Board(rules, this.#lines);
-    restore(board, rows, await this.#read(membersIn(rows), []), clock.now());
-    return board;
+    const state = new SwitchboardState(rules, this.#connections);
+    restore(state, rows, await this.#read(membersIn(rows), []), clock.now());
+    return state;
   }
 
-  #fail(jobs: Job[], error: unknown): void {
+  #fail(batch: Queued[], error: unknown): void {
     this.parts.log.error({ err: error }, 'the switchboard could not commit, and will rebuild');
-    this.#board = null;
-    const waiting = [...jobs, ...this.#queue];
-    this.#queue = waiting.filter(({ command }) => ABOUT_LINES.has(command.kind));
-    for (const { command, finish } of waiting) if (!ABOUT_LINES.has(command.kind)) finish(FAILED);
+    this.#state = null;
+    const waiting = [...batch, ...this.#queue];
+    this.#queue = waiting.filter(({ command }) => ABOUT_CONNECTIONS.has(command.kind));
+    for (const { command, finish } of waiting)
+      if (!ABOUT_CONNECTIONS.has(command.kind)) finish(FAILED);
     this.#retry = setTimeout(() => {
       this.#retry = undefined;
       void this.run({ kind: 'tick' });
     }, RETRY_MS);
   }
 
-  /** An alarm that is already set for earlier is left alone: ringing early costs one idle tick. */
-  #setAlarm(at: number): void {
-    if (at >= this.#alarm.at) return;
-    this.#alarm.callOff();
-    const callOff = this.parts.clock.at(at, () => {
-      this.#alarm.at = Infinity;
+  /** A timer that is already set for earlier is left alone: firing early costs one idle tick. */
+  #setTimer(at: number): void {
+    if (at >= this.#timer.at) return;
+    this.#timer.cancel();
+    const cancel = this.parts.clock.at(at, () => {
+      this.#timer.at = Infinity;
       void this.run({ kind: 'tick' });
     });
-    this.#alarm = { at, callOff };
+    this.#timer = { at, cancel };
   }
 }

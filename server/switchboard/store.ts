@@ -1,7 +1,7 @@
 import { sql, type InsertObject } from 'kysely';
 import { inChunks } from '../db/chunks';
 import type { Db, Tables } from '../db/tables';
-import type { LiveRows, Rows } from './rows';
+import type { LiveRows, Rows } from './steps/rows';
 
 /** Each table's key, and the columns that change over a row's life. */
 const UPSERTS = {

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Environment } from '../cli/settingsSchema';
+import type { Environment } from '../config/settingsSchema';
 import manifest from '../../package.json' with { type: 'json' };
 
 export const builtCommand = join(import.meta.dirname, '../..', manifest.bin.voicematch);

@@ -1,7 +1,7 @@
 import { createSocket, type Socket as Datagrams } from 'node:dgram';
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { Dice } from './dice';
+import { SeededRandom } from './seededRandom';
 
 const HOST = '127.0.0.1';
 
@@ -24,7 +24,7 @@ export class FaultProxy implements AsyncDisposable {
   onDelivered?: (packet: Buffer) => void;
   #isCut = false;
   #refusing = false;
-  readonly #dice = new Dice(1);
+  readonly #random = new SeededRandom(1);
   readonly #streams = new Set<Socket>();
   readonly #dead = new WeakSet<Socket>();
   readonly #routes = new Map<string, Datagrams>();
@@ -100,7 +100,7 @@ export class FaultProxy implements AsyncDisposable {
   }
 
   #passPacket(packet: Buffer, send: () => void): void {
-    if (this.#isCut || this.#dice.chance(this.lossPercent)) return;
+    if (this.#isCut || this.#random.chance(this.lossPercent)) return;
     this.relayed.packets++;
     this.relayed.bytes += packet.length;
     this.#later(send);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import type { Dice } from './dice';
+import type { SeededRandom } from './seededRandom';
 
 type Schema = z.core.JSONSchema.JSONSchema;
 
@@ -39,31 +39,31 @@ const ODDITIES = [
 ];
 
 /** A value that mostly fits a schema, so that it gets past some checks, and is wrong somewhere. */
-export function mangled(schema: z.ZodType, dice: Dice, knownIds: string[]): unknown {
+export function mangled(schema: z.ZodType, random: SeededRandom, knownIds: string[]): unknown {
   const make = (part: Schema): unknown => {
-    if (dice.chance(12)) return dice.pick(ODDITIES);
+    if (random.chance(12)) return random.pick(ODDITIES);
     const choices = part.anyOf ?? part.oneOf;
-    if (choices) return make(dice.pick(choices));
-    if (part.enum) return dice.pick(part.enum);
+    if (choices) return make(random.pick(choices));
+    if (part.enum) return random.pick(part.enum);
     switch (part.type) {
       case 'object': {
         const fields = Object.entries(part.properties ?? {}).filter(([name]) =>
-          dice.chance(part.required?.includes(name) ? 95 : 50),
+          random.chance(part.required?.includes(name) ? 95 : 50),
         );
         return Object.fromEntries(fields.map(([name, field]) => [name, make(field as Schema)]));
       }
       case 'array':
-        return Array.from({ length: part.minItems ?? dice.below(6) }, () =>
+        return Array.from({ length: part.minItems ?? random.below(6) }, () =>
           make(part.items as Schema),
         );
       case 'string':
         return /^[gu]uid$/.test(part.format ?? '')
-          ? dice.pick([...knownIds, randomUUID()])
-          : dice.pick(TEXTS);
+          ? random.pick([...knownIds, randomUUID()])
+          : random.pick(TEXTS);
       case 'boolean':
-        return dice.chance(50);
+        return random.chance(50);
       default:
-        return dice.pick(NUMBERS);
+        return random.pick(NUMBERS);
     }
   };
   return make(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }));

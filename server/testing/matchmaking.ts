@@ -69,7 +69,7 @@ export async function callingPair(server: TestServer): Promise<Pair> {
 /** Closes a member's only socket, and waits until the switchboard knows. */
 export async function dropSocket(server: TestServer, { id, socket }: Connected): Promise<void> {
   const offline = new Promise<void>((resolve) => {
-    server.context.happenings.on('presence', ({ userId, online }) => {
+    server.context.domainEvents.on('presence', ({ userId, online }) => {
       if (userId === id && !online) resolve();
     });
   });

@@ -1,13 +1,13 @@
 import type { Gender, Role, TypeCode } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
-import { issueToken } from '../accounts/sessions';
-import { readSettings } from '../cli/settings';
-import { systemClock } from '../clock';
-import type { Context } from '../context';
+import { readSettings } from '../config/settings';
 import { openStorage } from '../db/storage';
-import { pairOf } from '../friends/pair';
-import { publishLegal } from '../legal/publish';
+import type { Context } from '../features/context';
+import { pairOf } from '../features/friends/pair';
+import { publishLegal } from '../features/legal/publish';
+import { issueToken } from '../members/sessions';
+import { systemClock } from '../utils/clock';
 
 export interface Traits {
   nickname?: string;

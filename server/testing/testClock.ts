@@ -1,4 +1,4 @@
-import type { Clock } from '../clock';
+import type { Clock } from '../utils/clock';
 
 export interface TestClock extends Clock {
   /** Jumps ahead, and starts whatever falls due. */
@@ -14,12 +14,12 @@ export function createTestClock(frozenAt?: number): TestClock {
     now,
     at(time, task) {
       let timer: NodeJS.Timeout | undefined;
-      const callOff = (): void => {
+      const cancel = (): void => {
         clearTimeout(timer);
         alarms.delete(arm);
       };
       const ring = (): void => {
-        callOff();
+        cancel();
         task();
       };
       function arm(): void {
@@ -29,7 +29,7 @@ export function createTestClock(frozenAt?: number): TestClock {
       }
       alarms.add(arm);
       arm();
-      return callOff;
+      return cancel;
     },
     advance(ms) {
       offset += ms;

@@ -1,6 +1,6 @@
 import type { Handshake } from '@voicematch/protocol';
-import { readSettings, type Settings } from '../cli/settings';
-import type { Context } from '../context';
+import { readSettings, type Settings } from '../config/settings';
+import type { Context } from '../features/context';
 import { startServer, type RunningServer } from '../server';
 import { requestAt, type Reply, type Sent } from './request';
 import { seedMember, type Seeded, type Traits } from './seed';

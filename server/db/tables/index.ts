@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { BillingTables } from './billing';
 import type { CallTables } from './calls';
 import type { ProfileTables } from './profiles';
 import type { SafetyTables } from './safety';
@@ -7,7 +8,7 @@ import type { SocialTables } from './social';
 
 /** Ids are text, times are milliseconds since 1970, and flags are 0 or 1, on both databases. */
 export interface Tables
-  extends AccountTables, ProfileTables, CallTables, SocialTables, SafetyTables {}
+  extends AccountTables, ProfileTables, CallTables, SocialTables, SafetyTables, BillingTables {}
 
 /** A connection pool, or a transaction. */
 export type Db = Kysely<Tables>;

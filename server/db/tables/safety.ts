@@ -20,5 +20,4 @@ export interface SafetyTables {
     resolvedAt: number | null;
     createdAt: number;
   };
-  entitlements: { userId: string; premium: number; expiresAt: number | null; source: string };
 }

@@ -1,10 +1,10 @@
 import { fitEachOther, RECONNECT_MS, REMATCH_MS, type Activity } from '@voicematch/protocol';
 import assert from 'node:assert/strict';
-import { Board, Output } from '../board';
-import { nextDue } from '../deadlines';
-import type { Facts, Meeting } from '../model';
-import { restore, rowsOf, type LiveRows } from '../rows';
-import { activityView } from '../views';
+import { nextDue } from '../steps/deadlines';
+import type { CallSession, MemberSnapshot } from '../steps/model';
+import { restore, rowsOf, type LiveRows } from '../steps/rows';
+import { Output, SwitchboardState } from '../steps/state';
+import { activityView } from '../steps/views';
 import { eitherBlocks, type Person } from './world';
 
 type People = Map<string, Person>;
@@ -15,21 +15,22 @@ type Asking = Person & Required<Pick<Person, 'asked'>>;
  * asked for. Equal pairs also mean that no filter, block or 24 hour rule was broken, that nobody
  * absent was proposed, and that no two fitting tickets were left waiting.
  */
-export function checkMatches(board: Board, people: People, made: Meeting[]): void {
-  const pairs = made.map(({ seats }) => seats.map(({ member }) => member.id));
+export function checkMatches(state: SwitchboardState, people: People, made: CallSession[]): void {
+  const pairs = made.map(({ participants }) => participants.map(({ member }) => member.id));
   const waiting = [...people.values()]
     .filter((person): person is Asking => {
-      const member = board.members.get(person.id);
-      if (!member?.ticket || (member.seat && !made.includes(member.seat.meeting))) return false;
+      const member = state.members.get(person.id);
+      if (!member?.ticket || (member.participant && !made.includes(member.participant.session)))
+        return false;
       assert.equal(member.ticket.id, person.asked?.id, 'a ticket that nobody asked for');
-      return person.asked?.device.line?.away === false;
+      return person.asked?.device.connection?.away === false;
     })
     .sort((a, b) => a.asked.order - b.asked.order);
 
   const fits = (a: Asking, b: Asking): boolean =>
     fitEachOther({ ...a, wants: a.asked.wants }, { ...b, wants: b.asked.wants }) &&
     !eitherBlocks(a, b) &&
-    (a.proposedAt.get(b.id) ?? -Infinity) + REMATCH_MS <= board.now;
+    (a.proposedAt.get(b.id) ?? -Infinity) + REMATCH_MS <= state.now;
 
   const expected: string[][] = [];
   for (let oldest = waiting.shift(); oldest; oldest = waiting.shift()) {
@@ -40,19 +41,23 @@ export function checkMatches(board: Board, people: People, made: Meeting[]): voi
 }
 
 /** Checks the committed rows: one activity each, nothing forbidden, and nothing overdue. */
-export function checkRows(board: Board, people: People, { tickets, proposals }: LiveRows): void {
-  const alarm = nextDue(board)?.wakeAt ?? Infinity;
+export function checkRows(
+  state: SwitchboardState,
+  people: People,
+  { tickets, proposals }: LiveRows,
+): void {
+  const alarm = nextDue(state)?.deadlineAt ?? Infinity;
   const due = (at: number, what: string): void => {
     assert.ok(alarm <= at, `no alarm is set for ${what}`);
-    assert.ok(at >= board.now, `${what} is overdue`);
+    assert.ok(at >= state.now, `${what} is overdue`);
   };
-  const seated = new Map<string, string>();
+  const inSession = new Map<string, string>();
   for (const {
     userA,
     userB,
     deviceA,
     deviceB,
-    state,
+    state: status,
     expiresAt,
     decisionA,
     decisionB,
@@ -60,27 +65,31 @@ export function checkRows(board: Board, people: People, { tickets, proposals }: 
     const [a, b] = [people.get(userA), people.get(userB)] as [Person, Person];
     assert.ok(
       !a.banned && !b.banned && !eitherBlocks(a, b),
-      'a blocked or banned member is in a meeting',
+      'a blocked or banned member is in a session',
     );
     for (const { id } of [a, b]) {
-      assert.ok(!seated.has(id), 'a member is in two meetings');
-      seated.set(id, state);
+      assert.ok(!inSession.has(id), 'a member is in two sessions');
+      inSession.set(id, status);
     }
-    if (state === 'open') {
+    if (status === 'open') {
       due(expiresAt, 'a proposal');
       continue;
     }
     assert.deepEqual([decisionA, decisionB], ['call', 'call'], 'a call without both agreeing');
     for (const device of [...a.devices, ...b.devices]) {
       const inCall = device.id === deviceA || device.id === deviceB;
-      if (inCall && !device.line)
-        due(Math.max(board.now, device.droppedAt + RECONNECT_MS), 'a dropped call');
+      if (inCall && !device.connection)
+        due(Math.max(state.now, device.droppedAt + RECONNECT_MS), 'a dropped call');
     }
   }
   assert.equal(new Set(tickets.map(({ userId }) => userId)).size, tickets.length, 'two tickets');
   for (const { userId, state, expiresAt } of tickets) {
     assert.ok(!people.get(userId)?.banned, 'a banned member is searching');
-    assert.equal(seated.get(userId), state === 'proposed' ? 'open' : undefined, 'two activities');
+    assert.equal(
+      inSession.get(userId),
+      state === 'proposed' ? 'open' : undefined,
+      'two activities',
+    );
     if (state === 'searching') due(expiresAt, 'a ticket');
   }
 }
@@ -96,21 +105,21 @@ function gist(activity: Activity | null): string {
 }
 
 /** Every connected device has been told the truth, so that no screen is stuck. */
-export function checkDevices(board: Board, people: People): void {
+export function checkDevices(state: SwitchboardState, people: People): void {
   for (const { id, devices } of people.values()) {
-    for (const device of devices.filter(({ line }) => line)) {
-      const truth = activityView(board, board.members.get(id), device.id);
+    for (const device of devices.filter(({ connection }) => connection)) {
+      const truth = activityView(state, state.members.get(id), device.id);
       assert.equal(gist(device.heard), gist(truth), 'a device was left out of date');
     }
   }
 }
 
-function snapshot({ members, pool, meetings }: Board): unknown {
+function summarize({ members, pool, sessions }: SwitchboardState): unknown {
   const everything = new Output();
   for (const { ticket } of members.values()) if (ticket) everything.tickets.add(ticket);
-  for (const meeting of meetings) {
-    everything.proposals.add(meeting);
-    everything.calls.add(meeting);
+  for (const session of sessions) {
+    everything.proposals.add(session);
+    everything.calls.add(session);
   }
   const { tickets, proposals, calls } = rowsOf(everything);
   const byId = <Row extends { id: string }>(rows: Row[]): unknown =>
@@ -123,12 +132,16 @@ function snapshot({ members, pool, meetings }: Board): unknown {
   };
 }
 
-export function checkRebuild(board: Board, rows: LiveRows, facts: Map<string, Facts>): void {
-  const rebuilt = new Board(board.rules, board.lines);
-  restore(rebuilt, rows, facts, board.now);
+export function checkRebuild(
+  state: SwitchboardState,
+  rows: LiveRows,
+  snapshot: Map<string, MemberSnapshot>,
+): void {
+  const rebuilt = new SwitchboardState(state.rules, state.connections);
+  restore(rebuilt, rows, snapshot, state.now);
   assert.deepEqual(
-    snapshot(rebuilt),
-    snapshot(board),
+    summarize(rebuilt),
+    summarize(state),
     'the rebuilt state differs from the live one',
   );
 }

@@ -1,68 +1,70 @@
 import { GENDERS, type TypeCode } from '@voicematch/protocol';
-import type { Dice } from '../../testing/dice';
-import type { Command } from '../commands';
+import type { SeededRandom } from '../../testing/seededRandom';
+import type { Command } from '../steps/commands';
 import type { Device, Person } from './world';
 
 /** Few enough that filters often fit. */
 export const TYPES: TypeCode[] = ['INTJ', 'ENFP', 'ISFJ', 'ESTP'];
 
-export interface Table {
-  dice: Dice;
+export interface Scenario {
+  random: SeededRandom;
   people: Person[];
   newId(): string;
   /** The ids of recent proposals, anyone's, for commands that come late or from a third member. */
-  meetingIds: string[];
+  sessionIds: string[];
 }
 
-function connect({ dice, newId }: Table, { id, person }: Device): Command {
+function connect({ random, newId }: Scenario, { id, person }: Device): Command {
   const socketId = newId();
-  const serverId = dice.pick(['east', 'west', 'north']);
-  const line = {
+  const serverId = random.pick(['east', 'west', 'north']);
+  const connection = {
     deviceId: id,
     socketId,
     serverId,
     since: Number(socketId),
     connectsEarly: true,
-    away: dice.chance(5),
+    away: random.chance(5),
   };
-  return { kind: 'connect', userId: person.id, line };
+  return { kind: 'connect', userId: person.id, connection };
 }
 
 /** What a device does next: mostly what its screen offers, and sometimes anything at all. */
-export function nextMove(table: Table, device: Device): Command {
-  const { dice, people, newId, meetingIds } = table;
-  const { person, line, heard } = device;
-  if (!line || dice.chance(1)) return connect(table, device);
+export function nextMove(scenario: Scenario, device: Device): Command {
+  const { random, people, newId, sessionIds } = scenario;
+  const { person, connection, heard } = device;
+  if (!connection || random.chance(1)) return connect(scenario, device);
   const from = { userId: person.id, deviceId: device.id };
-  if (dice.chance(4)) return { kind: 'disconnect', userId: person.id, socketId: line.socketId };
-  if (dice.chance(line.away ? 50 : 3)) return { kind: 'presence', ...from, away: !line.away };
-  if (dice.chance(1))
-    return dice.chance(10)
-      ? { kind: 'serverLost', serverId: line.serverId }
+  if (random.chance(4))
+    return { kind: 'disconnect', userId: person.id, socketId: connection.socketId };
+  if (random.chance(connection.away ? 50 : 3))
+    return { kind: 'presence', ...from, away: !connection.away };
+  if (random.chance(1))
+    return random.chance(10)
+      ? { kind: 'serverLost', serverId: connection.serverId }
       : { kind: 'end', ...from };
 
   const ticketId = person.asked?.id ?? newId();
   const shown = heard && heard.state !== 'idle' && !heard.elsewhere ? heard : null;
   const channel =
     shown?.state === 'previewing' ? shown.proposal : shown?.state === 'in_call' ? shown.call : null;
-  const meetingId = channel?.channelName ?? dice.pick(meetingIds) ?? newId();
-  const otherId = channel && dice.chance(80) ? channel.partner.id : dice.pick(people).id;
+  const sessionId = channel?.channelName ?? random.pick(sessionIds) ?? newId();
+  const otherId = channel && random.chance(80) ? channel.partner.id : random.pick(people).id;
   const ring: Command = {
     kind: 'ring',
     ...from,
     id: newId(),
     toId: otherId,
-    origin: dice.pick(['friend', 'invite'] as const),
+    origin: random.pick(['friend', 'invite'] as const),
   };
-  if (dice.chance(2))
-    return dice.chance(60) ? ring : { kind: 'report', userId: person.id, otherId };
+  if (random.chance(2))
+    return random.chance(60) ? ring : { kind: 'report', userId: person.id, otherId };
 
   switch (
-    dice.chance(10) ? dice.pick(['idle', 'searching', 'previewing', 'in_call']) : heard?.state
+    random.chance(10) ? random.pick(['idle', 'searching', 'previewing', 'in_call']) : heard?.state
   ) {
     case 'searching':
       return {
-        kind: dice.pick(['cancel', 'widen', 'outlook', 'outlook', 'outlook', 'outlook'] as const),
+        kind: random.pick(['cancel', 'widen', 'outlook', 'outlook', 'outlook', 'outlook'] as const),
         ...from,
         id: ticketId,
       };
@@ -70,36 +72,37 @@ export function nextMove(table: Table, device: Device): Command {
       return {
         kind: 'decide',
         ...from,
-        proposalId: meetingId,
-        decision: dice.chance(70) ? 'call' : 'skip',
+        proposalId: sessionId,
+        decision: random.chance(70) ? 'call' : 'skip',
       };
     case 'in_call':
-      return dice.chance(50)
-        ? { kind: 'hangUp', ...from, callId: meetingId }
-        : { kind: 'mute', ...from, callId: meetingId, muted: dice.chance(50) };
+      return random.chance(50)
+        ? { kind: 'hangUp', ...from, callId: sessionId }
+        : { kind: 'mute', ...from, callId: sessionId, muted: random.chance(50) };
     default:
-      if (dice.chance(8)) return ring;
+      if (random.chance(8)) return ring;
       return {
         kind: 'start',
         ...from,
-        id: dice.chance(5) ? ticketId : newId(),
-        types: Array.from({ length: dice.pick([0, 0, 1, 2, 4]) }, () => dice.pick(TYPES)),
-        gender: dice.chance(35) ? dice.pick(GENDERS) : null,
+        id: random.chance(5) ? ticketId : newId(),
+        types: Array.from({ length: random.pick([0, 0, 1, 2, 4]) }, () => random.pick(TYPES)),
+        gender: random.chance(35) ? random.pick(GENDERS) : null,
       };
   }
 }
 
 /** A block, an unblock, a ban or its lifting. It is stored first, as the features do. */
-export function nextSanction({ dice, people }: Table, person: Person): Command {
+export function nextSanction({ random, people }: Scenario, person: Person): Command {
   const heard = person.devices[0]?.heard;
   const partnerId =
     heard?.state === 'in_call' && !heard.elsewhere ? heard.call.partner.id : undefined;
-  if (person.banned || dice.chance(10)) {
+  if (person.banned || random.chance(10)) {
     person.banned = !person.banned;
-    return { kind: 'reread', userIds: [person.id] };
+    return { kind: 'membersChanged', userIds: [person.id] };
   }
   const [blocked] = person.blocks;
-  const otherId = blocked ?? partnerId ?? dice.pick(people.filter((other) => other !== person)).id;
+  const otherId =
+    blocked ?? partnerId ?? random.pick(people.filter((other) => other !== person)).id;
   if (!person.blocks.delete(otherId)) person.blocks.add(otherId);
-  return { kind: 'reread', userIds: [person.id, otherId] };
+  return { kind: 'membersChanged', userIds: [person.id, otherId] };
 }

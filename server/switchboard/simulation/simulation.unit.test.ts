@@ -25,12 +25,12 @@ test('those runs reached every kind of outcome between them', () => {
 });
 
 test.each([
-  ['blocks', (facts) => facts.blocked.clear(), /oracle|blocked/],
-  ['the 24 hour rule', (facts) => facts.met.clear(), /oracle|rebuilt/],
-  ['bans', (facts) => (facts.barred = null), /banned/],
-  ['the gender filter', (facts) => (facts.gender = 'other'), /oracle/],
-  ['the gender limit', (facts) => (facts.premium = true), /too many gender searches/],
-  ['used ticket ids', (facts) => facts.usedTicketIds.clear(), /repeated Start/],
+  ['blocks', (snapshot) => snapshot.blocked.clear(), /oracle|blocked/],
+  ['the 24 hour rule', (snapshot) => snapshot.met.clear(), /oracle|rebuilt/],
+  ['bans', (snapshot) => (snapshot.barred = null), /banned/],
+  ['the gender filter', (snapshot) => (snapshot.gender = 'other'), /oracle/],
+  ['the gender limit', (snapshot) => (snapshot.premium = true), /too many gender searches/],
+  ['used ticket ids', (snapshot) => snapshot.usedTicketIds.clear(), /repeated Start/],
 ])('the checks notice a switchboard that ignores %s', (_, tamper, complaint) => {
   expect(() => new Simulation(1, tamper).run(STEPS_PER_SEED)).toThrow(complaint);
 });

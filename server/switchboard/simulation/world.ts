@@ -6,16 +6,16 @@ import {
   type TypeCode,
 } from '@voicematch/protocol';
 import type { CallTables } from '../../db/tables/calls';
-import type { Line } from '../commands';
-import { blankFacts, noteProposal } from '../facts';
-import type { Facts } from '../model';
-import type { LiveRows, Rows } from '../rows';
+import { blankSnapshot, noteProposal } from '../snapshots';
+import type { Connection } from '../steps/commands';
+import type { MemberSnapshot } from '../steps/model';
+import type { LiveRows, Rows } from '../steps/rows';
 
 export interface Device {
   id: string;
   person: Person;
   /** Null while it has no socket. */
-  line: Line | null;
+  connection: Connection | null;
   droppedAt: number;
   /** The last activity that it was sent. */
   heard: Activity | null;
@@ -40,7 +40,7 @@ export const eitherBlocks = (a: Person, b: Person): boolean =>
   a.blocks.has(b.id) || b.blocks.has(a.id);
 
 /** Stands in for the database: it keeps committed rows, and answers the runner's reads. */
-export class Ledger {
+export class FakeDatabase {
   readonly #tickets = new Map<string, CallTables['tickets']>();
   readonly #usedIds = new Map<string, string[]>();
   readonly #proposals = new Map<string, CallTables['proposals']>();
@@ -83,22 +83,22 @@ export class Ledger {
     };
   }
 
-  facts(id: string, now: number): Facts {
+  snapshot(id: string, now: number): MemberSnapshot {
     const person = this.people.get(id) as Person;
-    const facts = blankFacts(id);
-    facts.card.type = person.type;
-    facts.gender = person.gender;
-    facts.barred = person.banned ? 'banned' : null;
-    facts.termsCurrent = true;
-    facts.premium = person.premium;
-    facts.quota = this.#quotas.get(id) ?? null;
-    facts.usedTicketIds = new Set(this.#usedIds.get(id));
+    const snapshot = blankSnapshot(id);
+    snapshot.card.type = person.type;
+    snapshot.gender = person.gender;
+    snapshot.barred = person.banned ? 'banned' : null;
+    snapshot.termsCurrent = true;
+    snapshot.premium = person.premium;
+    snapshot.quota = this.#quotas.get(id) ?? null;
+    snapshot.usedTicketIds = new Set(this.#usedIds.get(id));
     for (const other of this.people.values())
-      if (eitherBlocks(person, other)) facts.blocked.add(other.id);
+      if (eitherBlocks(person, other)) snapshot.blocked.add(other.id);
     for (const row of this.#proposals.values()) {
       if (row.createdAt > now - REMATCH_MS)
-        noteProposal((userId) => (userId === id ? facts : undefined), row);
+        noteProposal((userId) => (userId === id ? snapshot : undefined), row);
     }
-    return facts;
+    return snapshot;
   }
 }

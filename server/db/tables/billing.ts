@@ -1,0 +1,3 @@
+export interface BillingTables {
+  entitlements: { userId: string; premium: number; expiresAt: number | null; source: string };
+}

@@ -1,0 +1,60 @@
+import type { Caller } from '../../members/sessions';
+import { eraseSearches, forgetOldSearches } from '../../switchboard/retention';
+import { Refusal } from '../../utils/refusal';
+import type { Feature } from '../registry';
+import { recentCalls } from './history';
+import { mayRing } from './mayRing';
+
+const from = ({ userId, deviceId }: Caller): Pick<Caller, 'userId' | 'deviceId'> => ({
+  userId,
+  deviceId,
+});
+
+/** Turns socket events into commands. */
+export const callsFeature: Feature = ({ event, route, job, onDeletion }, context) => {
+  const { send } = context.switchboard;
+
+  event(
+    'ticket.start',
+    (input, caller) => send({ kind: 'start', ...from(caller), ...input }),
+    'current_terms',
+  );
+  event('ticket.cancel', (input, caller) => send({ kind: 'cancel', ...from(caller), ...input }));
+  event('ticket.widen', (input, caller) => send({ kind: 'widen', ...from(caller), ...input }));
+  event('ticket.outlook', (input, caller) => send({ kind: 'outlook', ...from(caller), ...input }));
+  event('proposal.decide', (input, caller) => send({ kind: 'decide', ...from(caller), ...input }));
+  event('call.signal', (signal, caller) => send({ kind: 'signal', ...from(caller), signal }));
+  event('call.refresh', (input, caller) =>
+    send({ kind: 'credentials', ...from(caller), ...input }),
+  );
+  event('call.mute', (input, caller) => send({ kind: 'mute', ...from(caller), ...input }));
+  event('call.hangup', (input, caller) => send({ kind: 'hangUp', ...from(caller), ...input }));
+  event('activity.end', (_, caller) => send({ kind: 'end', ...from(caller) }));
+
+  event(
+    'call.ring',
+    async (input, caller) => {
+      if (!(await mayRing(context.db, caller.userId, input))) throw new Refusal('unavailable');
+      const { id, toId, postId } = input;
+      return send({
+        kind: 'ring',
+        ...from(caller),
+        id,
+        toId,
+        origin: postId ? 'invite' : 'friend',
+      });
+    },
+    'current_terms',
+  );
+
+  event('presence', ({ state }, caller, connection) => {
+    // Kept on the socket too, so that a new leader is told of it.
+    connection.away = state === 'away';
+    return send({ kind: 'presence', ...from(caller), away: connection.away });
+  });
+
+  route('GET /calls', ({ caller, query }) => recentCalls(context, caller.userId, query.cursor));
+  job(() => forgetOldSearches(context));
+
+  onDeletion({ finish: (userId) => eraseSearches(context.db, userId) });
+};

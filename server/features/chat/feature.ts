@@ -1,0 +1,51 @@
+import { MINUTE } from '@voicematch/protocol';
+import { createKeyedQueue } from '../../utils/keyedQueue';
+import { Refusal } from '../../utils/refusal';
+import { markRead } from '../friends/chatMarks';
+import { areFriends } from '../friends/friendships';
+import type { Feature } from '../registry';
+import { listMessages } from './messages';
+import { deliverMessage, earlierSend } from './sending';
+
+export const MESSAGES_PER_MINUTE = 120;
+
+export const chatFeature: Feature = ({ route, event, onDeletion }, context) => {
+  const { db } = context;
+  const messaging = context.rateLimit({
+    name: 'messages',
+    max: MESSAGES_PER_MINUTE,
+    perMs: MINUTE,
+    message: "You're sending messages too quickly. Please wait a minute.",
+  });
+  // A sender needn't wait for one acknowledgement before sending the next message.
+  const enqueue = createKeyedQueue();
+
+  event(
+    'message.send',
+    (draft, { userId }) =>
+      enqueue(userId, async () => {
+        const earlier = await earlierSend(db, userId, draft);
+        if (earlier) return { message: earlier };
+        await messaging.take(userId);
+        return { message: await deliverMessage(context, userId, draft) };
+      }),
+    'current_terms',
+  );
+
+  route('GET /friends/:userId/messages', async ({ caller, params, query }) => {
+    if (!(await areFriends(db, caller.userId, params.userId))) throw new Refusal('not_friends');
+    return listMessages(db, caller.userId, params.userId, query.cursor);
+  });
+
+  route('POST /friends/:userId/read', async ({ caller: { userId }, params, body }) => {
+    if (!(await markRead(db, userId, params.userId, body.upTo))) return;
+    context.emit([{ to: { userId }, event: 'chat.read', payload: { friendId: params.userId } }]);
+  });
+
+  // Friendships are erased first. That waits for a message under way, which then goes with the rest.
+  onDeletion({
+    async erase(userId, { db }) {
+      await db.deleteFrom('messages').where('senderId', '=', userId).execute();
+    },
+  });
+};

@@ -1,0 +1,16 @@
+import type { ServerEvent, ServerEvents } from '@voicematch/protocol';
+
+/** All of a member's sockets, or only one device's, or one socket. */
+export interface Address {
+  userId: string;
+  deviceId?: string;
+  socketId?: string;
+}
+
+/** An event on its way to a member. */
+export type OutboundEvent = {
+  [E in ServerEvent]: { to: Address; event: E; payload: ServerEvents[E] };
+}[ServerEvent];
+
+/** Sends events to members' sockets, on whichever server. `session.ended` also closes them. */
+export type Emit = (events: OutboundEvent[]) => void;

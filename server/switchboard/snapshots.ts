@@ -1,0 +1,142 @@
+import { REMATCH_MS } from '@voicematch/protocol';
+import { inChunks } from '../db/chunks';
+import type { Db, Tables } from '../db/tables';
+import { toCard } from '../members/cards';
+import { isPremium } from '../members/premium';
+import { statusAt } from '../members/standing';
+import type { MemberSnapshot } from './steps/model';
+
+export interface SnapshotQuery {
+  userIds: string[];
+  /** The ids of the tickets that these members are about to start. */
+  ticketIds: string[];
+  termsVersion: string;
+  now: number;
+}
+
+type Snapshots = Map<string, MemberSnapshot>;
+
+/** The snapshot of an account that is gone, or never was. */
+export function blankSnapshot(id: string): MemberSnapshot {
+  return {
+    card: { id, nickname: '', avatarUrl: null, type: null, bio: '' },
+    gender: null,
+    barred: 'unauthorized',
+    termsCurrent: false,
+    premium: false,
+    timeZone: 'UTC',
+    quota: null,
+    blocked: new Set(),
+    met: new Map(),
+    rings: [],
+    usedTicketIds: new Set(),
+  };
+}
+
+const BARRED_BY_STATUS = {
+  active: null,
+  suspended: 'suspended',
+  banned: 'banned',
+  deleted: 'unauthorized',
+} as const;
+
+async function readAccounts(
+  db: Db,
+  snapshots: Snapshots,
+  { userIds, termsVersion, now }: SnapshotQuery,
+): Promise<void> {
+  const rows = await db
+    .selectFrom('users')
+    .leftJoin('profiles', 'profiles.userId', 'users.id')
+    .leftJoin('entitlements', 'entitlements.userId', 'users.id')
+    .leftJoin('genderSearches', 'genderSearches.userId', 'users.id')
+    .select(['users.id', 'status', 'suspendedUntil', 'termsVersion', 'users.timeZone'])
+    .select(['nickname', 'avatarId', 'type', 'bio', 'gender', 'premium', 'expiresAt'])
+    .select(['count', 'resetsAt', 'genderSearches.timeZone as quotaZone'])
+    .where('users.id', 'in', userIds)
+    .execute();
+  for (const row of rows) {
+    const { id, count, resetsAt, quotaZone } = row;
+    Object.assign(snapshots.get(id) as MemberSnapshot, {
+      card: toCard({ ...row, userId: id, nickname: row.nickname ?? '', bio: row.bio ?? '' }),
+      gender: row.gender,
+      barred: BARRED_BY_STATUS[statusAt(row, now)],
+      termsCurrent: row.termsVersion === termsVersion,
+      premium: isPremium(row, now),
+      timeZone: row.timeZone,
+      quota: count && resetsAt && quotaZone ? { count, resetsAt, timeZone: quotaZone } : null,
+    } satisfies Partial<MemberSnapshot>);
+  }
+}
+
+async function readBlocks(db: Db, snapshots: Snapshots, { userIds }: SnapshotQuery): Promise<void> {
+  const rows = await db
+    .selectFrom('blocks')
+    .select(['blockerId', 'blockedId'])
+    .where((is) => is.or([is('blockerId', 'in', userIds), is('blockedId', 'in', userIds)]))
+    .execute();
+  for (const { blockerId, blockedId } of rows) {
+    snapshots.get(blockerId)?.blocked.add(blockedId);
+    snapshots.get(blockedId)?.blocked.add(blockerId);
+  }
+}
+
+/** Adds a proposal of the last day to the snapshot of whichever of its members are being read. */
+export function noteProposal(
+  snapshotOf: (userId: string) => MemberSnapshot | undefined,
+  row: Pick<Tables['proposals'], 'userA' | 'userB' | 'ringId' | 'state' | 'createdAt'>,
+): void {
+  const { userA, userB, ringId, state, createdAt } = row;
+  if (ringId) {
+    const ring = { id: ringId, toId: userB, at: createdAt, answered: state === 'accepted' };
+    snapshotOf(userA)?.rings.push(ring);
+  } else {
+    snapshotOf(userA)?.met.set(userB, createdAt + REMATCH_MS);
+    snapshotOf(userB)?.met.set(userA, createdAt + REMATCH_MS);
+  }
+}
+
+async function readProposals(
+  db: Db,
+  snapshots: Snapshots,
+  { userIds, now }: SnapshotQuery,
+): Promise<void> {
+  const recent = db
+    .selectFrom('proposals')
+    .select(['userA', 'userB', 'ringId', 'state', 'createdAt'])
+    .where('createdAt', '>', now - REMATCH_MS);
+  const rows = await recent
+    .where('userA', 'in', userIds)
+    .union(recent.where('userB', 'in', userIds))
+    .orderBy('createdAt')
+    .execute();
+  for (const row of rows) noteProposal((id) => snapshots.get(id), row);
+}
+
+async function readUsedIds(
+  db: Db,
+  snapshots: Snapshots,
+  { userIds, ticketIds }: SnapshotQuery,
+): Promise<void> {
+  if (ticketIds.length === 0) return;
+  const rows = await db
+    .selectFrom('tickets')
+    .select(['userId', 'id'])
+    .where('userId', 'in', userIds)
+    .where('id', 'in', ticketIds)
+    .execute();
+  for (const { userId, id } of rows) snapshots.get(userId)?.usedTicketIds.add(id);
+}
+
+/** Reads a whole batch's members in four queries. */
+export async function readSnapshots(db: Db, query: SnapshotQuery): Promise<Snapshots> {
+  const all: Snapshots = new Map();
+  for (const userIds of inChunks(query.userIds)) {
+    const snapshots: Snapshots = new Map(userIds.map((id) => [id, blankSnapshot(id)]));
+    for (const read of [readAccounts, readBlocks, readProposals, readUsedIds]) {
+      await read(db, snapshots, { ...query, userIds });
+    }
+    for (const [id, snapshot] of snapshots) all.set(id, snapshot);
+  }
+  return all;
+}

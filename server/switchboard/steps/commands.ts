@@ -1,0 +1,77 @@
+import type {
+  ClientPayload,
+  EndReason,
+  ErrorBody,
+  IceSettings,
+  Origin,
+  Outlook,
+} from '@voicematch/protocol';
+
+/** One connected device. */
+export interface Connection {
+  deviceId: string;
+  socketId: string;
+  serverId: string;
+  /** When it connected. Of two sockets with one token, the later stays. */
+  since: number;
+  connectsEarly: boolean;
+  away: boolean;
+}
+
+interface Sender {
+  userId: string;
+  deviceId: string;
+}
+
+/** Each command's fields. All are plain JSON, and all are safe to send twice. */
+export interface CommandFields {
+  connect: { userId: string; connection: Connection };
+  disconnect: { userId: string; socketId: string };
+  /** Every socket of that server is gone, but for those named. */
+  serverLost: { serverId: string; except?: string[] };
+  presence: Sender & { away: boolean };
+  start: Sender & ClientPayload<'ticket.start'>;
+  cancel: Sender & ClientPayload<'ticket.cancel'>;
+  widen: Sender & ClientPayload<'ticket.widen'>;
+  outlook: Sender & ClientPayload<'ticket.outlook'>;
+  decide: Sender & ClientPayload<'proposal.decide'>;
+  ring: Sender & { id: string; toId: string; origin: Exclude<Origin, 'match'> };
+  signal: Sender & { signal: ClientPayload<'call.signal'> };
+  credentials: Sender & ClientPayload<'call.refresh'>;
+  mute: Sender & ClientPayload<'call.mute'>;
+  hangUp: Sender & ClientPayload<'call.hangup'>;
+  end: Sender;
+  /**
+   * Sent by `changeMembers`. The switchboard reads these members again, and ends whatever they may
+   * no longer do.
+   */
+  membersChanged: { userIds: string[] };
+  /** Ends the pair's preview or call, if they are in one, as reported. */
+  report: { userId: string; otherId: string };
+  whoIsOnline: { userIds: string[] };
+  census: object;
+  /** Does nothing but let deadlines pass. */
+  tick: object;
+}
+
+export type CommandKind = keyof CommandFields;
+export type Command<K extends CommandKind = CommandKind> = {
+  [Kind in K]: { kind: Kind } & CommandFields[Kind];
+}[K];
+
+interface Answers {
+  outlook: { outlook: Outlook };
+  credentials: { ice: IceSettings };
+  whoIsOnline: { online: string[] };
+  census: { online: number; waiting: number; previews: number; calls: number };
+}
+export type Answer<K extends CommandKind> = K extends keyof Answers ? Answers[K] : object;
+
+/** A command's answer, or its refusal. */
+export type Outcome = { answer: object } | { refused: ErrorBody };
+
+/** Something that happened, for other parts of the server to act on or count. */
+export type DomainEvent =
+  | { kind: 'presence'; userId: string; online: boolean }
+  | { kind: 'proposed'; waitedMs: number }
+  | { kind: 'callEnded'; reason: EndReason };

@@ -1,0 +1,95 @@
+import {
+  RECONNECT_MS,
+  TICKET_MS,
+  type Activity,
+  type CallView,
+  type ChannelView,
+  type IceSettings,
+  type IdleCause,
+  type ProposalView,
+} from '@voicematch/protocol';
+import { iceSettings } from '../../relay/credentials';
+import {
+  owns,
+  partnerOf,
+  type CallRecord,
+  type CallSession,
+  type Member,
+  type Participant,
+} from './model';
+import type { SwitchboardState } from './state';
+
+/** Whether the pair may go around the relay: only friends, once both have accepted, if allowed. */
+export function mayGoDirect({ rules }: SwitchboardState, session: CallSession): boolean {
+  return rules.directFriendCalls && session.origin === 'friend' && session.call !== null;
+}
+
+export function iceFor(state: SwitchboardState, { member, session }: Participant): IceSettings {
+  const who = { userId: member.id, channelName: session.id };
+  return iceSettings(state.rules.relay, who, state.now, mayGoDirect(state, session));
+}
+
+function channelView(state: SwitchboardState, participant: Participant): ChannelView {
+  const { session } = participant;
+  const { snapshot, ticket } = partnerOf(participant).member;
+  return {
+    channelName: session.id,
+    origin: session.origin,
+    // The type that was matched, also if they have retaken the quiz since.
+    partner: ticket ? { ...snapshot.card, type: ticket.type } : snapshot.card,
+    offerer: participant === session.participants[0],
+    ice: iceFor(state, participant),
+    connectEarly: session.connectEarly,
+  };
+}
+
+export function proposalView(state: SwitchboardState, participant: Participant): ProposalView {
+  const { id, origin, participants, expiresAt } = participant.session;
+  return {
+    ...channelView(state, participant),
+    proposalId: id,
+    expiresInMs: expiresAt - state.now,
+    role: origin === 'match' ? 'match' : participant === participants[0] ? 'caller' : 'callee',
+    saidCall: participant.decision === 'call',
+  };
+}
+
+function callView(state: SwitchboardState, participant: Participant, call: CallRecord): CallView {
+  const { muted, member } = partnerOf(participant);
+  return {
+    ...channelView(state, participant),
+    callId: participant.session.id,
+    elapsedMs: state.now - call.startedAt,
+    partnerMuted: muted,
+    partnerReturnsInMs:
+      member.droppedAt === null ? null : Math.max(0, member.droppedAt + RECONNECT_MS - state.now),
+  };
+}
+
+/** A member's activity, as one of their devices sees it. */
+export function activityView(
+  state: SwitchboardState,
+  member: Member | undefined,
+  deviceId: string,
+  cause?: IdleCause,
+): Activity {
+  if (member?.participant) {
+    const { participant } = member;
+    const { call } = participant.session;
+    if (!owns(member, deviceId)) return { state: call ? 'in_call' : 'previewing', elsewhere: true };
+    return call
+      ? { state: 'in_call', elsewhere: false, call: callView(state, participant, call) }
+      : {
+          state: 'previewing',
+          elsewhere: false,
+          proposal: proposalView(state, participant),
+          ticketId: member.ticket?.id,
+        };
+  }
+  if (!member?.ticket) return cause ? { state: 'idle', cause } : { state: 'idle' };
+  if (!owns(member, deviceId)) return { state: 'searching', elsewhere: true };
+  const { id, wants, expiresAt } = member.ticket;
+  const expiresInMs = expiresAt - state.now;
+  const ticket = { id, ...wants, expiresInMs, elapsedMs: TICKET_MS - expiresInMs };
+  return { state: 'searching', elsewhere: false, ticket };
+}
