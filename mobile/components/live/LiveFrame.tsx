@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { openMemberSheet, useLeaveAndBlock } from '../safety/MemberSheets';
+import { openMemberSheet } from '../safety/MemberSheets';
+import { useLeaveAndBlock } from '../safety/useLeaveAndBlock';
 import { Icon, Screen, Text, Touchable, type IconName } from '../ui';
 
 interface Props {
