@@ -7,9 +7,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { restoreSession } from './api/session';
 import { Gate } from './app/Gate';
-import { ToastHost } from './components/ui';
+import { ErrorBoundary, ToastHost } from './components/ui';
 import { columnWidth } from './constants';
 import { usePalette } from './hooks/usePalette';
+import { KeyboardProvider } from './platform/KeyboardAvoider';
 
 export function App(): ReactElement {
   const palette = usePalette();
@@ -18,13 +19,17 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.card }]}>
       <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <StatusBar style="auto" />
-          <View role="main" style={[styles.column, { backgroundColor: palette.screen }]}>
-            <Gate />
-            <ToastHost />
-          </View>
-        </QueryClientProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            <View role="main" style={[styles.column, { backgroundColor: palette.screen }]}>
+              <ErrorBoundary>
+                <Gate />
+              </ErrorBoundary>
+              <ToastHost />
+            </View>
+          </QueryClientProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

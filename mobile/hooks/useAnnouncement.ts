@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Speaks a message as it appears on iOS, which has no live regions. Pair it with `aria-live`. */
+/**
+ * Has VoiceOver or TalkBack speak a message as it appears. Pair it with `aria-live`, which serves
+ * only browsers: iOS has no live regions, and on Android React Native drops the attribute from a
+ * `Text` and flattens away a `View` that has nothing else.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

@@ -2,12 +2,14 @@ import { SECOND } from '@voicematch/protocol';
 import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
+import { callPalettes } from '../constants/colors';
 
 const NOTIFICATION = {
   taskName: 'call',
   taskTitle: 'Voice Match call',
   taskDesc: 'Tap to return to your call.',
-  taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+  taskIcon: { name: 'notification_icon', type: 'drawable' },
+  color: callPalettes.light.screen,
 };
 const START_MS = 5 * SECOND;
 

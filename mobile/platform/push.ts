@@ -13,6 +13,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** One of the files in assets/sounds. */
+const RING_SOUND = 'ring.wav';
+
 /** On Android the channel decides the sound, and the prompt appears only once one exists. */
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -21,8 +24,15 @@ async function createChannels(): Promise<void> {
     name: 'Messages and friend requests',
     importance,
   });
+  await Notifications.setNotificationChannelAsync('rings', {
+    name: 'Incoming calls',
+    importance,
+    sound: RING_SOUND,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
+    enableVibrate: true,
+  });
   await Notifications.setNotificationChannelAsync('silent', {
-    name: 'Calls, and alerts during a call',
+    name: 'Alerts during a search or a call',
     importance,
     sound: null,
   });
@@ -51,10 +61,12 @@ export const push: PushService = {
     return () => subscription.remove();
   },
   async show({ topic, title, body, silent }) {
+    // The app itself can't ring from the background, so there a ring is never silent.
+    const ring = topic === 'ring';
     await Notifications.scheduleNotificationAsync({
       identifier: topic,
-      content: { title, body, sound: !silent },
-      trigger: { channelId: silent ? 'silent' : 'audible' },
+      content: { title, body, sound: ring ? RING_SOUND : !silent },
+      trigger: { channelId: ring ? 'rings' : silent ? 'silent' : 'audible' },
     });
   },
   dismiss: (topic) =>

@@ -1,11 +1,9 @@
-// Writes the phones' sound files from constants/tones.ts. It needs SoX, with MP3 support.
+// Writes the phones' sound files from constants/tunes.ts. It needs SoX, with MP3 support.
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { CHIME, NOTE_SECONDS, RINGBACK, type Tune } from '../constants/tones.ts';
+import { CHIME, FADE_TO, NOTE_SECONDS, RINGBACK, type Tune } from '../constants/tunes.ts';
 
 const RATE = 16_000;
-/** A note ends at this share of its first loudness. */
-const FADE_TO = 0.005;
 
 function samplesOf({ notes, volume, roundSeconds }: Tune, rounds: number): Float32Array {
   return Float32Array.from({ length: RATE * roundSeconds * rounds }, (_, index) =>

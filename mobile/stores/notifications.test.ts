@@ -92,7 +92,7 @@ test('a ring is announced once, only in the background, and until it ends', asyn
   AppState.currentState = 'background';
   useActivity.setState({ activity: ringing });
   useActivity.setState({ activity: { ...ringing } });
-  expect(await shown()).toMatchObject([{ identifier: 'ring', content: { sound: false } }]);
+  expect(await shown()).toMatchObject([{ identifier: 'ring', content: { sound: 'ring.wav' } }]);
   useActivity.setState({ activity: { state: 'idle' } });
   await settled();
   expect(system.dismissNotificationAsync.mock.calls).toEqual([['ring']]);

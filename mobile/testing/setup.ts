@@ -8,6 +8,9 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
@@ -37,6 +40,7 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
@@ -58,6 +62,12 @@ jest.mock('react-native-incall-manager', () => ({
   abandonAudioFocus: jest.fn(),
   startRingtone: jest.fn(),
   stopRingtone: jest.fn(),
+  startRingback: jest.fn(),
+  stopRingback: jest.fn(),
+  startProximitySensor: jest.fn(),
+  stopProximitySensor: jest.fn(),
+  chooseAudioRoute: async () => ({}),
+  getIsWiredHeadsetPluggedIn: async () => ({ isWiredHeadsetPluggedIn: false }),
 }));
 jest.mock('react-native-background-actions', () => ({
   start: jest.fn(async (task: () => void) => void task()),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Navigation, Stack, stackOptions } from '../../components/Navigation';
+import { guardScreen } from '../../components/ui';
 import { ChangePassword } from '../account/ChangePassword';
 import { DeleteAccount } from '../account/DeleteAccount';
 import { NewTerms, TermsReminder } from '../account/NewTerms';
@@ -23,7 +24,7 @@ export function MemberNavigator(): ReactElement {
   return (
     <Navigation>
       <LiveShell>
-        <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Navigator screenOptions={stackOptions} screenLayout={guardScreen}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
 
           {/* Profile and quiz */}

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInbox } from '../../api/friends';
 import { AdBanner } from '../../components/billing/AdBanner';
-import { Icon } from '../../components/ui';
+import { guardScreen, Icon } from '../../components/ui';
 import { space, typeScale } from '../../constants';
 import type { TabRoutes } from '../../constants/routes';
 import { usePalette } from '../../hooks/usePalette';
@@ -43,6 +43,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
       screenListeners={{ tabPress: haptics.tick }}
       screenOptions={({ route }) => ({
         title: route.name,

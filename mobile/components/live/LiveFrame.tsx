@@ -2,7 +2,6 @@ import type { Card } from '@voicematch/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../constants';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { openMemberSheet } from '../safety/MemberSheets';
 import { useLeaveAndBlock } from '../safety/useLeaveAndBlock';
 import { Icon, Screen, Text, Touchable, type IconName } from '../ui';
@@ -48,7 +47,6 @@ export function LiveFrame({
 }: Props): ReactElement {
   const gap = useWindowDimensions().height < 700 ? space.sm : space.xl;
   const leaveAndBlock = useLeaveAndBlock();
-  useAnnouncement(status);
   const header = (
     <View style={styles.header}>
       {subject && (

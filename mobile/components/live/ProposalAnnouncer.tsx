@@ -1,6 +1,6 @@
 import { isOwn, type Activity } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActivity } from '../../stores/activity';
 import { Text } from '../ui';
@@ -18,7 +18,8 @@ export function ProposalAnnouncer(): ReactElement {
   const arrival = useActivity(({ activity }) => describeProposal(activity));
   useAnnouncement(arrival);
   return (
-    <View aria-live="assertive" style={styles.unseen}>
+    // Android would keep this clipped view's live region, and say everything twice.
+    <View aria-live={Platform.OS === 'web' ? 'assertive' : undefined} style={styles.unseen}>
       {arrival ? <Text>{arrival}</Text> : null}
     </View>
   );

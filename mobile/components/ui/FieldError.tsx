@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from './Text';
 
 /** The error under a control; draws nothing without a message. */
@@ -8,7 +7,6 @@ export function FieldError({
 }: {
   message: string | null | undefined;
 }): ReactElement | null {
-  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="small" tone="danger">

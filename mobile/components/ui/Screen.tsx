@@ -1,8 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
+import { HeaderShownContext } from '@react-navigation/elements';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
   Platform,
   ScrollView,
   StyleSheet,
@@ -14,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { ScrollerContext, useScroller, ViewportHeight } from '../../hooks/useScrollIntoView';
+import { KeyboardAvoider } from '../../platform/KeyboardAvoider';
 
 interface Props {
   children: ReactNode;
@@ -35,7 +35,6 @@ export function Screen({
   contentStyle,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const headerHeight = use(HeaderHeightContext) ?? 0;
   const underHeader = use(HeaderShownContext);
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const [scrollIntoView, scrollProps] = useScroller();
@@ -48,11 +47,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, frame]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={underHeader ? headerHeight : 0}
-        style={styles.fill}
-      >
+      <KeyboardAvoider style={styles.fill}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {scroll ? (
           <ScrollView
@@ -71,7 +66,7 @@ export function Screen({
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }

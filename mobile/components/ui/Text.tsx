@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typeScale, type Tone } from '../../constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 
 interface Props extends TextProps {
@@ -10,6 +11,7 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+/** With `aria-live`, its words are spoken on phones too. They must then be plain strings. */
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -19,6 +21,7 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const color = usePalette()[tone];
+  useAnnouncement(rest['aria-live'] && Children.toArray(rest.children).join(''));
   return (
     <NativeText
       style={[

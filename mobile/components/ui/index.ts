@@ -9,6 +9,7 @@ export * from './Choices';
 export * from './ConfirmSheet';
 export * from './Overlay';
 export * from './DiscardGuard';
+export * from './ErrorBoundary';
 export * from './FieldError';
 export * from './Icon';
 export * from './IconButton';

@@ -5,11 +5,11 @@ import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
 import { ProposalAnnouncer } from '../../../components/live/ProposalAnnouncer';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { MemberSheets } from '../../../components/safety/MemberSheets';
-import { Overlay, CallTheme } from '../../../components/ui';
+import { CallTheme, ErrorBoundary, Overlay } from '../../../components/ui';
 import { useAlerts } from '../../../hooks/useAlerts';
 import { useServerConnection } from '../../../hooks/useServerConnection';
 import { useServerEvents } from '../../../hooks/useServerEvents';
-import { dismissCause, dismissLastCall } from '../../../stores/actions';
+import { dismissCause, dismissLastCall, hangUp } from '../../../stores/actions';
 import { selectShown, useActivity } from '../../../stores/activity';
 import { showToast } from '../../../stores/toast';
 import { Call } from './Call';
@@ -46,6 +46,9 @@ export function LiveShell({ children }: { children: ReactNode }): ReactElement {
     lastCall && <Summary call={lastCall} />
   );
   const covering = liveScreen ? 'live' : lastCall && 'summary';
+  const exit = liveScreen
+    ? { label: activity.state === 'in_call' ? 'Hang up' : 'Cancel', onPress: hangUp }
+    : { label: 'Close', onPress: dismissLastCall };
   const unavailable = activity.state === 'idle' && activity.cause === 'unavailable';
 
   useEffect(() => {
@@ -66,12 +69,25 @@ export function LiveShell({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      <Overlay by={cover}>
-        <OfflineBanner>{children}</OfflineBanner>
+      {/* A fault that got past these boundaries would unmount this shell, and so end the call. */}
+      <Overlay
+        by={
+          cover && (
+            <ErrorBoundary resetKey={activity.state} exit={exit}>
+              {cover}
+            </ErrorBoundary>
+          )
+        }
+      >
+        <ErrorBoundary>
+          <OfflineBanner>{children}</OfflineBanner>
+        </ErrorBoundary>
       </Overlay>
-      <ProposalAnnouncer />
-      <MemberSheets />
-      <MicrophoneSheet />
+      <ErrorBoundary resetKey={activity} fallback={null}>
+        <ProposalAnnouncer />
+        <MemberSheets />
+        <MicrophoneSheet />
+      </ErrorBoundary>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { PROPOSAL_MS, RING_MS, type ProposalView } from '@voicematch/protocol';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useConnection } from '../../../api/connection';
 import { useOwnProfile } from '../../../api/me';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
@@ -11,15 +11,12 @@ import { Identity } from '../../../components/profile/Identity';
 import { Avatar, Card, ErrorNotice, Text } from '../../../components/ui';
 import { space } from '../../../constants';
 import { useNow } from '../../../hooks/useNow';
+import { useRinging } from '../../../hooks/useRinging';
 import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useTapGuard } from '../../../hooks/useTapGuard';
-import { startChime, stopChime } from '../../../platform/chime';
-import { haptics } from '../../../platform/haptics';
 import { decide } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
 import { secondsUntil } from '../../../utils/stopwatch';
-
-const MATCH_CHIME_MS = 1500;
 
 const words = {
   match: { status: 'Someone to talk to', no: 'Skip', yes: 'Call' },
@@ -42,21 +39,8 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
   const online = useConnection((connection) => connection.online);
   const yes = useMutation({ mutationFn: () => decide('call') });
 
-  useEffect(() => {
-    if (role === 'caller' || saidCall) return;
-    haptics.arrival();
-    startChime();
-    const timer = setTimeout(stopChime, role === 'match' ? MATCH_CHIME_MS : RING_MS);
-    return () => {
-      clearTimeout(timer);
-      stopChime();
-    };
-  }, [role, saidCall]);
-
-  function accept(): void {
-    stopChime();
-    yes.mutate();
-  }
+  const arrival = role === 'match' ? 'found' : 'incoming';
+  useRinging(saidCall || role === 'caller' ? 'outgoing' : yes.isIdle ? arrival : null);
 
   const firstLine = partner.bio.split('\n')[0];
 
@@ -89,7 +73,7 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
                 kind="accept"
                 label={words[role].yes}
                 disabled={tapsBlocked || saidCall || yes.isPending || !online}
-                onPress={accept}
+                onPress={() => yes.mutate()}
               />
             )}
           </ControlRow>

@@ -1,3 +1,6 @@
+/** What a preview sounds like: a match is `found`, or a call is `incoming` or `outgoing`. */
+export type Ringing = 'found' | 'incoming' | 'outgoing';
+
 /** A sound that repeats: bell-like notes, then silence until the round is over. */
 export interface Tune {
   /** Each note's pitch in hertz, and when it is struck, in seconds. */
@@ -7,8 +10,9 @@ export interface Tune {
   roundSeconds: number;
 }
 
-/** How long a note takes to die away. */
+/** A note lasts this long, and fades to this share of its first loudness. */
 export const NOTE_SECONDS = 0.5;
+export const FADE_TO = 0.005;
 
 /** Someone has been found, or is calling. */
 export const CHIME: Tune = {
