@@ -16,6 +16,7 @@ const postgres = {
 
 export default defineConfig({
   test: {
+    globalSetup: 'scripts/bundleForTests.ts',
     projects: [
       { test: { ...patience, name: 'sqlite', include: ['{protocol,server}/**/*.test.ts'] } },
       ...(process.env.TEST_POSTGRES_URL ? [{ test: { ...patience, ...postgres } }] : []),

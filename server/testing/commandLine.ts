@@ -2,24 +2,21 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Environment } from '../config/settingsSchema';
 import manifest from '../../package.json' with { type: 'json' };
+import type { Environment } from '../config/settingsSchema';
 
 export const builtCommand = join(import.meta.dirname, '../..', manifest.bin.voicematch);
 
-const fromSource = [
-  process.execPath,
-  `--import=${import.meta.resolve('tsx')}`,
-  join(import.meta.dirname, '../cli/main.ts'),
-];
+/** Bundled afresh for each run of Vitest, apart from the build that other checks may be using. */
+export const commandUnderTest = join(import.meta.dirname, '../../dist/under-test/voicematch.js');
 
-/** The shipped command. It starts faster than the source, but has to be built first. */
+/** The shipped command. It has to be built first. */
 export const built = [process.execPath, builtCommand];
 
 export interface CommandOptions {
   /** The whole of its settings: none are inherited. Ports are free ones unless they are given. */
   env: Environment;
-  /** What stands for `voicematch`. By default, the source. */
+  /** What stands for `voicematch`. By default, `commandUnderTest`. */
   program?: string[];
 }
 
@@ -37,7 +34,7 @@ export interface ServerProcess {
 
 function launch(
   args: string[],
-  { env, program = fromSource }: CommandOptions,
+  { env, program = [process.execPath, commandUnderTest] }: CommandOptions,
 ): [ChildProcess, Promise<Outcome>] {
   const [file = '', ...first] = program;
   const child = spawn(file, [...first, ...args], {
