@@ -76,9 +76,7 @@ test('the queue flags old reports, and a verdict that comes second says so', asy
   const reporter = await server.member();
   const target = await server.member({ nickname: 'Wolfgang Maximiliano', bio: 'Year 10, bored' });
   const photo = sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } });
-  await target.request('PUT /me/avatar', {
-    image: (await photo.png().toBuffer()).toString('base64'),
-  });
+  await target.request('PUT /me/avatar', await photo.png().toBuffer());
   const { db } = server.context;
   await db.updateTable('users').set({ refusedBefore: 1 }).where('id', '=', target.id).execute();
   const postId = await write(target, OFFER);

@@ -22,7 +22,7 @@ await register(server, await signIn(server, 'too-young'), {
 });
 
 const photo = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } }).png();
-await ada.request('PUT /me/avatar', { image: (await photo.toBuffer()).toString('base64') });
+await ada.request('PUT /me/avatar', await photo.toBuffer());
 await ben.request('POST /me/entitlement/test');
 
 const first = await server.connect({ token: ada.token });

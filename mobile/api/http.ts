@@ -47,9 +47,10 @@ async function fetchText(
   token?: string,
 ): Promise<{ ok: boolean; text: string }> {
   const [method, path] = route.split(' ') as [string, string];
-  const body = input.body === undefined ? undefined : JSON.stringify(input.body);
+  const file = input.body instanceof Uint8Array ? (input.body as Uint8Array<ArrayBuffer>) : null;
+  const body = file ?? (input.body === undefined ? undefined : JSON.stringify(input.body));
   const headers: Record<string, string> = {};
-  if (body) headers['content-type'] = 'application/json';
+  if (body) headers['content-type'] = file ? 'application/octet-stream' : 'application/json';
   if (token) headers.authorization = `Bearer ${token}`;
 
   const abort = new AbortController();

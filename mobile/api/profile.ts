@@ -16,8 +16,9 @@ export function useSaveProfile(): UseMutationResult<void, ApiError, ProfileChang
     mutationFn: async ({ draft, avatar }: ProfileChange) => {
       let profile = await request('PUT /me/profile', { body: draft });
       if (avatar) {
-        const image = avatar.slice(avatar.indexOf(',') + 1);
-        profile = await request('PUT /me/avatar', { body: { image } });
+        const bytes = atob(avatar.slice(avatar.indexOf(',') + 1));
+        const body = Uint8Array.from(bytes, (byte) => byte.charCodeAt(0));
+        profile = await request('PUT /me/avatar', { body });
       }
       if (avatar === null) profile = await request('DELETE /me/avatar');
       await updateMe((me) => ({ ...me, profile }));

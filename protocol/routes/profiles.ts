@@ -16,9 +16,6 @@ export const profileDraftSchema = z.object({
 export const AVATAR_TOO_LARGE = 'That photo is over 5 MB. Choose a smaller one.';
 export const AVATAR_WRONG_KIND = 'Choose a JPEG or PNG photo.';
 
-/** The length of the largest avatar file once it is written in base64. */
-export const AVATAR_BASE64_LENGTH = Math.ceil(AVATAR_BYTES / 3) * 4;
-
 export const profileRoutes = {
   'PUT /me/profile': {
     summary: "Set the member's profile",
@@ -26,8 +23,18 @@ export const profileRoutes = {
     reply: profileSchema,
   },
   'PUT /me/avatar': {
-    summary: 'Replace the avatar with a JPEG or PNG file, given in base64',
-    body: z.object({ image: z.string(AVATAR_WRONG_KIND) }),
+    summary: 'Replace the avatar with a JPEG or PNG file, sent as the body',
+    body: z
+      .custom<Uint8Array<ArrayBuffer>>(
+        (body) => body instanceof Uint8Array,
+        'Send the photo itself as the body.',
+      )
+      .meta({ type: 'string', format: 'binary' }),
+    file: {
+      types: ['image/jpeg', 'image/png', 'application/octet-stream'],
+      maxBytes: AVATAR_BYTES,
+      tooLarge: AVATAR_TOO_LARGE,
+    },
     reply: profileSchema,
   },
   'DELETE /me/avatar': { summary: 'Remove the avatar', reply: profileSchema },

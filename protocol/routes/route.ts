@@ -18,6 +18,8 @@ export interface RouteSpec {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Set where the body is a file's own bytes rather than JSON. */
+  file?: { types: readonly string[]; maxBytes: number; tooLarge: string };
   /** Fields that it doesn't name are never sent. Without it, success is an empty 204. */
   reply?: z.ZodType;
 }

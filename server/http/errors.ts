@@ -6,7 +6,7 @@ import { Refusal } from '../utils/refusal';
 function bodyFor(error: FastifyError, request: FastifyRequest): ErrorBody {
   if (error instanceof Refusal) return error.body;
   const status = error.statusCode ?? 500;
-  if (status === 413) return new Refusal('too_large').body;
+  if (status === 413) return new Refusal('too_large', request.routeOptions.config.tooLarge).body;
   if (status < 500) return new Refusal('invalid', error.message).body;
   return toErrorBody(error, request.log);
 }

@@ -23,21 +23,26 @@ type RouteResult<R extends Route> = Promise<
 export type AddRoute = <R extends Route>(
   route: R,
   handle: (request: RouteRequest<R>) => RouteResult<R>,
+  /** Runs before the body is read, so that a refusal costs no memory. */
+  beforeBody?: (caller: Caller) => Promise<void>,
 ) => void;
 
 export function routeAdder(http: FastifyInstance): AddRoute {
-  return (route, handle) => {
+  return (route, handle, beforeBody) => {
     const [method = '', url = ''] = route.split(' ');
-    const { summary, access, params, query, body, reply }: RouteSpec = routes[route];
+    const { summary, access, params, query, body, file, reply }: RouteSpec = routes[route];
     http.route({
       method,
       url,
-      config: { access },
+      config: { access, tooLarge: file?.tooLarge },
+      bodyLimit: file?.maxBytes,
+      onRequest: beforeBody && (({ caller }) => beforeBody(caller)),
       schema: {
         summary,
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
+        ...(file && { consumes: file.types }),
         ...(reply && { response: { 200: reply } }),
       },
       async handler(request, response) {

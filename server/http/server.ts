@@ -6,13 +6,15 @@ import type { BaseContext } from '../baseContext';
 import { requireAccess } from '../members/access';
 import { findCaller, type Caller } from '../members/sessions';
 import { checked } from '../utils/errors';
+import { readBodies } from './bodies';
 import { drainOnClose } from './drain';
 import { sendError } from './errors';
-import { readJsonBodies } from './jsonBodies';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** What to say of a body past the route's limit. */
+    tooLarge?: string;
   }
   interface FastifyRequest {
     /** Unset on public routes. */
@@ -52,7 +54,7 @@ export function createHttp({
     });
   }
 
-  readJsonBodies(http);
+  readBodies(http);
   return http;
 }
 

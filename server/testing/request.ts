@@ -16,13 +16,15 @@ export async function requestAt(
   { token, body }: Sent = {},
 ): Promise<Reply> {
   const [method, path] = route.split(' ');
+  const isFile = body instanceof Uint8Array;
+  const type = isFile ? 'application/octet-stream' : 'application/json';
   const response = await fetch(url + path, {
     method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...(body !== undefined && { 'content-type': type }),
     },
-    body: JSON.stringify(body),
+    body: isFile ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
   });
   const isJson = response.headers.get('content-type')?.includes('json');
   const { status, headers } = response;

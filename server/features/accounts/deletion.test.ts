@@ -42,7 +42,7 @@ test.skipIf(onPostgres)(
       const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background } })
         .png()
         .toBuffer();
-      await leaver.request('PUT /me/avatar', { image: photo.toString('base64') });
+      await leaver.request('PUT /me/avatar', photo);
       return (await db.selectFrom('avatars').selectAll().executeTakeFirst()).image;
     };
     const reportedAvatar = await setAvatar('teal');

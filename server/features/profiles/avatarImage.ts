@@ -1,27 +1,37 @@
-import {
-  AVATAR_BYTES,
-  AVATAR_PIXELS,
-  AVATAR_TOO_LARGE,
-  AVATAR_WRONG_KIND,
-} from '@voicematch/protocol';
+import { AVATAR_PIXELS, AVATAR_WRONG_KIND } from '@voicematch/protocol';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../../utils/refusal';
 
 const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
 
 /** A small file can unpack to gigabytes. */
 const MAX_MEGAPIXELS = 50;
+const MAX_DECODING_BYTES = 128 * 1024 * 1024;
+/** About how many rows libvips holds while it shrinks a photo that it can read from top to bottom. */
+const ROWS_HELD = 1700;
+
+/** An interlaced PNG or a progressive JPEG is held whole, the JPEG at two bytes a sample. */
+function decodingBytes({
+  format,
+  width,
+  height,
+  channels,
+  depth,
+  isProgressive,
+}: Metadata): number {
+  const sampleBytes = depth === 'ushort' || (isProgressive && format === 'jpeg') ? 2 : 1;
+  return width * channels * sampleBytes * (isProgressive ? height : Math.min(height, ROWS_HELD));
+}
 
 /** One at a time, so that a burst of uploads leaves a core for matching. */
 const decoding = pLimit(1);
 
 /** An upload as it is stored: upright, square, and without the camera's metadata. */
-export async function toAvatarImage(file: Buffer): Promise<Buffer> {
+export async function toAvatarImage(file: Uint8Array): Promise<Buffer> {
   const field = { field: 'image' };
-  if (file.length > AVATAR_BYTES) throw new Refusal('too_large', AVATAR_TOO_LARGE, field);
   // Checked here so that none of sharp's other decoders ever sees an upload.
-  if (!SIGNATURES.some((start) => file.subarray(0, start.length).equals(start))) {
+  if (!SIGNATURES.some((start) => start.equals(file.subarray(0, start.length)))) {
     throw new Refusal('invalid', AVATAR_WRONG_KIND, field);
   }
   const damaged = (): never => {
@@ -29,9 +39,16 @@ export async function toAvatarImage(file: Buffer): Promise<Buffer> {
   };
 
   const photo = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { width, height } = await photo.metadata().catch(damaged);
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
+  const metadata = await photo.metadata().catch(damaged);
+  if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal('too_large', `That photo is over ${MAX_MEGAPIXELS} megapixels.`, field);
+  }
+  if (decodingBytes(metadata) > MAX_DECODING_BYTES) {
+    throw new Refusal(
+      'too_large',
+      'That photo is too large to open. Choose a smaller copy.',
+      field,
+    );
   }
   photo.resize(AVATAR_PIXELS, AVATAR_PIXELS).flatten({ background: 'white' }).jpeg({ quality: 82 });
   return decoding(() => photo.toBuffer()).catch(damaged);

@@ -1,4 +1,4 @@
-import { AVATAR_BASE64_LENGTH, HOUR, routes, type Profile } from '@voicematch/protocol';
+import { HOUR, routes, type Profile } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/tables';
 import { requireAccount } from '../../members/accounts';
@@ -49,16 +49,11 @@ export const profilesFeature: Feature = ({ route, http, onDeletion }, context) =
     );
   });
 
-  http.addHook('onRoute', (added) => {
-    // The margin is for base64 that comes wrapped in lines.
-    if (added.method === 'PUT' && added.url === '/me/avatar') {
-      added.bodyLimit = Math.ceil(AVATAR_BASE64_LENGTH * 1.1);
-    }
-  });
-  route('PUT /me/avatar', async ({ caller: { userId }, body }) => {
-    await uploads.take(userId);
-    return replaceAvatar(userId, await toAvatarImage(Buffer.from(body.image, 'base64')));
-  });
+  route(
+    'PUT /me/avatar',
+    async ({ caller, body }) => replaceAvatar(caller.userId, await toAvatarImage(body)),
+    ({ userId }) => uploads.take(userId),
+  );
 
   route('DELETE /me/avatar', ({ caller }) => replaceAvatar(caller.userId, null));
 

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { changeAccount } from '../../members/accounts';
 import { serverForTest } from '../../testing/serverForTest';
 
+const TOO_LARGE_TO_OPEN = 'That photo is too large to open. Choose a smaller copy.';
 const draft = { nickname: 'Robin', gender: 'female', bio: '' };
 const plain = (width: number, height: number, background = 'red') =>
   sharp({ create: { width, height, channels: 4, background } });
@@ -15,7 +16,7 @@ async function setUp() {
     server,
     member,
     save: (change: object) => member.request('PUT /me/profile', { ...draft, ...change }),
-    upload: (file: Buffer) => member.request('PUT /me/avatar', { image: file.toString('base64') }),
+    upload: (file: Buffer) => member.request('PUT /me/avatar', file),
     download: async (path: string) => sharp(await (await fetch(server.url + path)).bytes()),
   };
 }
@@ -141,6 +142,14 @@ describe('an avatar', () => {
       [Buffer.alloc(0), AVATAR_WRONG_KIND],
       [jpeg.subarray(0, jpeg.length / 2), 'That photo is damaged. Choose another.'],
       [await plain(7100, 7100).png().toBuffer(), 'That photo is over 50 megapixels.'],
+      [
+        await plain(4200, 4200)
+          .toColourspace('rgb16')
+          .png({ progressive: true, compressionLevel: 1 })
+          .toBuffer(),
+        TOO_LARGE_TO_OPEN,
+      ],
+      [await plain(400_000, 100).png({ compressionLevel: 1 }).toBuffer(), TOO_LARGE_TO_OPEN],
     ] as const;
     for (const [file, message] of refused) expect((await upload(file)).body.message).toBe(message);
     expect((await save({})).body.avatarUrl).toBe(avatarUrl);
