@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { restoreSession } from './api/session';
 import { Gate } from './app/Gate';
-import { ErrorBoundary, ToastHost } from './components/ui';
+import { ErrorBoundary, TapShield, ToastHost } from './components/ui';
 import { columnWidth } from './constants';
 import { usePalette } from './hooks/usePalette';
 import { KeyboardProvider } from './platform/KeyboardAvoider';
@@ -27,6 +27,7 @@ export function App(): ReactElement {
                 <Gate />
               </ErrorBoundary>
               <ToastHost />
+              <TapShield />
             </View>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -43,6 +43,8 @@ function violations(page: Page, runOnly: string[]): Promise<string[]> {
 
 /** Checks what is on screen against WCAG 2.2 AA, in light and dark. */
 export async function expectAccessible(page: Page): Promise<void> {
+  // axe gives no verdict on the contrast of text that something lies over.
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${AXE_SOURCE};0`);
   for (const scheme of SCHEMES) {
     await showIn(page, scheme);

@@ -14,6 +14,7 @@ import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { ScrollerContext, useScroller, ViewportHeight } from '../../hooks/useScrollIntoView';
 import { KeyboardAvoider } from '../../platform/KeyboardAvoider';
+import { useTapShield } from './TapShield';
 
 interface Props {
   children: ReactNode;
@@ -34,6 +35,7 @@ export function Screen({
   scroll = true,
   contentStyle,
 }: Props): ReactElement {
+  useTapShield();
   const insets = useSafeAreaInsets();
   const underHeader = use(HeaderShownContext);
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;

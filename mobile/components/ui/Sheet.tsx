@@ -8,6 +8,7 @@ import { columnWidth, radius, space } from '../../constants';
 import { InCallTheme, usePalette } from '../../hooks/usePalette';
 import { ScrollerContext } from '../../hooks/useScrollIntoView';
 import { IconButton } from './IconButton';
+import { TapShield, useTapShield } from './TapShield';
 import { Text } from './Text';
 
 export const InSheet = createContext(false);
@@ -50,6 +51,7 @@ export function Sheet({ visible, ...props }: Props): ReactElement | null {
 }
 
 function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactElement {
+  useTapShield();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const outside = (
@@ -92,6 +94,7 @@ function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactEleme
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -22,6 +22,7 @@ export * from './Screen';
 export * from './Sheet';
 export * from './CallTheme';
 export * from './States';
+export * from './TapShield';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';
