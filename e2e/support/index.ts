@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 export * from './audio';
 export * from './fixtures';
-export * from './looks';
+export * from './screenChecks';
 export * from './steps';
 export * from './matching';
