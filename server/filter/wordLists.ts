@@ -1,118 +1,55 @@
-// Offensive terms that the obscenity package's English set lacks, and ordinary words that it refuses.
-// Each is a regular expression over one lower-case word, or over words with a space between them.
+// What the filter refuses beyond the English set of the obscenity package. Each entry is a regular
+// expression over one lower-case word, or over words with a space between them.
 
-/** Refused anywhere in a word. No ordinary word holds these. */
-export const STEMS = [
-  '(f|ph)[uv]+[ck]*(ck|kk|cc|k(er|in|ed|a))(?!i[ao])',
-  'fcuk',
-  'f[*]+c?k',
-  'c[*]+nt',
-  'sh[*]+t',
-  'b[*]+tch',
-  'm[ou](th|dd?|t)(er|a|uh)(f|ph)[uao]?[ckq]',
-  'dip?shit',
-  'god+am+(n|it)',
-  'jizz',
-  'nutsack',
-  'jackoff',
-  'jailbait',
-  'c(o|aw)c?k(suc|suk|head|face|lick|munch|boy|smok)',
-  'cok?suc',
-  'dic?k(head|wad|face|suck)',
-  'k?nob(head|joc?k|gob)',
-  'cum(ball|dump|shot|slut|stain|guzzl|bucket)',
-  'peckerhead',
-  'carpetmunch',
-  'muff?div',
-  'fudgepack',
-  'butthole',
-  'jig+(a|er)bo',
-  'wetback',
-  'towelhead',
-  'raghead',
-  'dothead',
-  'slanteye',
-  'zipperhead',
-  'tarbab',
-  'porchmonk',
-  'cameljock',
-  'shemale',
-  'lad[yi]boy',
-  'gaytard',
-  'fucktard',
-  'phag+[oi]t',
-  'pedobear',
-  'mongoloid',
-];
+const list = (patterns: string): string[] => patterns.trim().split(/\s+/);
 
-/** Refused as whole words, also with an ending such as -s or -ing. */
-export const WORDS = [
-  '(f|ph)[uv]+(c|k|q|x|cx|gg(?=in))',
-  'dafuq',
-  'fook',
-  'mofo',
-  'mfer',
-  'mfs',
-  'mfing',
-  'stfu',
-  'gtfo',
-  'kys',
-  'nig+(ah?|uh|az|let|nog|ress|re)',
-  'n[ie](gg|kk|ckk)(a|ah|er|uh)',
-  '[hwj]igga',
-  'wigger',
-  'coon(ie|y)?',
-  'dark(y|ie)',
-  'sambo',
-  'pickaninny',
-  'beaner',
-  'spic(?!e|ing)[k]?',
-  'spix',
-  'wop',
-  'dago',
-  'paki',
-  'jap(?!e|ing)',
-  'gook',
-  'chinaman',
-  'coolie',
-  'injun',
-  'squaw',
-  'honk(ey|ie)',
-  'kyke',
-  'heeb',
-  'yid',
-  'hymie',
-  'gyppo',
-  'pikey',
-  'kaffir',
-  'wog',
-  'kkk',
-  'homos',
-  'lezb?o',
-  'lesbo',
-  'poofter',
-  'fagg?(ot|it)',
-  'mong(?!er)',
-  'tard',
-  'skank[yz]?',
-  'hoebag',
-  'whoar',
-  'thot',
-  'punan[iy]',
-  'poon(tang)?',
-  'cooter',
-  'clit',
-  'schlong',
-  'milf',
-  'bukkake',
-  'rimjob',
-  'nudes',
-  'p(a?)edo[z]?',
-];
+/** Refused anywhere in a word, so each must be one that names and other languages don't hold. */
+export const STEMS = list(`
+  f+[uvx]+c+k(?!i[ao]) ph[uv]+c?k(?=k|in|ed|er|sh) phuck (f|ph)[uv]cc(?!i[ao]|[aeo]l) fcuk fcc?k
+  (?<=.)fuk(k(?!i)|er|ah|$) ^fuk(k?(wit|head|bo)|k(?!i)) f[*]+c?k c[*]+nt sh[*]+t b[*]+tch
+  m[ou]?(th|dd?|t)(er|a|uh|r)?(f|ph)[uaoe]?(ck|cc|kk|ker|q)
+  b+i+t+c+h(?!ute) ^shit+[bcdfhlmp] shit+(head|hole|face|show|storm|stain|ass)
+  pussy(?!cat|foot|willow) ^penis(?!t) ^vagina rapefugee
+  as+hole arsehole ass(wipe|clown|munch|lick) whore(s?$|house|monger)
+  ^nigg(a(?!rd)|er|u|[sz]?$) (?<![aeo]n|s|[aeo]nn)nigg(er|a[hsz]?$) fagg[oi]t phag+[oi]t
+  god+am+(n|it) ^jizz nutsack jackoff jerkoff jailbait blowjob handjob dildo cunnilingus
+  m[au]st[eu]rbat eja[ck]ulat[eio] fellat(io|or) ana?lingus buttplug analplug pornhub pornstar porno?graph[iy]c?s?$
+  c(o|aw|u)c?k(suc|suk|head|face|lick|munch|boy|smok) cok?suc
+  dic?k(head|wad|face|suck|lick|smok|pic|jock) k?nob(head|joc?k|gob)
+  cum(ball|dump|shot|slut|stain|guzzl|bucket) cunt(?![aeiorh]) ^twat(?!tle)
+  peckerhead carpetmunch muff?div fudgepack butthole scumbag douchebag
+  jig+(a|er)b[ou] wetback towelhead raghead dothead slanteye zipperhead tarbab porchmonk cameljock
+  shemale lad[yi]boy (gay|lib)tard pedobear mongoloid
+`);
+
+/** Refused as whole words, also in a compound with `FIRST_PARTS` or `LAST_PARTS`, or with an ending. */
+export const WORDS = list(`
+  f[uv]+(c|k|q|x|cx) fkk fug+(in|ed|er) ph[uv]+[kq] dafuq fook mofo mfer mfs mfing stfu gtfo
+  a(zz|ss) sh[iy]te biatch biotch douche prick pussies tit+ies
+  nig+(ah?|uh|az|let|nog|ress|re) ni(gg|kk|cc|ckk)(a|ah|er|uh) negg(a|ah|uh) [hwj]igga wigger negroid
+  coon(ie|y)? dark(y|ie) pickaninny beaner spick? spix wop dago paki jap gook chinaman coolie injun
+  squaw honk(ey|ie) kyke heeb yid hymie gyppo pikey kaffir wog sambo muzzie
+  homos lezbo lesbo poofter fagg?(o|ot|it)? trannies mong tard skank hoe hoebag whoar thot
+  punan[iy] poon(tang)? cooter clit schlong milf bukkake rimjob nudes p(a?)edo
+  phuc porno doggystyle orgasmic raping
+`);
+
+export const FIRST_PARTS = list(`
+  dumb? jack smart fat lard lazy punk stupid ugly dirty big huge tiny lil little hot wet hard
+  bull horse dog ape bat dip chicken holy eat suck(my)? lick(my)? kiss(my)? my ur your i?love
+  ass butt dick cock shit cunt pussy slut gay trash teen kid(dy|die)? child sand x{2,3}
+`);
+
+export const LAST_PARTS = list(`
+  head hole face bag hat wad breath brain lips stick skin lick(er)? suck(er)? eater munch(er)?
+  slayer destroyer lover hunter master monger boy girl man lord king queen daddy slave toy chat cam
+  ass dick shit fuck bitch less ness ful+ x{2,3}
+`);
 
 export const PHRASES = [
   '(blow|hand|rim) job',
   '(jerk|jack)(ed|ing)? off',
+  'suck (my d|(me|him|you) off)',
   'finger bang',
   'double penetration',
   'gang bang',
@@ -122,10 +59,12 @@ export const PHRASES = [
   'muff div',
   'fudge pack',
   'pillow biter',
-  'k?nob (head|face|jockey|gobbler)',
+  '(butt|bum) (pirate|bandit|driller)',
+  'k?nob (head|face|jockey|gobbler|eater)',
   '(pole|snatch|window) (licker|sucker|smoker)',
   '(sausage|gin|camel) jockey',
   '(rice|porch|sand) monkey',
+  '(white|trailer) trash',
   'tar baby',
   'cotton picker',
   'oven dodger',
@@ -134,73 +73,17 @@ export const PHRASES = [
   'towel head',
   'kid(die|dy)? (diddler|fiddler)',
   'god dam+(n|it|nit)',
-  'kill your ?self',
+  '(kill your ?self|kys(?= ))',
   'heil hitler',
   'sieg heil',
   'white power',
   'gas the jews',
+  // On its own, "kkk" is how Portuguese writes laughter.
+  '(the|join|hail|heil) kkk',
 ];
 
 /** Refused anywhere in the text, for a script that has no spaces. */
-export const UNSPACED = [
-  '死ね',
-  '殺すぞ',
-  'セックス',
-  'セフレ',
-  'ちんこ',
-  'おまんこ',
-  'オナニー',
-  '援助交際',
-  'キチガイ',
-];
-
-/** Whole words that pass whatever they contain. */
-export const ORDINARY = [
-  'anal(ec|ges|is|y|og).*',
-  'annal.*',
-  '.{4,}anus',
-  '.*dwanaland',
-  'as+(yr|on|ort|n|t|am|ad).*',
-  'bastardi[sz].*',
-  'bestial',
-  'booby',
-  'cock(pit|scomb|sure|er|ney|atoo|roach|tail|le|y).*',
-  'cum(in|m?erbund|quat|mings|ber|bria|ul).*',
-  'dick(e|ie|in|s.|y).*',
-  '.{6,}dick',
-  'fu',
-  'fagin',
-  'oceanus',
-  'feck.*',
-  'fuku(ok|sh|ya|da|i).*',
-  'negro(s|ni)',
-  'pissar+o',
-  'vandyke',
-  'wankel',
-  'pussy(cat|foot|willow).*',
-  'rapp(ed|er|ing).*',
-  'retardants?',
-  'shii?takes?',
-  'traffick.*',
-  'scunthorpe',
-  'penistone',
-  'sexy',
-  'pricks?',
-  'scat',
-  'chinked',
-  'chinking',
-];
-
-/** Names and idioms in which a refused word is harmless. */
-export const ORDINARY_PHRASES = [
-  'cum laude',
-  '(moby|philip k|spotted) dick',
-  '(dick )?van dyke',
-  'maine coons?',
-  '(same|opposite) sex',
-  'sex (education|and the city)',
-  'chinks? (of light|in (the|my|your|his|her|its|our|their) armou?r)',
-  '(blue|coal) tits?',
-  'tit for tat',
-  'spick? and span',
-];
+export const UNSPACED = list(`
+  死ね(?![るたばなずまそ]) 殺すぞ (?<!ユニ|エ|サ|ミドル)セックス セフレ
+  (?<![がぱ])ちんこ(?!う) おまんこ オナニー 援助交際 キチガイ
+`);
