@@ -158,6 +158,7 @@ test.each([
   'Hoe laat is het?',
   'Das Buch ist zu dick',
   'Дорогие друзья',
+  'Nigdy nie mów nigdy',
   'I cook with rapeseed oil',
   'I pricked my finger on a garden hoe',
   "Assassin's Creed, Uranus and the Suez Kanal",

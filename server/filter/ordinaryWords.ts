@@ -22,11 +22,11 @@ export const ORDINARY = [
   'prick(ed|ing|er)',
   'rapp.*',
   'scat.*',
-  'sexy',
+  'sex(y|es|ed|less|e)',
   'spic(e|es|ed|er|ing|y)',
   'tard(y|e|es|er|ed)',
   'tiit',
-  'titt(er|ers|in|en|a)?',
+  'tit(t?(e|er|ers|in|en|ed|ing)|t|y)',
   'uranus',
 ];
 

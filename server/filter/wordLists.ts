@@ -5,18 +5,18 @@ const list = (patterns: string): string[] => patterns.trim().split(/\s+/);
 
 /** Refused anywhere in a word, so each must be one that names and other languages don't hold. */
 export const STEMS = list(`
-  f+[uvx]+c+k(?!i[ao]) ph[uv]+c?k(?=k|in|ed|er|sh) phuck (f|ph)[uv]cc(?!i[ao]|[aeo]l) fcuk fcc?k
+  f+[uvx]+c+k(?!i[ao]) ph[uv]+c?k(?=k|in|ed|er|sh) phuck ^fk(?=[bn]) (f|ph)[uv]cc(?!i[ao]|[aeo]l) fcuk fcc?k
   (?<=.)fuk(k(?!i)|er|ah|$) ^fuk(k?(wit|head|bo)|k(?!i)) f[*]+c?k c[*]+nt sh[*]+t b[*]+tch
   m[ou]?(th|dd?|t)(er|a|uh|r)?(f|ph)[uaoe]?(ck|cc|kk|ker|q)
-  b+i+t+c+h(?!ute) ^shit+[bcdfhlmp] shit+(head|hole|face|show|storm|stain|ass)
+  b+i+t+c+h(?!ute) ^shit+[bcdfhlmp] ^shitt(y|ast) shit+(head|hole|face|show|storm|stain|ass)
   pussy(?!cat|foot|willow) ^penis(?!t) ^vagina rapefugee
-  as+hole arsehole ass(wipe|clown|munch|lick) whore(s?$|house|monger)
+  a[sz]+hole arsehole ass(wipe|clown|munch|lick) whore(s?$|house|monger)
   ^nigg(a(?!rd)|er|u|[sz]?$) (?<![aeo]n|s|[aeo]nn)nigg(er|a[hsz]?$) fagg[oi]t phag+[oi]t
   god+am+(n|it) ^jizz nutsack jackoff jerkoff jailbait blowjob handjob dildo cunnilingus
   m[au]st[eu]rbat eja[ck]ulat[eio] fellat(io|or) ana?lingus buttplug analplug pornhub pornstar porno?graph[iy]c?s?$
   c(o|aw|u)c?k(suc|suk|head|face|lick|munch|boy|smok) cok?suc
   dic?k(head|wad|face|suck|lick|smok|pic|jock) k?nob(head|joc?k|gob)
-  cum(ball|dump|shot|slut|stain|guzzl|bucket) cunt(?![aeiorh]) ^twat(?!tle)
+  cum(ball|dump|shot|slut|stain|guzzl|bucket) cunt(?![aeiorh]) ^cunt[aiy] ^twat(?!tle)
   peckerhead carpetmunch muff?div fudgepack butthole scumbag douchebag
   jig+(a|er)b[ou] wetback towelhead raghead dothead slanteye zipperhead tarbab porchmonk cameljock
   shemale lad[yi]boy (gay|lib)tard pedobear mongoloid
@@ -25,23 +25,26 @@ export const STEMS = list(`
 /** Refused as whole words, also in a compound with `FIRST_PARTS` or `LAST_PARTS`, or with an ending. */
 export const WORDS = list(`
   f[uv]+(c|k|q|x|cx) fkk fug+(in|ed|er) ph[uv]+[kq] dafuq fook mofo mfer mfs mfing stfu gtfo
-  a(zz|ss) sh[iy]te biatch biotch douche prick pussies tit+ies
+  cock cunt whore sex tit a(zz|ss) sh[iy]te biatch biotch douche prick pussies tit+ies
   nig+(ah?|uh|az|let|nog|ress|re) ni(gg|kk|cc|ckk)(a|ah|er|uh) negg(a|ah|uh) [hwj]igga wigger negroid
   coon(ie|y)? dark(y|ie) pickaninny beaner spick? spix wop dago paki jap gook chinaman coolie injun
   squaw honk(ey|ie) kyke heeb yid hymie gyppo pikey kaffir wog sambo muzzie
   homos lezbo lesbo poofter fagg?(o|ot|it)? trannies mong tard skank hoe hoebag whoar thot
   punan[iy] poon(tang)? cooter clit schlong milf bukkake rimjob nudes p(a?)edo
-  phuc porno doggystyle orgasmic raping
+  groid higger jigro kneegrow gaywad bollucks? baztard phuc porno doggystyle orgasmic raping
 `);
 
 export const FIRST_PARTS = list(`
   dumb? jack smart fat lard lazy punk stupid ugly dirty big huge tiny lil little hot wet hard
-  bull horse dog ape bat dip chicken holy eat suck(my)? lick(my)? kiss(my)? my ur your i?love
+  bull horse dog pig rat dark dumbass scum cyber queer fag whore bitch cum mother old sick 
+  ape bat dip chicken holy eat suck(my)? lick(my)? kiss(my)? my ur your i?love
   ass butt dick cock shit cunt pussy slut gay trash teen kid(dy|die)? child sand x{2,3}
 `);
 
 export const LAST_PARTS = list(`
   head hole face bag hat wad breath brain lips stick skin lick(er)? suck(er)? eater munch(er)?
+  freak cutter gobbler nibbler milker smoker rider jockey pirate bandit waffle nugget weed wipe
+  stain sack juice flaps tits fart burger goblin zilla tard whore slut cunt cock
   slayer destroyer lover hunter master monger boy girl man lord king queen daddy slave toy chat cam
   ass dick shit fuck bitch less ness ful+ x{2,3}
 `);
@@ -66,6 +69,10 @@ export const PHRASES = [
   '(rice|porch|sand) monkey',
   '(white|trailer) trash',
   'tar baby',
+  'gay wad',
+  'salad tosser',
+  'packing fudge',
+  'kiddy touch',
   'cotton picker',
   'oven dodger',
   'jungle bunny',
