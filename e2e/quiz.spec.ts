@@ -1,6 +1,15 @@
 // "check N" is an acceptance check from the list in docs/development.md.
 import { PERSONALITIES, STATEMENTS } from '@voicematch/protocol';
-import { button, checkScreen, expect, openTab, takeQuiz, test } from './support';
+import {
+  button,
+  checkScreen,
+  expect,
+  loseNextReply,
+  openTab,
+  screenshot,
+  takeQuiz,
+  test,
+} from './support';
 
 test('check 3: the quiz gives the computed type, and Profile shows it', async ({
   server,
@@ -22,28 +31,46 @@ test('check 3: the quiz gives the computed type, and Profile shows it', async ({
   await expect(page.getByText(PERSONALITIES.ENFP.title, { exact: true }).last()).toBeVisible();
 });
 
-test('the quiz works by keyboard, and going back keeps the answer', async ({ server, openApp }) => {
+test('a choice advances the quiz once, and answers outlast going back and a restart', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp({ account: await server.member({ type: null }) });
   const agree = page.getByRole('radio', { name: 'Agree', exact: true });
-  await expect(button(page, 'Continue')).toBeDisabled();
+  const expectStatement = (index) =>
+    expect(page.getByRole('heading')).toHaveText(STATEMENTS[index].text);
+  await expect(button(page, 'Next')).toBeDisabled();
   await agree.press('Space');
-  await checkScreen(page, 'quiz');
+  await expectStatement(1);
+  await expect(agree).not.toBeChecked();
+  await agree.dblclick();
+  await expectStatement(2);
 
-  await button(page, 'Continue').press('Enter');
-  await expect(page.getByRole('heading')).toHaveText(STATEMENTS[1]?.text ?? '');
+  await page.reload();
+  await expectStatement(2);
   await expect(agree).not.toBeChecked();
   await button(page, 'Previous').press('Enter');
   await expect(agree).toBeChecked();
+  await checkScreen(page, 'quiz');
+  await button(page, 'Next').click();
+  await expectStatement(2);
+
+  await button(page, 'Start over').click();
+  await button(page, 'Clear answers').click();
+  await expectStatement(0);
+  await expect(agree).not.toBeChecked();
 });
 
-test('a retake survives a failed save, replaces the type and keeps the past', async ({
+test('a retake whose reply is lost stores one result, and earlier ones are dated', async ({
+  server,
   openMember,
 }) => {
   const { page, request } = await openMember();
   await request('POST /me/quiz', { answers: STATEMENTS.map(() => 3) });
+  server.clock.advance(1000);
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Retake the quiz' }).click();
-  await page.route('**/me/quiz', (route) => route.abort(), { times: 1 });
+  await loseNextReply(page, '**/me/quiz');
   await takeQuiz(page, 'ISTP');
   await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
 
@@ -57,4 +84,6 @@ test('a retake survives a failed save, replaces the type and keeps the past', as
   await checkScreen(page, 'quiz-past');
   await page.getByRole('button', { name: 'ESTJ' }).click();
   await expect(page.getByRole('img', { name: 'Outgoing, 50%' })).toBeVisible();
+  await expect(page.getByText(/^Earlier result · .*\d{4}$/)).toBeVisible();
+  await screenshot(page, 'quiz-earlier');
 });

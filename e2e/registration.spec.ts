@@ -8,6 +8,7 @@ import {
   enterBirthDate,
   expect,
   expectSearching,
+  loseNextReply,
   meet,
   openTab,
   passAgeAndTerms,
@@ -22,6 +23,7 @@ const bornAged = (age) =>
   new Date(Date.now() - (age + 0.5) * 365.25 * DAY).toISOString().slice(0, 10);
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const terms = (page) => page.frameLocator('iframe[title="Terms of use"]');
+const fullScreenTerms = (page) => page.frameLocator('iframe[title$="full screen"]');
 const rows = (server, table) => server.context.db.selectFrom(table).selectAll().execute();
 
 test('check 1: a 17-year-old is refused, and no profile is created', async ({
@@ -62,6 +64,12 @@ test('check 2: at 25, Continue waits for the box, then opens Profile Setup', asy
   await expect(button(page, 'Continue')).toBeDisabled();
   await agreeBox(page).click();
   await checkScreen(page, 'age-filled');
+
+  await button(page, 'Read the terms full screen').click();
+  await expect(fullScreenTerms(page).getByText('Adults only')).toBeVisible();
+  await checkScreen(page, 'terms-full-screen');
+  await button(page, 'Back').click();
+  await expect(terms(page).getByText('Adults only')).toBeVisible();
   await button(page, 'Continue').click();
   await expect(heading(page, 'Set up your profile')).toBeVisible();
 });
@@ -96,6 +104,35 @@ test('the keyboard alone gets through, and the typed day is stored far from UTC'
   expect(await rows(server, 'users')).toMatchObject([
     { birthDate: '1965-01-01', timeZone: 'Pacific/Kiritimati' },
   ]);
+});
+
+test('a device without a time zone, other digits and a slip of the year all get through', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    prepare: (page) =>
+      page.addInitScript(() => {
+        const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+        Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+          return { ...resolvedOptions.call(this), timeZone: 'Etc/Unknown' };
+        };
+      }),
+    context: { timezoneId: 'UTC' },
+  });
+  await signIn(page, 'hasty');
+  await enterBirthDate(page, bornAged(0));
+  await button(page, 'Continue').dblclick();
+  await expect(button(page, 'Yes, that’s right')).toBeEnabled();
+  await checkScreen(page, 'age-slip');
+  await button(page, 'Change the date').click();
+
+  await enterBirthDate(page, '١٩٩٢-05-۴');
+  await expect(page.getByText('4 May 1992.')).toBeVisible();
+  await agreeBox(page).click();
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Set up your profile')).toBeVisible();
+  expect(await rows(server, 'users')).toMatchObject([{ birthDate: '1992-05-04', timeZone: 'UTC' }]);
 });
 
 test('a faulty date is named and can be put right; a mistyped name is given up', async ({
@@ -171,9 +208,7 @@ test('reloads, links and a lost answer return to the right step, with one record
   await signIn(page, 'wanderer');
   await expect(heading(page, 'Age & terms')).toBeVisible();
   await page.goto(`${server.url}/Tabs/Match`);
-  await page.route('**/me/registration', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseNextReply(page, '**/me/registration');
   await passAgeAndTerms(page);
   await expect(page.getByText('Can’t reach the server.')).toBeVisible();
   await button(page, 'Continue').click();
@@ -186,11 +221,10 @@ test('reloads, links and a lost answer return to the right step, with one record
 
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Terms and privacy' }).click();
-  await expect(
-    page.getByRole('button', { name: `Terms ${server.context.legal.termsVersion} Accepted` }),
-  ).toBeVisible();
   await expect(page.getByText('operator@example.com')).toBeVisible();
   await checkScreen(page, 'receipt');
+  await page.getByRole('button', { name: /^Accepted .*\d{4}.* The terms in force now/ }).click();
+  await expect(fullScreenTerms(page).getByText('Adults only')).toBeVisible();
 });
 
 test('new terms wait for a call to end, and come back before the next search', async ({

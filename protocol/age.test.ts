@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
-import { ageOn, dateIn } from './age';
+import { ageOn, birthDateSchema, dateIn } from './age';
 
 // The two ends of the day, odd offsets, and zones whose clocks change at midnight or by half an hour.
 const ZONES = `Etc/GMT+12 Pacific/Kiritimati UTC Pacific/Pago_Pago America/St_Johns America/Santiago
@@ -41,4 +41,16 @@ test('adulthood begins at local midnight on the 18th birthday, as Temporal recko
     },
   );
   fc.assert(property, { seed: 18, numRuns: 1500 });
+});
+
+test('a birth date reads the same in the digits of every script', () => {
+  const systems = Intl.supportedValuesOf('numberingSystem').filter((name) => name !== 'hanidec');
+  expect(systems).toEqual(expect.arrayContaining(['arab', 'arabext', 'deva', 'thai', 'mathmono']));
+  for (const numberingSystem of systems) {
+    const { format } = new Intl.NumberFormat('en', { numberingSystem });
+    for (const date of ['1992-03-04', '1965-07-28']) {
+      const typed = date.replace(/\d/g, (digit) => format(Number(digit)));
+      expect(birthDateSchema.parse(typed), numberingSystem).toBe(date);
+    }
+  }
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-function isTimeZone(name: string): boolean {
+export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
     return true;
@@ -18,10 +18,23 @@ export const timeZoneSchema = z
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 export const FUTURE_BIRTH_DATE = 'That date is in the future.';
 
+const isDigit = (codePoint: number): boolean => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Writes the digits of any script as 0 to 9. Unicode encodes each script's ten in that order. */
+export function toAsciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let first = codePoint;
+    while (isDigit(first - 1)) first--;
+    return String((codePoint - first) % 10);
+  });
+}
+
 /** A calendar date, never an instant. Such strings sort as their days do. */
 export const birthDateSchema = z
   .string('The birth date is missing.')
   .trim()
+  .overwrite(toAsciiDigits)
   .regex(/^\d{4}-\d\d-\d\d$/, 'Write the birth date as YYYY-MM-DD, such as 1990-05-04.')
   .pipe(z.iso.date("That date doesn't exist. Check the day and the month."))
   .refine((date) => date >= EARLIEST_BIRTH_DATE, 'That date is before 1900. Check the year.');

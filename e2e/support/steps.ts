@@ -18,6 +18,11 @@ export async function openTab(
   await page.getByRole('tab', { name }).click();
 }
 
+/** The next request to `url` reaches the server, and its reply never comes back. */
+export async function loseNextReply(page: Page, url: string): Promise<void> {
+  await page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 /** From Welcome. */
 export async function signIn(page: Page, username: string, password = PASSWORD): Promise<void> {
   await button(page, 'Sign in').click();
@@ -39,7 +44,6 @@ export async function takeQuiz(page: Page, type: TypeCode): Promise<void> {
   for (const [index, answer] of answers.entries()) {
     await page.getByText(`${index + 1} of ${answers.length}`, { exact: true }).waitFor();
     await page.getByRole('radio', { name: SCALE[answer - 1], exact: true }).click();
-    await button(page, index < answers.length - 1 ? 'Continue' : 'See my type').click();
   }
 }
 

@@ -4,6 +4,9 @@ import type { Filters, PostKind } from '@voicematch/protocol';
 export const queryKeys = {
   me: ['me'],
   terms: ['terms'],
+  termsToAgree: ['terms', 'toAgree'],
+  termsText: (version: string) => ['terms', 'text', version],
+  termsChanges: (version: string) => ['terms', 'changes', version],
   acceptances: ['acceptances'],
   subscription: ['subscription'],
   pushPermission: ['pushPermission'],

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { QuizResult, Statement } from '@voicematch/protocol';
+import type { QuizResult, RouteInput, Statement } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { updateMe } from './me';
 import { type PagedQuery, paging, queryClient } from './queryClient';
@@ -28,12 +28,14 @@ export function useQuizResults(): PagedQuery<QuizResult> {
   });
 }
 
+type Answers = RouteInput<'POST /me/quiz'>['body'];
+
 /** `onScored` runs before the new type reaches the rest of the app. */
 export function useSubmitQuiz(
   onScored: (result: QuizResult) => void,
-): UseMutationResult<QuizResult, ApiError, number[]> {
+): UseMutationResult<QuizResult, ApiError, Answers> {
   return useMutation({
-    mutationFn: (answers: number[]) => request('POST /me/quiz', { body: { answers } }),
+    mutationFn: (body: Answers) => request('POST /me/quiz', { body }),
     onSuccess: async (result) => {
       onScored(result);
       void queryClient.invalidateQueries({ queryKey: queryKeys.quizResults });

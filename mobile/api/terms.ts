@@ -17,15 +17,32 @@ export type Terms = RouteReply<'GET /terms'> & { html: string };
 
 const queryKey = queryKeys.terms;
 
-/** The text comes with its version, so what is agreed to is always what was shown. */
-export function useTerms(): UseQueryResult<Terms> {
+/** The current terms' version and summary, and who runs the server. */
+export function useTerms(): UseQueryResult<RouteReply<'GET /terms'>> {
+  return useQuery({ queryKey, queryFn: () => request('GET /terms') });
+}
+
+async function fetchText(version: string): Promise<string> {
+  return (await request('GET /terms/:version', { params: { version } })).html;
+}
+
+/** The text comes with its version. Neither is cached, or a screen could open on outdated terms. */
+export function useTermsToAgree(): UseQueryResult<Terms> {
   return useQuery({
-    queryKey,
+    queryKey: queryKeys.termsToAgree,
+    gcTime: 0,
     queryFn: async () => {
       const terms = await request('GET /terms');
-      const { html } = await request('GET /terms/:version', { params: { version: terms.version } });
-      return { ...terms, html };
+      return { ...terms, html: await fetchText(terms.version) };
     },
+  });
+}
+
+export function useTermsText(version: string): UseQueryResult<string> {
+  return useQuery({
+    queryKey: queryKeys.termsText(version),
+    queryFn: () => fetchText(version),
+    staleTime: 'static',
   });
 }
 

@@ -3,7 +3,7 @@ import { useAccountNotices } from '../api/accountNotices';
 import { MeContext, signOut, useMeQuery } from '../api/me';
 import { restoreSession, useSession } from '../api/session';
 import { Button, ErrorState, LoadingState, QueryState, Screen } from '../components/ui';
-import { useQuiz } from '../stores/quiz';
+import { useOnboarding } from '../stores/onboarding';
 import { DeleteAccount } from './account/DeleteAccount';
 import { Sanction } from './account/Sanction';
 import { UnderAge } from './account/UnderAge';
@@ -36,7 +36,7 @@ export function Gate(): ReactElement {
 
 function AccountGate(): ReactElement {
   const query = useMeQuery();
-  const readingResult = useQuiz((quiz) => quiz.firstResult !== null);
+  const resultUnread = useOnboarding((onboarding) => onboarding.resultUnread);
   const deleting = useAccountNotices((notices) => notices.deleting);
   const me = query.data;
   if (!me) {
@@ -46,7 +46,7 @@ function AccountGate(): ReactElement {
       </Screen>
     );
   }
-  const member = me.user.registered && me.profile?.type && !readingResult;
+  const member = me.user.registered && me.profile?.type && !resultUnread;
   const screens = member ? <MemberNavigator /> : <RegisteringNavigator />;
   return <MeContext value={me}>{deleting ? <DeleteAccount /> : screens}</MeContext>;
 }

@@ -26,7 +26,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   EditProfile: undefined;
   RetakeQuiz: undefined;
-  QuizResult: { result: QuizResult };
+  QuizResult: { result: QuizResult; caption?: string };
   PastResults: undefined;
 
   // Calls
@@ -47,6 +47,8 @@ export type StackRoutes = {
   // Account
   NewTerms: undefined;
   TermsReceipt: undefined;
+  TermsText: { version: string };
+  DownloadData: undefined;
   ChangePassword: undefined;
   RecoveryCode: undefined;
   DeleteAccount: undefined;

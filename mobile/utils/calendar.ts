@@ -15,6 +15,10 @@ export function formatDate(date: string): string {
   return `${day} ${MONTHS[month - 1]} ${year}`;
 }
 
+export function formatDay(instant: number): string {
+  return new Date(instant).toLocaleDateString(undefined, { dateStyle: 'long' });
+}
+
 export function formatDateTime(instant: number): string {
   return new Date(instant).toLocaleString(undefined, { dateStyle: 'long', timeStyle: 'short' });
 }

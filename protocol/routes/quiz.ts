@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typeCodeSchema } from '../people';
+import { idSchema, typeCodeSchema } from '../people';
 import { AXES } from '../personality';
 import { STATEMENTS } from '../quiz';
 import { pageOf, pageQuery, type RouteSpecs } from './route';
@@ -30,6 +30,8 @@ export const quizRoutes = {
       answers: z
         .array(z.int(notAnAnswer).min(1, notAnAnswer).max(5, notAnAnswer), notAllAnswered)
         .length(STATEMENTS.length, notAllAnswered),
+      /** A UUID for the attempt. However often it is sent, it has one result. */
+      retryKey: idSchema.optional(),
     }),
     reply: quizResultSchema,
   },

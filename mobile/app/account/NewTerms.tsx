@@ -46,7 +46,7 @@ export function NewTerms({ navigation }: ScreenProps<'NewTerms'>): ReactElement 
       <Text tone="quiet">
         Our terms have changed. Please agree to them before your next search, call, post or message.
       </Text>
-      <TermsView query={agreement.query} />
+      <TermsView agreement={agreement} />
       <Sheet visible={declining} title="If you don’t agree" onClose={() => setDeclining(false)}>
         <Text tone="quiet">You can still read, but you can’t search, call, post or message.</Text>
         <Button variant="secondary" label="Decide later" onPress={navigation.goBack} />

@@ -28,13 +28,13 @@ export function TermsReceipt(): ReactElement {
       <MenuSection title="What you agreed to">
         <QueryState query={acceptances}>
           {({ items }) =>
-            items.map(({ version, url, acceptedAt }) => (
+            items.map(({ version, acceptedAt }, index) => (
               <MenuRow
                 key={acceptedAt}
                 icon="document-text-outline"
-                title={`Terms ${version}`}
-                hint={`Accepted ${formatDateTime(acceptedAt)}`}
-                onPress={open(url)}
+                title={`Accepted ${formatDateTime(acceptedAt)}`}
+                hint={index === 0 && termsCurrent ? 'The terms in force now' : 'Earlier terms'}
+                onPress={() => navigate('TermsText', { version })}
               />
             ))
           }

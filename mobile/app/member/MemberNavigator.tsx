@@ -6,6 +6,7 @@ import { DeleteAccount } from '../account/DeleteAccount';
 import { NewTerms, TermsReminder } from '../account/NewTerms';
 import { RecoveryCode } from '../account/RecoveryCode';
 import { TermsReceipt } from '../account/TermsReceipt';
+import { TermsText } from '../account/TermsText';
 import { Blocked } from './Blocked';
 import { Compose } from './board/Compose';
 import { Thread } from './board/Thread';
@@ -75,6 +76,11 @@ export function MemberNavigator(): ReactElement {
             name="TermsReceipt"
             component={TermsReceipt}
             options={{ title: 'Terms and privacy' }}
+          />
+          <Stack.Screen
+            name="TermsText"
+            component={TermsText}
+            options={{ title: 'Terms of use' }}
           />
           <Stack.Screen
             name="ChangePassword"

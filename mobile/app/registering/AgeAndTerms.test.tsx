@@ -37,6 +37,7 @@ async function pick(year: number) {
   );
 }
 
+const termsView = () => screen.getByLabelText('Terms of use');
 const proceed = () => screen.getByRole('button', { name: 'Continue' });
 
 test('an adult needs the tick, and sends the picked day with the version that was shown', async () => {
@@ -44,7 +45,14 @@ test('an adult needs the tick, and sends the picked day with the version that wa
   await pick(1965);
   expect(screen.getByText(/^4 May 1965\. You are \d+\./)).toBeOnTheScreen();
   expect(proceed()).toBeDisabled();
+  expect(screen.getByRole('checkbox')).toBeDisabled();
+  await fireEvent(termsView(), 'load');
   await fireEvent.press(screen.getByRole('checkbox'));
+
+  // The system ends the web view's process, which takes the text off the screen.
+  await fireEvent(termsView(), 'contentProcessDidTerminate');
+  expect(proceed()).toBeDisabled();
+  await fireEvent(termsView(), 'load');
   await fireEvent.press(proceed());
   await waitFor(() =>
     expect(sent()).toMatchObject({ birthDate: '1965-05-04', termsVersion: 'v1' }),
@@ -63,8 +71,7 @@ test('a child is signed out without ticking, and the device remembers', async ()
 test('the terms run no scripts, and their links open outside', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await open();
-  const { javaScriptEnabled, onShouldStartLoadWithRequest: mayLoad } =
-    screen.getByLabelText('Terms of use').props;
+  const { javaScriptEnabled, onShouldStartLoadWithRequest: mayLoad } = termsView().props;
   expect(javaScriptEnabled).toBe(false);
   expect(mayLoad({ url: `${serverUrl}/` })).toBe(true);
   expect(mayLoad({ url: `${serverUrl}/legal/privacy` })).toBe(false);

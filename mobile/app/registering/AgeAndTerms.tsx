@@ -5,12 +5,16 @@ import { useDiscardUsername } from '../../api/account';
 import { useMe } from '../../api/me';
 import { useRegister } from '../../api/terms';
 import { StepHeader } from '../../components/StepHeader';
+import { ConfirmBirthDate } from '../../components/terms/ConfirmBirthDate';
 import { DateField } from '../../components/terms/DateField';
 import { AgreeBox, TermsView } from '../../components/terms/TermsView';
-import { Button, ErrorNotice, FieldError, Screen, Text } from '../../components/ui';
+import { Button, ErrorNotice, FieldError, Screen, Sheet, Text } from '../../components/ui';
 import { space } from '../../constants';
 import { useAgreement } from '../../hooks/useAgreement';
 import { formatDate, readBirthDate } from '../../utils/calendar';
+
+/** Below this age, a date is more likely an adult's slip, such as this year, than a child's truth. */
+const LIKELY_SLIP_AGE = 10;
 
 export function AgeAndTerms(): ReactElement {
   const { username } = useMe().user;
@@ -18,9 +22,15 @@ export function AgeAndTerms(): ReactElement {
   const register = useRegister();
   const discard = useDiscardUsername();
   const [birthDate, setBirthDate] = useState('');
+  const [confirming, setConfirming] = useState(false);
   const { age, fault } = readBirthDate(birthDate);
   // Someone who is too young is never asked to agree to anything.
   const ready = age !== undefined && (age < ADULT_AGE || agreement.version !== '');
+
+  function send(): void {
+    setConfirming(false);
+    register.mutate({ birthDate, termsVersion: agreement.version });
+  }
 
   return (
     <Screen
@@ -32,7 +42,9 @@ export function AgeAndTerms(): ReactElement {
             label="Continue"
             disabled={!ready}
             loading={register.isPending}
-            onPress={() => register.mutate({ birthDate, termsVersion: agreement.version })}
+            onPress={() =>
+              age !== undefined && age < LIKELY_SLIP_AGE ? setConfirming(true) : send()
+            }
           />
         </>
       }
@@ -66,7 +78,18 @@ export function AgeAndTerms(): ReactElement {
           </Text>
         )}
       </View>
-      <TermsView query={agreement.query} />
+      <TermsView agreement={agreement} />
+      <Sheet
+        visible={confirming}
+        title="Is that the right year?"
+        onClose={() => setConfirming(false)}
+      >
+        <ConfirmBirthDate
+          birthDate={birthDate}
+          onChange={() => setConfirming(false)}
+          onConfirm={send}
+        />
+      </Sheet>
     </Screen>
   );
 }

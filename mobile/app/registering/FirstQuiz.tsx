@@ -3,25 +3,22 @@ import { Questionnaire } from '../../components/quiz/Questionnaire';
 import { ResultView } from '../../components/quiz/ResultView';
 import { StepHeader } from '../../components/StepHeader';
 import { Button, Screen } from '../../components/ui';
-import { useQuiz } from '../../stores/quiz';
+import { finishOnboarding, useOnboarding } from '../../stores/onboarding';
 
 export function FirstQuiz(): ReactElement {
   return (
     <Questionnaire
       header={<StepHeader step={3} bar={false} />}
-      onScored={(firstResult) => useQuiz.setState({ firstResult })}
+      onSend={() => useOnboarding.setState({ resultUnread: true })}
+      onScored={(result) => useOnboarding.setState({ result })}
     />
   );
 }
 
 export function FirstResult(): ReactElement {
-  const result = useQuiz((quiz) => quiz.firstResult);
+  const result = useOnboarding((onboarding) => onboarding.result);
   return (
-    <Screen
-      footer={
-        <Button label="Start matching" onPress={() => useQuiz.setState({ firstResult: null })} />
-      }
-    >
+    <Screen footer={<Button label="Start matching" onPress={finishOnboarding} />}>
       {result && <ResultView result={result} />}
     </Screen>
   );

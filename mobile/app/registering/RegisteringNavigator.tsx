@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useMe } from '../../api/me';
-import { Navigation, Stack } from '../../components/Navigation';
-import { useQuiz } from '../../stores/quiz';
+import { Navigation, Stack, stackOptions } from '../../components/Navigation';
+import { useOnboarding } from '../../stores/onboarding';
+import { TermsText } from '../account/TermsText';
 import { AgeAndTerms } from './AgeAndTerms';
 import { FirstQuiz, FirstResult } from './FirstQuiz';
 import { ProfileSetup } from './ProfileSetup';
@@ -9,7 +10,7 @@ import { ProfileSetup } from './ProfileSetup';
 /** Only the step that is due exists, so no gesture or link can skip one. */
 export function RegisteringNavigator(): ReactElement {
   const { user, profile } = useMe();
-  const scored = useQuiz((quiz) => quiz.firstResult !== null);
+  const scored = useOnboarding((onboarding) => onboarding.result !== null);
 
   function dueStep(): ReactElement {
     if (!user.registered) return <Stack.Screen name="AgeAndTerms" component={AgeAndTerms} />;
@@ -20,7 +21,16 @@ export function RegisteringNavigator(): ReactElement {
 
   return (
     <Navigation>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{dueStep()}</Stack.Navigator>
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Group screenOptions={{ headerShown: false }}>{dueStep()}</Stack.Group>
+        {!user.registered && (
+          <Stack.Screen
+            name="TermsText"
+            component={TermsText}
+            options={{ title: 'Terms of use' }}
+          />
+        )}
+      </Stack.Navigator>
     </Navigation>
   );
 }

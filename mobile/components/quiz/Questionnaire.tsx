@@ -1,11 +1,21 @@
-import type { QuizResult, Statement } from '@voicematch/protocol';
+import type { Statement } from '@voicematch/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStatements, useSubmitQuiz } from '../../api/quiz';
-import { space } from '../../constants';
+import { useStatements } from '../../api/quiz';
+import { minTarget, space } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useQuizSteps, type QuizCallbacks } from '../../hooks/useQuizSteps';
 import { useQuiz } from '../../stores/quiz';
-import { Button, ChoiceRow, ErrorNotice, ProgressBar, QueryState, Screen, Text } from '../ui';
+import {
+  Button,
+  ChoiceRow,
+  ConfirmSheet,
+  ErrorNotice,
+  ProgressBar,
+  QueryState,
+  Screen,
+  Text,
+} from '../ui';
 
 const scale = [
   { answer: 5, label: 'Strongly agree' },
@@ -15,9 +25,8 @@ const scale = [
   { answer: 1, label: 'Strongly disagree' },
 ];
 
-interface Props {
+interface Props extends QuizCallbacks {
   header?: ReactNode;
-  onScored: (result: QuizResult) => void;
 }
 
 export function Questionnaire(props: Props): ReactElement {
@@ -33,38 +42,34 @@ export function Questionnaire(props: Props): ReactElement {
 function Pages({
   statements,
   header,
-  onScored,
+  ...callbacks
 }: Props & { statements: Statement[] }): ReactElement {
-  const answers = useQuiz((quiz) => quiz.answers);
-  const lastPage = statements.length - 1;
-  const [page, setPage] = useState(Math.min(answers.length, lastPage));
+  const { answers, page } = useQuiz();
+  const steps = useQuizSteps(statements.length, callbacks);
+  const { sending } = steps;
+  const [restarting, setRestarting] = useState(false);
   const short = useWindowDimensions().height < 700;
-  const submit = useSubmitQuiz((result) => {
-    onScored(result);
-    useQuiz.setState({ answers: [] });
-  });
   const statement = statements[page]?.text;
   useAnnouncement(statement);
-
-  function choose(answer: number): void {
-    useQuiz.setState({ answers: [...answers.slice(0, page), answer, ...answers.slice(page + 1)] });
-  }
+  const last = page === statements.length - 1;
 
   const footer = (
     <>
-      <ErrorNotice error={submit.error} />
+      <ErrorNotice error={steps.error} />
       <View style={styles.buttons}>
         <Button
           variant="secondary"
           label="Previous"
-          disabled={page === 0 || submit.isPending}
-          onPress={() => setPage(page - 1)}
+          disabled={page === 0 || sending}
+          onPress={steps.goBack}
         />
         <Button
-          label={page === lastPage ? 'See my type' : 'Continue'}
-          disabled={answers[page] === undefined}
-          loading={submit.isPending}
-          onPress={() => (page === lastPage ? submit.mutate(answers) : setPage(page + 1))}
+          variant={last ? 'primary' : 'secondary'}
+          label={last ? 'See my type' : 'Next'}
+          // Lighting up for the moment after each choice would be a flicker.
+          disabled={answers[page] === undefined || steps.advancing}
+          loading={sending}
+          onPress={steps.advance}
           style={styles.grow}
         />
       </View>
@@ -82,9 +87,20 @@ function Pages({
       footer={footer}
       contentStyle={short && styles.tight}
     >
-      <View aria-live="polite" style={styles.statement}>
-        <Text variant="small" tone="primary" strong>{`${page + 1} of ${statements.length}`}</Text>
-        <Text role="heading" variant={short ? 'subtitle' : 'title'}>
+      <View style={styles.statement}>
+        <View style={styles.position}>
+          <Text variant="small" tone="primary" strong>{`${page + 1} of ${statements.length}`}</Text>
+          {answers.length > 0 && (
+            <Button
+              compact
+              variant="quiet"
+              label="Start over"
+              disabled={sending}
+              onPress={() => setRestarting(true)}
+            />
+          )}
+        </View>
+        <Text role="heading" aria-live="polite" variant={short ? 'subtitle' : 'title'}>
           {statement}
         </Text>
       </View>
@@ -94,19 +110,37 @@ function Pages({
             key={answer}
             label={label}
             selected={answers[page] === answer}
-            disabled={submit.isPending}
-            onPress={() => choose(answer)}
+            disabled={sending}
+            onPress={() => steps.choose(answer)}
           />
         ))}
       </View>
+      <ConfirmSheet
+        visible={restarting}
+        title="Start over?"
+        message="This clears the answers that you have given so far."
+        confirmLabel="Clear answers"
+        onConfirm={() => {
+          setRestarting(false);
+          steps.startOver();
+        }}
+        onClose={() => setRestarting(false)}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   // The answers stay under the thumb however long the statement is.
-  statement: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
-  tight: { paddingVertical: space.sm, gap: space.sm },
+  statement: { flexGrow: 1, justifyContent: 'center' },
+  position: {
+    minHeight: minTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -space.md,
+  },
+  tight: { paddingTop: 0, paddingBottom: space.xs, gap: space.sm },
   buttons: { flexDirection: 'row', gap: space.sm },
   grow: { flex: 1 },
 });

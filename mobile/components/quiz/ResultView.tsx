@@ -6,14 +6,23 @@ import { useTypeColors } from '../../hooks/useTypeColors';
 import { Card, Text } from '../ui';
 import { AxisBar } from './AxisBar';
 
-export function ResultView({ result: { type, scores } }: { result: QuizResult }): ReactElement {
+interface Props {
+  result: QuizResult;
+  /** The line above the four letters. */
+  caption?: string;
+}
+
+export function ResultView({
+  result: { type, scores },
+  caption = 'Your type',
+}: Props): ReactElement {
   const { ink, ground } = useTypeColors(type);
   const { title, description } = PERSONALITIES[type];
   return (
     <>
       <View style={[styles.hero, { backgroundColor: ground }]}>
-        <Text variant="small" strong style={{ color: ink }}>
-          Your type
+        <Text variant="small" strong center style={{ color: ink }}>
+          {caption}
         </Text>
         <Text role="heading" variant="display" style={[styles.letters, { color: ink }]}>
           {type}

@@ -1,3 +1,4 @@
+import { toAsciiDigits } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, typeScale } from '../../constants';
@@ -6,7 +7,7 @@ import { MONTHS } from '../../utils/calendar';
 import { FieldError, Text, TextField } from '../ui';
 import type { DateFieldProps } from './DateField.props';
 
-const digits = (typed: string): string => typed.normalize('NFKC').replace(/\D/g, '');
+const digits = (typed: string): string => toAsciiDigits(typed).replace(/\D/g, '');
 
 /** The month is chosen by name, so that it can't be mistaken for the day. */
 export function DateField({ label, onChange }: DateFieldProps): ReactElement {

@@ -1,38 +1,68 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ApiError } from '../../api/http';
+import type { Terms } from '../../api/terms';
 import { radius, space } from '../../constants';
 import type { Agreement } from '../../hooks/useAgreement';
 import { usePalette } from '../../hooks/usePalette';
 import { PageFrame } from '../../platform/PageFrame';
-import { Card, Checkbox, ErrorNotice, Icon, Notice, QueryState, Text } from '../ui';
+import { Button, Card, Checkbox, ErrorNotice, Icon, Notice, QueryState, Text } from '../ui';
 
-/** The summary over the full text. */
-export function TermsView({ query }: Pick<Agreement, 'query'>): ReactElement {
-  const { hairline } = usePalette();
+interface Props {
+  agreement: Agreement;
+  /** What stands above the full text. */
+  Intro?: (props: { terms: Terms }) => ReactElement;
+}
+
+export function TermsView({ agreement, Intro = TermsSummary }: Props): ReactElement {
   return (
-    <QueryState query={query}>
-      {({ summary, html }) => (
+    <QueryState query={agreement.query}>
+      {(terms) => (
         <>
-          <Card style={styles.summary}>
-            <Text role="heading" aria-level={2} variant="small" strong>
-              The terms in short
-            </Text>
-            {summary.map((line) => (
-              <View key={line} style={styles.line}>
-                <Icon name="checkmark-circle" size={18} tone="primary" />
-                <Text variant="small" style={styles.words}>
-                  {line}
-                </Text>
-              </View>
-            ))}
-          </Card>
-          <View style={[styles.frame, { borderColor: hairline }]}>
-            <PageFrame title="Terms of use" html={html} />
-          </View>
+          <Intro terms={terms} />
+          <FullText key={terms.version} terms={terms} onShown={agreement.setShownVersion} />
         </>
       )}
     </QueryState>
+  );
+}
+
+export function TermsSummary({ terms }: { terms: Terms }): ReactElement {
+  return (
+    <Card style={styles.summary}>
+      <Text role="heading" aria-level={2} variant="small" strong>
+        The terms in short
+      </Text>
+      {terms.summary.map((line) => (
+        <View key={line} style={styles.line}>
+          <Icon name="checkmark-circle" size={18} tone="primary" />
+          <Text variant="small" style={styles.words}>
+            {line}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function FullText({
+  terms: { version, html },
+  onShown,
+}: {
+  terms: Terms;
+  onShown: Agreement['setShownVersion'];
+}): ReactElement {
+  const { hairline } = usePalette();
+  useEffect(() => () => onShown(''), [onShown]);
+  return (
+    <View style={[styles.frame, { borderColor: hairline }]}>
+      <PageFrame
+        title="Terms of use"
+        html={html}
+        onShownChange={(shown) => onShown(shown ? version : '')}
+      />
+    </View>
   );
 }
 
@@ -44,7 +74,8 @@ export function AgreeBox({
   agreement: Agreement;
   error: ApiError | null;
 }): ReactElement {
-  const { query, version, changed, setAgreed } = agreement;
+  const { query, shown, version, changed, setAgreed } = agreement;
+  const { navigate } = useNavigation();
   return (
     <>
       {changed ? (
@@ -52,12 +83,25 @@ export function AgreeBox({
       ) : (
         error?.code !== 'terms_outdated' && <ErrorNotice error={error} />
       )}
-      <Checkbox
-        label="I agree to the terms of use"
-        checked={version !== ''}
-        disabled={!query.data}
-        onChange={setAgreed}
-      />
+      <View style={styles.agree}>
+        <View style={styles.words}>
+          <Checkbox
+            label="I agree to the terms of use"
+            checked={version !== ''}
+            disabled={!shown}
+            onChange={setAgreed}
+          />
+        </View>
+        <Button
+          compact
+          variant="quiet"
+          icon="expand-outline"
+          label="Read"
+          aria-label="Read the terms full screen"
+          disabled={!query.data}
+          onPress={() => query.data && navigate('TermsText', { version: query.data.version })}
+        />
+      </View>
     </>
   );
 }
@@ -73,4 +117,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  agree: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
 });

@@ -1,7 +1,8 @@
 import { HOUR, scoreQuiz, STATEMENTS, type Scores } from '@voicematch/protocol';
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { readPage } from '../../db/paging';
-import { changeAccount } from '../../members/accounts';
+import { requireAccount } from '../../members/accounts';
+import { changeMembers } from '../changeMembers';
 import { updateProfile } from '../profiles/queries';
 import type { Feature } from '../registry';
 
@@ -12,24 +13,27 @@ export const quizFeature: Feature = ({ route, onDeletion }, context) => {
 
   route('GET /quiz', async () => ({ statements: [...STATEMENTS] }));
 
-  route('POST /me/quiz', async ({ caller: { userId }, body: { answers } }) => {
+  route('POST /me/quiz', async ({ caller: { userId }, body }) => {
     await attempts.take(userId);
-    const result = { id: randomUUID(), ...scoreQuiz(answers) };
-    return changeAccount(db, userId, async (db) => {
-      await updateProfile(db, userId, { type: result.type });
-      const takenAt = clock.now();
+    // Derived, so that a retry finds its result and no member can name another's.
+    const id = hash('sha256', `${userId} ${body.retryKey ?? randomUUID()}`).slice(0, 32);
+    const { type, scores } = scoreQuiz(body.answers);
+    const row = {
+      type,
+      takenAt: clock.now(),
+      answers: JSON.stringify(body.answers),
+      scores: JSON.stringify(scores),
+    };
+    await changeMembers(context, [userId], async ({ db, statuses }) => {
+      requireAccount(statuses.get(userId));
+      await updateProfile(db, userId, { type });
       await db
         .insertInto('quizResults')
-        .values({
-          ...result,
-          userId,
-          takenAt,
-          answers: JSON.stringify(answers),
-          scores: JSON.stringify(result.scores),
-        })
+        .values({ id, userId, ...row })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
         .execute();
-      return { ...result, takenAt };
     });
+    return { id, type, scores, takenAt: row.takenAt };
   });
 
   route('GET /me/quiz', async ({ caller, query }) => {

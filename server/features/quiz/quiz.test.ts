@@ -1,4 +1,5 @@
 import { PAGE_SIZE, STATEMENTS, TYPE_CODES } from '@voicematch/protocol';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { answersFor } from '../../testing/quizAnswers';
 import { serverForTest } from '../../testing/serverForTest';
@@ -26,6 +27,22 @@ test('every type can be reached; a retake replaces the type and keeps the past',
 
   const profile = await member.request('PUT /me/profile', { nickname: 'Robin', gender: 'other' });
   expect(profile.body.type).toBe('ESFP');
+});
+
+test('an attempt has one result however often it is sent, and its key is no use to others', async () => {
+  const server = await serverForTest();
+  const [member, other] = [await server.member(), await server.member()];
+  const retryKey = randomUUID();
+  const send = (who, type) => who.request('POST /me/quiz', { answers: answersFor(type), retryKey });
+  const types = async (who) =>
+    (await who.request('GET /me/quiz')).body.items.map(({ type }) => type);
+  await Promise.all([send(member, 'ENTP'), send(member, 'ENTP'), send(other, 'ISFJ')]);
+  expect([await types(member), await types(other)]).toEqual([['ENTP'], ['ISFJ']]);
+
+  // The reply was lost, and an answer was changed before the retry.
+  await send(member, 'ENTJ');
+  expect(await types(member)).toEqual(['ENTJ']);
+  expect((await member.request('GET /me')).body.profile.type).toBe('ENTJ');
 });
 
 test('bad answers are refused by name, and nothing is stored', async () => {
