@@ -36,6 +36,12 @@ export function openSqlite(file: string): Sqlite.Database {
   return sqlite;
 }
 
+/** Reads every page and index. */
+export function requireIntact(sqlite: Sqlite.Database): void {
+  const verdict = String(sqlite.pragma('integrity_check(1)', { simple: true }));
+  if (verdict !== 'ok') throw new Error(`It is damaged (${verdict.split('\n').at(-1)}).`);
+}
+
 /** False if a reader, such as a backup, is in the way. Waiting for it would stall every call. */
 export function emptyLog(sqlite: Sqlite.Database): boolean {
   sqlite.pragma('busy_timeout = 0');

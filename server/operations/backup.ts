@@ -1,14 +1,16 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely } from 'kysely';
 import { existsSync } from 'node:fs';
-import { mkdtemp, open, rename, rm } from 'node:fs/promises';
+import { mkdtemp, open, rename } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { DatabaseAddress } from '../config/settings';
 import { claimSqlite, makeFolderFor } from '../db/claim';
 import { pendingMigrations } from '../db/migrate';
-import { sqliteDialect } from '../db/sqlite';
+import { requireIntact, sqliteDialect } from '../db/sqlite';
 import { requireSqliteFile } from '../db/storage';
 import type { Db } from '../db/tables';
+import { addChecksum, requireUnchanged } from './backupChecksum';
+import { createPartialFile } from './partialFile';
 
 function sqliteFile(database: DatabaseAddress): string {
   if (database.kind === 'postgres') {
@@ -22,18 +24,18 @@ function sqliteFile(database: DatabaseAddress): string {
 async function snapshot(
   source: string,
   target: string,
-  check?: (copy: string) => Promise<void>,
+  finish: (copy: string) => Promise<void>,
 ): Promise<void> {
-  const partial = `${target}.${process.pid}.partial`;
   await using stack = new AsyncDisposableStack();
   const sqlite = stack.adopt(new Sqlite(source, { fileMustExist: true }), (it) => void it.close());
-  stack.defer(() => rm(partial, { force: true }));
-  const handle = stack.use(await open(partial, 'wx', 0o600));
-  sqlite.prepare('vacuum into ?').run(partial);
+  requireIntact(sqlite);
+  const partial = stack.use(createPartialFile(target));
+  sqlite.prepare('vacuum into ?').run(partial.path);
+  await finish(partial.path);
+  const handle = stack.use(await open(partial.path, 'r+'));
   await handle.sync();
   await handle.close();
-  await check?.(partial);
-  await rename(partial, target);
+  await rename(partial.path, target);
 }
 
 /** Never migrates, so a newer release can back up an older release's database. */
@@ -42,7 +44,9 @@ export async function backUp(database: DatabaseAddress, target: string): Promise
   requireSqliteFile(file);
   if (existsSync(target)) throw new Error(`${target} already exists. Name a new file.`);
   makeFolderFor(target);
-  await snapshot(file, target);
+  await snapshot(file, target, addChecksum).catch((error: Error) => {
+    throw new Error(`${file} was not backed up: ${error.message}`);
+  });
 }
 
 async function checkIsOurs(file: string): Promise<void> {
@@ -69,9 +73,11 @@ export async function restore(
   using stack = new DisposableStack();
   stack.use(claimSqlite(file));
   const restored = `${file}.restored`;
-  await snapshot(backup, restored, checkIsOurs).catch((error: Error) => {
-    throw new Error(`${backup} was not restored, and nothing changed: ${error.message}`);
-  });
+  await requireUnchanged(backup)
+    .then(() => snapshot(backup, restored, checkIsOurs))
+    .catch((error: Error) => {
+      throw new Error(`${backup} was not restored, and nothing changed: ${error.message}`);
+    });
 
   // A log that the old database left behind would be replayed into the new one.
   const old = [file, `${file}-wal`, `${file}-shm`].filter((path) => existsSync(path));

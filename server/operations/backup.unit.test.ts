@@ -1,9 +1,19 @@
 import Sqlite from 'better-sqlite3';
-import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  watch,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../server';
-import { runCommand } from '../testing/commandLine';
+import { commandUnderTest, runCommand } from '../testing/commandLine';
 import { serverForTest } from '../testing/serverForTest';
 import { backUp, restore } from './backup';
 
@@ -57,12 +67,64 @@ test('a file that is no sound backup is refused, and nothing changes', async () 
   await server.running.close();
   const whole = readFileSync(backup);
   const files = readdirSync(env.DATA_DIR);
-  for (const content of ['', 'a shopping list', whole.subarray(0, whole.length / 2)]) {
+  const zeroed = (at) => Buffer.from(whole).fill(0, at, at + 512);
+  const unsigned = (bytes) => Buffer.from(bytes).fill(0, 60, 64);
+  const damaged = [
+    ...['', 'a shopping list', whole.subarray(0, whole.length / 2), whole.subarray(0, -1000)],
+    ...Array.from({ length: whole.length / 512 }, (_, sector) => zeroed(sector * 512))
+      .filter((bytes) => !bytes.equals(whole))
+      .filter((_, index) => index % 5 === 0),
+    // As 0.1.0 wrote them, without a checksum.
+    unsigned(whole).subarray(0, -1000),
+    unsigned(zeroed(whole.length - 4096)),
+  ];
+  for (const content of damaged) {
     writeFileSync(backup, content);
     await expect(restore(database, backup)).rejects.toThrow('was not restored');
     expect(readdirSync(env.DATA_DIR)).toEqual(files);
   }
   expect(idsIn(database.file)).toEqual([member.id]);
+
+  writeFileSync(backup, unsigned(whole));
+  await restore(database, backup);
+  expect(idsIn(database.file)).toEqual([member.id]);
+});
+
+test('a damaged database is not backed up', async () => {
+  const { server, database, backup } = await setUp();
+  await server.member();
+  await server.running.close();
+  const sqlite = new Sqlite(database.file);
+  const indexPage = sqlite
+    .prepare("select rootpage from sqlite_schema where type = 'index' and tbl_name = 'sessions'")
+    .pluck()
+    .get();
+  sqlite.close();
+  const bytes = readFileSync(database.file);
+  writeFileSync(database.file, bytes.fill(0, indexPage * 4096 - 512, indexPage * 4096));
+  await expect(backUp(database, backup)).rejects.toThrow('was not backed up');
+  expect(readdirSync(dirname(backup))).toEqual([]);
+});
+
+test('an interrupted backup leaves no copy, and the next clears up after a killed one', async () => {
+  const { server, env, database, backup } = await setUp();
+  const image = Buffer.alloc(40_000_000);
+  await server.context.db.insertInto('avatars').values({ id: 'a', userId: 'b', image }).execute();
+  const folder = dirname(backup);
+  mkdirSync(folder);
+  async function interrupt(signal) {
+    const watcher = watch(folder);
+    const command = spawn(process.execPath, [commandUnderTest, 'backup', backup], { env });
+    await once(watcher, 'change');
+    watcher.close();
+    command.kill(signal);
+    expect((await once(command, 'exit'))[1]).toBe(signal);
+    return readdirSync(folder);
+  }
+  expect(await interrupt('SIGINT')).toEqual([]);
+  expect(await interrupt('SIGKILL')).not.toEqual([]);
+  await backUp(database, backup);
+  expect(readdirSync(folder)).toEqual(['monday.sqlite']);
 });
 
 test('a backup overwrites nothing, and invents no database', async () => {
