@@ -31,6 +31,9 @@ export function createTestClock(frozenAt?: number): TestClock {
       arm();
       return cancel;
     },
+    notBefore(time) {
+      offset += Math.max(0, time - now());
+    },
     advance(ms) {
       offset += ms;
       for (const arm of alarms) arm();
