@@ -1,5 +1,4 @@
 import type { Access, ClientEvent } from '@voicematch/protocol';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { AddressInfo } from 'node:net';
@@ -20,6 +19,7 @@ import { routeAdder } from './http/routes';
 import { createHttp, guardHttp } from './http/server';
 import { serveWebApp } from './http/webApp';
 import { addSecurityHeaders } from './operations/headers';
+import { requireHealthy } from './operations/health';
 import { startJobs, type Job } from './operations/jobs';
 import { createLog } from './operations/log';
 import { serveMetrics } from './operations/metrics';
@@ -126,7 +126,7 @@ async function assemble(
   });
   await describeRoutes(http);
   registry.route('GET /healthz', async () => {
-    await sql`select 1`.execute(db);
+    await requireHealthy(context);
     return { ok: true };
   });
   for (const feature of allFeatures) await feature(registry, context);
