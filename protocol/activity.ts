@@ -10,8 +10,16 @@ export interface IceSettings {
   iceTransportPolicy: 'relay' | 'all';
 }
 
+/**
+ * Why a ticket is proposed to nobody for now. Its five minutes keep running.
+ * - `away`: its device said so, or was a hidden tab that fell silent. `presence` ends this.
+ * - `unanswered`: its member let two previews in a row run out. `ticket.resume` ends this.
+ */
+export type Hold = 'away' | 'unanswered';
+
 export interface TicketView extends Filters {
   id: string;
+  hold: Hold | null;
   elapsedMs: number;
   expiresInMs: number;
 }
@@ -44,8 +52,17 @@ export interface CallView extends ChannelView {
   partnerReturnsInMs: number | null;
 }
 
-/** Why a member is idle, when something other than their own choice made it so. */
-export type IdleCause = 'no_match' | 'unavailable' | 'dropped';
+/**
+ * Why a search ended, when its own device didn't end it.
+ * - `no_match`, or the name of a hold: the five minutes ran out while searching, or while so held.
+ * - `dropped`: the device had no socket for too long.
+ * - `ended_elsewhere`: another of the member's devices ended it.
+ * - `not_allowed`: the terms changed, or the account was paused or sanctioned.
+ */
+export type SearchEnding = 'no_match' | Hold | 'dropped' | 'ended_elsewhere' | 'not_allowed';
+
+/** Why a device is idle, if not by its own choice. `unavailable` means that a ring wasn't taken. */
+export type IdleCause = SearchEnding | 'unavailable';
 
 export type Activity =
   | { state: 'idle'; cause?: IdleCause }
@@ -53,8 +70,8 @@ export type Activity =
   /** `ticketId` names the search that the preview has paused, if there is one. */
   | { state: 'previewing'; elsewhere: false; proposal: ProposalView; ticketId?: string }
   | { state: 'in_call'; elsewhere: false; call: CallView }
-  /** Another of the member's devices owns the activity. `activity.end` stops it. */
-  | { state: 'searching' | 'previewing' | 'in_call'; elsewhere: true };
+  /** Another of the member's devices owns the ticket, proposal or call that `activityId` names. */
+  | { state: 'searching' | 'previewing' | 'in_call'; elsewhere: true; activityId: string };
 
 /** An activity of this very device. */
 export type OwnActivity = Extract<Activity, { elsewhere: false }>;

@@ -5,6 +5,7 @@ import { boardRoutes } from './routes/board';
 import { callRoutes } from './routes/calls';
 import { chatRoutes } from './routes/chat';
 import { friendRoutes } from './routes/friends';
+import { missedCallRoutes } from './routes/missedCalls';
 import { profileRoutes } from './routes/profiles';
 import { quizRoutes } from './routes/quiz';
 import { registrationRoutes } from './routes/registration';
@@ -22,6 +23,7 @@ export const routes = {
   ...profileRoutes,
   ...quizRoutes,
   ...callRoutes,
+  ...missedCallRoutes,
   ...boardRoutes,
   ...friendRoutes,
   ...chatRoutes,

@@ -18,8 +18,18 @@ export const handshakeSchema = z.object({
   platform: z.enum(PLATFORMS).optional(),
   /** Set by a phone that reconnects from the background. */
   away: z.boolean().optional(),
+  /** Set by a browser tab that is out of sight. */
+  hidden: z.boolean().optional(),
+  /** False for a device that wants no `match.waiting`. */
+  notices: z.boolean().optional(),
+  /** The search that the device last knew of. If that has ended, the first activity says why. */
+  ticketId: idSchema.optional(),
 });
 export type Handshake = z.infer<typeof handshakeSchema>;
+
+/** A `hidden` device keeps searching, and counts as `away` if its socket then drops. */
+const presenceSchema = z.enum(['active', 'hidden', 'away']);
+export type Presence = z.infer<typeof presenceSchema>;
 
 const ticketId = z.object({ id: idSchema });
 
@@ -30,7 +40,10 @@ export const clientEvents = {
     gender: genderSchema.nullable(),
   }),
   'ticket.cancel': ticketId,
-  'ticket.widen': ticketId,
+  /** Drops both filters, or all but the one to keep. */
+  'ticket.widen': ticketId.extend({ keep: z.enum(['types', 'gender']).optional() }),
+  /** Says that the member is still there, after unanswered previews. */
+  'ticket.resume': ticketId,
   'ticket.outlook': ticketId,
   'proposal.decide': z.object({ proposalId: idSchema, decision: z.enum(['call', 'skip']) }),
   /** Rings a friend, or with `postId` the author of an invite. */
@@ -40,17 +53,20 @@ export const clientEvents = {
   'call.refresh': z.object({ channelName: idSchema }),
   'call.mute': z.object({ callId: idSchema, muted: z.boolean() }),
   'call.hangup': z.object({ callId: idSchema, reason: z.enum(['hangup', 'network']).optional() }),
-  /** Ends whatever the member is doing, on whichever device. */
-  'activity.end': z.object({}),
+  /** Ends what the member is doing, on whichever device. Name it, so that a repeat ends no other. */
+  'activity.end': z.object({ activityId: idSchema.optional() }),
+  /** Turns `match.waiting` on or off for this socket. */
+  'match.notices': z.object({ enabled: z.boolean() }),
   'message.send': messageDraftSchema,
-  presence: z.object({ state: z.enum(['active', 'away']) }),
+  presence: z.object({ state: presenceSchema }),
 };
 
 export type ClientEvent = keyof typeof clientEvents;
 export type ClientPayload<E extends ClientEvent> = z.infer<(typeof clientEvents)[E]>;
 
 interface AckExtras {
-  'ticket.outlook': { outlook: Outlook };
+  /** `told` means that idle members are being shown that this ticket is waiting. */
+  'ticket.outlook': { outlook: Outlook; told: boolean };
   'call.refresh': { ice: IceSettings };
   'message.send': { message: Message };
 }
@@ -61,6 +77,13 @@ export type Ack<E extends ClientEvent> = ({ ok: true } & AckData<E>) | ({ ok: fa
 
 export interface ServerEvents {
   'activity.changed': Activity;
+  /**
+   * Whether a search for anyone would find someone now. Only with `interrupt` may the app raise a
+   * banner or a notification.
+   */
+  'match.waiting': { waiting: boolean; interrupt: boolean };
+  /** A gender search was used, on this device or another. */
+  'genderSearches.changed': { left: number; resetsInMs: number };
   'proposal.created': ProposalView;
   'proposal.closed': { proposalId: string };
   'call.ready': {
@@ -71,6 +94,8 @@ export interface ServerEvents {
   };
   'call.signal': Signal;
   'call.closed': { callId: string; reason: EndReason };
+  /** A call from `from` was missed or, without it, some were seen. */
+  'missedCalls.changed': { from?: Card };
   /** Sent to both people. `from` is the sender's card. */
   'message.new': Message & { toId: string; from: Card };
   /** The member has read a chat, on this device or another. */

@@ -14,6 +14,7 @@ export * from './routes/board';
 export * from './routes/calls';
 export * from './routes/chat';
 export * from './routes/friends';
+export * from './routes/missedCalls';
 export * from './routes/profiles';
 export * from './routes/quiz';
 export * from './routes/registration';

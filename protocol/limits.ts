@@ -16,6 +16,10 @@ export const RECONNECT_MS = 10 * SECOND;
 export const PING_MS = 1.5 * SECOND;
 /** Such a device counts as dropped, on either end, after this long without a ping or its answer. */
 export const SILENCE_MS = 3.5 * SECOND;
+/** This many unanswered previews in a row hold a ticket. */
+export const MAX_UNANSWERED = 2;
+/** The least time between two interruptions of a member to say that someone is waiting. */
+export const INTERRUPTION_GAP_MS = 10 * MINUTE;
 export const MAX_TYPE_FILTERS = 4;
 export const FREE_GENDER_SEARCHES = 5;
 /** Unanswered rings that one member may send another within `RING_WINDOW_MS`. */

@@ -5,6 +5,7 @@ import { callsFeature } from './features/calls/feature';
 import { chatFeature } from './features/chat/feature';
 import { friendsFeature } from './features/friends/feature';
 import { legalFeature } from './features/legal/feature';
+import { missedCallsFeature } from './features/missedCalls/feature';
 import { postsFeature } from './features/posts/feature';
 import { profilesFeature } from './features/profiles/feature';
 import { quizFeature } from './features/quiz/feature';
@@ -20,6 +21,7 @@ export const allFeatures: Feature[] = [
   quizFeature,
   billingFeature,
   postsFeature,
+  missedCallsFeature,
   friendsFeature,
   chatFeature,
   callsFeature,

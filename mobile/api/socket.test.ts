@@ -18,7 +18,7 @@ const search = () =>
   become({
     state: 'searching',
     elsewhere: false,
-    ticket: { id: 'ticket', ...anyone, elapsedMs: 0, expiresInMs: 300_000 },
+    ticket: { id: 'ticket', ...anyone, hold: null, elapsedMs: 0, expiresInMs: 300_000 },
   });
 
 test('silence is a drop during a search, and not while idle', async () => {

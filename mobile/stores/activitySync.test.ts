@@ -6,7 +6,14 @@ import { setMuted } from './call';
 
 withLiveApp();
 
-const ticket = { id: 'ticket', types: [], gender: null, elapsedMs: 0, expiresInMs: 300_000 };
+const ticket = {
+  id: 'ticket',
+  types: [],
+  gender: null,
+  hold: null,
+  elapsedMs: 0,
+  expiresInMs: 300_000,
+};
 
 test.each([
   ['match', 'idle'],

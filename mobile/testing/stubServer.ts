@@ -68,4 +68,5 @@ export const someMember = {
   },
   premium: false,
   genderSearchesLeft: 5,
+  genderSearchesResetInMs: null,
 } satisfies Me;

@@ -42,6 +42,8 @@ export const meSchema = z.object({
   premium: z.boolean(),
   /** Null for premium members, who have no limit. */
   genderSearchesLeft: z.number().nullable(),
+  /** How long until the used ones come back. Null if none is used, or there is no limit. */
+  genderSearchesResetInMs: z.number().nullable(),
 });
 export type Me = z.infer<typeof meSchema>;
 

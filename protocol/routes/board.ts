@@ -13,6 +13,8 @@ const postSchema = z.object({
   text: z.string(),
   author: cardSchema,
   replyCount: z.number(),
+  /** Whether this is another member's invite, and its author could be rung just now. */
+  ringable: z.boolean(),
   createdAt: z.number(),
 });
 export type Post = z.infer<typeof postSchema>;

@@ -14,6 +14,8 @@ const friendSchema = cardSchema.extend({
   online: z.boolean(),
   unread: z.boolean(),
   lastMessage: messageSchema.nullable(),
+  /** When they last rang unanswered, unless the member has seen that. */
+  missedCallAt: z.number().nullable(),
 });
 export type Friend = z.infer<typeof friendSchema>;
 
@@ -46,7 +48,7 @@ export const friendRoutes = {
   'GET /friends/:userId': { summary: 'One friend', params: userParams, reply: friendSchema },
   'DELETE /friends/:userId': { summary: 'End a friendship', params: userParams },
   'GET /inbox': {
-    summary: 'How many requests and unread chats wait for the member',
-    reply: z.object({ requests: z.number(), unreadChats: z.number() }),
+    summary: 'How many requests, unread chats and missed calls wait for the member',
+    reply: z.object({ requests: z.number(), unreadChats: z.number(), missedCalls: z.number() }),
   },
 } as const satisfies RouteSpecs;

@@ -4,6 +4,7 @@ import type { Emit } from '../members/outboundEvents';
 import type { RelayAccess } from '../relay/credentials';
 import type { LocalSockets } from '../socket/localSockets';
 import { Runner } from '../switchboard/runner';
+import { WAVES } from '../switchboard/steps/audience';
 import type { Command, Outcome } from '../switchboard/steps/commands';
 import type { Rules } from '../switchboard/steps/state';
 import type { DomainEvents, Switchboard } from '../switchboard/switchboard';
@@ -23,7 +24,12 @@ export interface DispatcherParts extends BaseContext {
 
 export function rulesFrom({ relay, settings }: DispatcherParts): Rules {
   // Ids in order of time go to the end of their indexes, so a commit writes fewer pages.
-  return { relay, directFriendCalls: settings.directFriendCalls, newId: randomUUIDv7 };
+  return {
+    relay,
+    directFriendCalls: settings.directFriendCalls,
+    waves: WAVES,
+    newId: randomUUIDv7,
+  };
 }
 
 /** Makes `send`, which throws refusals, from a function that returns them. */

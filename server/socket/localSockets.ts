@@ -57,6 +57,7 @@ export class LocalSockets {
         kind: 'connect',
         userId: data.caller.userId,
         connection: data.connection,
+        resync: true,
       })),
       { kind: 'serverLost', serverId, except: sockets.map(({ id }) => id) },
     ];

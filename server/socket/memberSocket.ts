@@ -6,6 +6,8 @@ interface SocketData {
   caller: Caller;
   token: string;
   connection: Connection;
+  /** The search that the device knew of when it connected. */
+  ticketId: string | undefined;
   /** How many revocations this server had seen when the token was checked. */
   revocationsSeen: number;
   /** Events received in the current second. */

@@ -5,6 +5,7 @@ import type { BaseContext } from '../baseContext';
 import { requireAccess } from '../members/access';
 import { updateAccount } from '../members/accounts';
 import { findCaller } from '../members/sessions';
+import type { Connection } from '../switchboard/steps/commands';
 import type { Switchboard } from '../switchboard/switchboard';
 import { checked, toErrorBody } from '../utils/errors';
 import { Refusal } from '../utils/refusal';
@@ -42,7 +43,8 @@ export function guardSockets(
 
   async function identify(socket: MemberSocket): Promise<void> {
     if (typeof socket.handshake.auth.token !== 'string') throw new Refusal('unauthorized');
-    const { token, timeZone, platform, away } = checked(handshakeSchema, socket.handshake.auth);
+    const handshake = checked(handshakeSchema, socket.handshake.auth);
+    const { token, timeZone, platform, away, hidden, notices = true, ticketId } = handshake;
     const revocationsSeen = localSockets.revocations;
     const caller = requireAccess(context, await findCaller(context, token), 'member');
     const { userId, deviceId } = caller;
@@ -55,15 +57,23 @@ export function guardSockets(
     if (timeZone && timeZone !== caller.timeZone) {
       await updateAccount(db, userId, { timeZone });
     }
-    const connection = {
+    const connection: Connection = {
       deviceId,
       socketId: socket.id,
       serverId,
       since: performance.timeOrigin + performance.now(),
       connectsEarly: settings.earlyConnect.includes(platform ?? 'web'),
-      away: away ?? false,
+      presence: away ? 'away' : hidden ? 'hidden' : 'active',
+      notices,
     };
-    socket.data = { caller, token, connection, revocationsSeen, burst: { second: 0, count: 0 } };
+    socket.data = {
+      caller,
+      token,
+      connection,
+      ticketId,
+      revocationsSeen,
+      burst: { second: 0, count: 0 },
+    };
   }
 
   io.use((socket, next) => {
@@ -77,11 +87,11 @@ export function guardSockets(
   });
 
   io.on('connection', (socket) => {
-    const { caller, token, connection, revocationsSeen } = socket.data;
+    const { caller, token, connection, ticketId, revocationsSeen } = socket.data;
     const { userId } = caller;
     const close = (): void => void socket.conn.close();
     localSockets.add(socket);
-    switchboard.send({ kind: 'connect', userId, connection }).catch(close);
+    switchboard.send({ kind: 'connect', userId, connection, ticketId }).catch(close);
     socket.onAny((event: unknown, ...args: unknown[]) => void events.answer(socket, event, args));
     socket.on('disconnect', () => {
       localSockets.remove(socket);

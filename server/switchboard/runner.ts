@@ -5,11 +5,11 @@ import type { Emit } from '../members/outboundEvents';
 import { Refusal } from '../utils/refusal';
 import { readSnapshots } from './snapshots';
 import type { Command, CommandKind, Connection, Outcome } from './steps/commands';
-import { nextDue } from './steps/deadlines';
 import type { MemberSnapshot } from './steps/model';
-import { membersIn, restore, rowsOf } from './steps/rows';
+import { nextBatchAt, readsFor, type Reads } from './steps/reads';
+import { readsToRestore, restore, rowsOf } from './steps/rows';
 import { SwitchboardState, type Rules } from './steps/state';
-import { applySnapshots, flush, membersToRead, step } from './steps/step';
+import { applySnapshots, flush, step } from './steps/step';
 import { commit, readLiveRows } from './store';
 import type { DomainEvents } from './switchboard';
 
@@ -92,10 +92,8 @@ export class Runner {
     const { db, clock, emit, domainEvents } = this.parts;
     const state = (this.#state ??= await this.#rebuild());
     const commands = batch.map(({ command }) => command);
-    const userIds = [...new Set(commands.flatMap(membersToRead))];
-    const ticketIds = commands.flatMap((command) => (command.kind === 'start' ? command.id : []));
-    if (userIds.length > 0)
-      applySnapshots(state, await this.#read(userIds, ticketIds), clock.now());
+    const reads = readsFor(state, commands);
+    if (reads.userIds.length > 0) applySnapshots(state, await this.#read(reads), clock.now());
     const outcomes = commands.map((command) => step(state, command, clock.now()));
     const output = flush(state);
     if (!(await commit(db, rowsOf(output)))) await this.parts.confirm?.();
@@ -104,17 +102,12 @@ export class Runner {
     batch.forEach(({ finish }, index) => finish(outcomes[index] as Outcome));
     for (const domainEvent of output.domainEvents)
       domainEvents.emit(domainEvent.kind, domainEvent as never);
-    this.#setTimer(nextDue(state)?.deadlineAt ?? Infinity);
+    this.#setTimer(nextBatchAt(state));
   }
 
-  #read(userIds: string[], ticketIds: string[]): Promise<Map<string, MemberSnapshot>> {
+  #read(reads: Reads): Promise<Map<string, MemberSnapshot>> {
     const { db, clock, legal } = this.parts;
-    return readSnapshots(db, {
-      userIds,
-      ticketIds,
-      termsVersion: legal.termsVersion,
-      now: clock.now(),
-    });
+    return readSnapshots(db, { ...reads, termsVersion: legal.termsVersion, now: clock.now() });
   }
 
   /** What restoring changes is committed with the batch that follows. */
@@ -122,7 +115,7 @@ export class Runner {
     const { db, clock, rules } = this.parts;
     const rows = await readLiveRows(db);
     const state = new SwitchboardState(rules, this.#connections);
-    restore(state, rows, await this.#read(membersIn(rows), []), clock.now());
+    restore(state, rows, await this.#read(readsToRestore(rows)), clock.now());
     return state;
   }
 

@@ -1,15 +1,14 @@
 import { REMATCH_MS } from '@voicematch/protocol';
 import { inChunks } from '../db/chunks';
-import type { Db, Tables } from '../db/tables';
+import type { Db } from '../db/tables';
 import { toCard } from '../members/cards';
 import { isPremium } from '../members/premium';
 import { statusAt } from '../members/standing';
+import { History } from './steps/history';
 import type { MemberSnapshot } from './steps/model';
+import type { Reads } from './steps/reads';
 
-export interface SnapshotQuery {
-  userIds: string[];
-  /** The ids of the tickets that these members are about to start. */
-  ticketIds: string[];
+export interface SnapshotQuery extends Reads {
   termsVersion: string;
   now: number;
 }
@@ -27,9 +26,8 @@ export function blankSnapshot(id: string): MemberSnapshot {
     timeZone: 'UTC',
     quota: null,
     blocked: new Set(),
-    met: new Map(),
-    rings: [],
-    usedTicketIds: new Set(),
+    history: null,
+    namedTickets: new Map(),
   };
 }
 
@@ -81,39 +79,29 @@ async function readBlocks(db: Db, snapshots: Snapshots, { userIds }: SnapshotQue
   }
 }
 
-/** Adds a proposal of the last day to the snapshot of whichever of its members are being read. */
-export function noteProposal(
-  snapshotOf: (userId: string) => MemberSnapshot | undefined,
-  row: Pick<Tables['proposals'], 'userA' | 'userB' | 'ringId' | 'state' | 'createdAt'>,
-): void {
-  const { userA, userB, ringId, state, createdAt } = row;
-  if (ringId) {
-    const ring = { id: ringId, toId: userB, at: createdAt, answered: state === 'accepted' };
-    snapshotOf(userA)?.rings.push(ring);
-  } else {
-    snapshotOf(userA)?.met.set(userB, createdAt + REMATCH_MS);
-    snapshotOf(userB)?.met.set(userA, createdAt + REMATCH_MS);
-  }
-}
-
-async function readProposals(
+async function readHistories(
   db: Db,
   snapshots: Snapshots,
-  { userIds, now }: SnapshotQuery,
+  { historyIds, now }: SnapshotQuery,
 ): Promise<void> {
+  const userIds = historyIds.filter((id) => snapshots.has(id));
+  if (userIds.length === 0) return;
   const recent = db
     .selectFrom('proposals')
-    .select(['userA', 'userB', 'ringId', 'state', 'createdAt'])
+    .select(['userA', 'userB', 'ringId', 'crossedRingId', 'state', 'createdAt'])
     .where('createdAt', '>', now - REMATCH_MS);
   const rows = await recent
     .where('userA', 'in', userIds)
     .union(recent.where('userB', 'in', userIds))
     .orderBy('createdAt')
     .execute();
-  for (const row of rows) noteProposal((id) => snapshots.get(id), row);
+  for (const id of userIds) (snapshots.get(id) as MemberSnapshot).history = new History();
+  for (const row of rows) {
+    for (const id of [row.userA, row.userB]) snapshots.get(id)?.history?.addProposal(id, row);
+  }
 }
 
-async function readUsedIds(
+async function readNamedTickets(
   db: Db,
   snapshots: Snapshots,
   { userIds, ticketIds }: SnapshotQuery,
@@ -121,19 +109,19 @@ async function readUsedIds(
   if (ticketIds.length === 0) return;
   const rows = await db
     .selectFrom('tickets')
-    .select(['userId', 'id'])
+    .select(['userId', 'id', 'ending'])
     .where('userId', 'in', userIds)
     .where('id', 'in', ticketIds)
     .execute();
-  for (const { userId, id } of rows) snapshots.get(userId)?.usedTicketIds.add(id);
+  for (const { userId, id, ending } of rows) snapshots.get(userId)?.namedTickets.set(id, ending);
 }
 
-/** Reads a whole batch's members in four queries. */
+/** Reads a whole batch's members in four queries at most. */
 export async function readSnapshots(db: Db, query: SnapshotQuery): Promise<Snapshots> {
   const all: Snapshots = new Map();
   for (const userIds of inChunks(query.userIds)) {
     const snapshots: Snapshots = new Map(userIds.map((id) => [id, blankSnapshot(id)]));
-    for (const read of [readAccounts, readBlocks, readProposals, readUsedIds]) {
+    for (const read of [readAccounts, readBlocks, readHistories, readNamedTickets]) {
       await read(db, snapshots, { ...query, userIds });
     }
     for (const [id, snapshot] of snapshots) all.set(id, snapshot);

@@ -7,11 +7,11 @@ import type { LiveRows, Rows } from './steps/rows';
 const UPSERTS = {
   tickets: {
     key: ['userId', 'id'],
-    changing: ['typeFilter', 'genderFilter', 'away', 'state', 'expiresAt'],
+    changing: ['typeFilter', 'genderFilter', 'away', 'unanswered', 'state', 'ending', 'expiresAt'],
   },
   proposals: {
     key: ['id'],
-    changing: ['deviceB', 'decisionA', 'decisionB', 'connectEarly', 'state'],
+    changing: ['crossedRingId', 'deviceB', 'decisionA', 'decisionB', 'connectEarly', 'state'],
   },
   calls: { key: ['id'], changing: ['endedAt', 'endReason'] },
   genderSearches: { key: ['userId'], changing: ['count', 'resetsAt', 'timeZone'] },

@@ -4,6 +4,7 @@ import { createCallTables } from './first/calls';
 import { createProfileTables } from './first/profiles';
 import { createSafetyTables } from './first/safety';
 import { createSocialTables } from './first/social';
+import { holdsAndMissedCalls } from './holdsAndMissedCalls';
 
 /** Run in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
       await createSafetyTables(schema);
     },
   },
+  '002-holds-and-missed-calls': holdsAndMissedCalls,
 };

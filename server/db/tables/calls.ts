@@ -1,4 +1,4 @@
-import type { EndReason, Gender, Origin, TypeCode } from '@voicematch/protocol';
+import type { EndReason, Gender, Origin, SearchEnding, TypeCode } from '@voicematch/protocol';
 
 export type TicketState = 'searching' | 'proposed' | 'matched' | 'cancelled' | 'expired';
 export type ProposalState = 'open' | 'accepted' | 'skipped' | 'expired';
@@ -19,7 +19,11 @@ export interface CallTables {
     typeFilter: string;
     genderFilter: Gender | null;
     away: number;
+    /** How many previews in a row its member has let run out. */
+    unanswered: number;
     state: TicketState;
+    /** Why it ended, unless that was a call or its own device's Cancel. */
+    ending: SearchEnding | null;
     createdAt: number;
     expiresAt: number;
   };
@@ -28,6 +32,8 @@ export interface CallTables {
     id: string;
     origin: Origin;
     ringId: string | null;
+    /** The callee's own ring, if that crossed the caller's. */
+    crossedRingId: string | null;
     userA: string;
     userB: string;
     deviceA: string | null;

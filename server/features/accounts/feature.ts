@@ -1,7 +1,7 @@
 import { isPremium } from '../../members/premium';
 import { revokeIdleTokens, revokeToken, sessionEnded } from '../../members/sessions';
 import { releaseExpiredNames } from '../../members/usernames';
-import { genderSearchesLeft } from '../../switchboard/steps/genderQuota';
+import { genderSearchesLeft, quotaResetsInMs } from '../../switchboard/steps/genderQuota';
 import { toProfile } from '../profiles/queries';
 import type { Feature } from '../registry';
 import { deleteAccount } from './deletion';
@@ -30,6 +30,7 @@ export const accountsFeature: Feature = ({ route, job, erasers }, context) => {
       profile: profile ? toProfile(profile) : null,
       premium,
       genderSearchesLeft: premium ? null : genderSearchesLeft(quota, clock.now()),
+      genderSearchesResetInMs: premium ? null : quotaResetsInMs(quota, clock.now()),
     };
   });
 

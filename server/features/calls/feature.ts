@@ -1,5 +1,6 @@
 import type { Caller } from '../../members/sessions';
 import { eraseSearches, forgetOldSearches } from '../../switchboard/retention';
+import type { Connection } from '../../switchboard/steps/commands';
 import { Refusal } from '../../utils/refusal';
 import type { Feature } from '../registry';
 import { recentCalls } from './history';
@@ -21,6 +22,7 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
   );
   event('ticket.cancel', (input, caller) => send({ kind: 'cancel', ...from(caller), ...input }));
   event('ticket.widen', (input, caller) => send({ kind: 'widen', ...from(caller), ...input }));
+  event('ticket.resume', (input, caller) => send({ kind: 'resume', ...from(caller), ...input }));
   event('ticket.outlook', (input, caller) => send({ kind: 'outlook', ...from(caller), ...input }));
   event('proposal.decide', (input, caller) => send({ kind: 'decide', ...from(caller), ...input }));
   event('call.signal', (signal, caller) => send({ kind: 'signal', ...from(caller), signal }));
@@ -29,7 +31,7 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
   );
   event('call.mute', (input, caller) => send({ kind: 'mute', ...from(caller), ...input }));
   event('call.hangup', (input, caller) => send({ kind: 'hangUp', ...from(caller), ...input }));
-  event('activity.end', (_, caller) => send({ kind: 'end', ...from(caller) }));
+  event('activity.end', (input, caller) => send({ kind: 'end', ...from(caller), ...input }));
 
   event(
     'call.ring',
@@ -47,11 +49,21 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
     'current_terms',
   );
 
-  event('presence', ({ state }, caller, connection) => {
+  function changeConnection(
+    caller: Caller,
+    connection: Connection,
+    change: Partial<Connection>,
+  ): Promise<object> {
     // Kept on the socket too, so that a new leader is told of it.
-    connection.away = state === 'away';
-    return send({ kind: 'presence', ...from(caller), away: connection.away });
-  });
+    const { presence, notices } = Object.assign(connection, change);
+    return send({ kind: 'presence', ...from(caller), presence, notices });
+  }
+  event('presence', ({ state }, caller, connection) =>
+    changeConnection(caller, connection, { presence: state }),
+  );
+  event('match.notices', ({ enabled }, caller, connection) =>
+    changeConnection(caller, connection, { notices: enabled }),
+  );
 
   route('GET /calls', ({ caller, query }) => recentCalls(context, caller.userId, query.cursor));
   job(() => forgetOldSearches(context));

@@ -1,4 +1,5 @@
 import { HOUR } from '@voicematch/protocol';
+import { unseenMissedCalls } from '../missedCalls/reading';
 import type { Feature } from '../registry';
 import { eraseFriendships } from './erase';
 import { areFriends, endFriendship, friendsChanged } from './friendships';
@@ -47,6 +48,7 @@ export const friendsFeature: Feature = ({ route, http, onDeletion }, context) =>
   route('GET /inbox', async ({ caller }) => ({
     requests: await countRequests(db, caller.userId),
     unreadChats: await countUnreadChats(db, caller.userId),
+    missedCalls: (await unseenMissedCalls(db, caller.userId)).size,
   }));
 
   http.addHook('onClose', relayPresence(context));

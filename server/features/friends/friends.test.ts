@@ -34,7 +34,11 @@ test('after a call, a request is sent, seen and accepted', async () => {
   const request = { id, from: { id: ada.id, nickname: 'Ada' } };
   expect(await ben.socket.next('friend.request')).toMatchObject(request);
   expect((await ben.request('GET /friend-requests')).body.items).toMatchObject([request]);
-  expect((await ben.request('GET /inbox')).body).toEqual({ requests: 1, unreadChats: 0 });
+  expect((await ben.request('GET /inbox')).body).toEqual({
+    requests: 1,
+    unreadChats: 0,
+    missedCalls: 0,
+  });
   expect([await relation(ada, ben), await relation(ben, ada)]).toEqual(['asked', 'asked_me']);
   expect((await ask(ada, ben)).body.code).toBe('duplicate');
 

@@ -6,6 +6,7 @@ import { CARD_COLUMNS, toCard } from '../../members/cards';
 import { notBannedOrDeleted } from '../../members/standing';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
+import { unseenMissedCalls } from '../missedCalls/reading';
 import { newestMessages } from './newestMessages';
 
 interface Side {
@@ -57,11 +58,13 @@ export async function listFriends(
   const userIds = items.map((row) => row.userId);
   const { online } = await switchboard.send({ kind: 'whoIsOnline', userIds });
   const newest = await newestMessages(db, userId, userIds);
+  const missed = await unseenMissedCalls(db, userId);
   const friends = items.map((row) => ({
     ...toCard(row),
     online: online.includes(row.userId),
     unread: Boolean(row.unread),
     lastMessage: newest.get(row.userId) ?? null,
+    missedCallAt: missed.get(row.userId) ?? null,
   }));
   return { items: friends, next };
 }

@@ -1,5 +1,6 @@
 import { MINUTE } from '@voicematch/protocol';
 import type { Feature } from '../registry';
+import { markRingable } from './invites';
 import { findThread, listReplies, listThreads } from './reading';
 import { removePostsBy } from './removal';
 import { addPost, deleteOwnPost } from './writing';
@@ -8,7 +9,7 @@ import { addPost, deleteOwnPost } from './writing';
 export const POSTS_PER_WINDOW = 60;
 
 export const postsFeature: Feature = ({ route, onDeletion }, context) => {
-  const { db, clock } = context;
+  const { clock } = context;
   const posting = context.rateLimit({
     name: 'posts',
     max: POSTS_PER_WINDOW,
@@ -23,10 +24,18 @@ export const postsFeature: Feature = ({ route, onDeletion }, context) => {
     latest = Math.max(clock.now(), latest + 1);
     return { id: await addPost(context, caller.userId, body, latest) };
   });
-  route('GET /posts', ({ caller, query }) => listThreads(db, caller.userId, query));
-  route('GET /posts/:id', ({ caller, params }) => findThread(db, caller.userId, params.id));
+  route('GET /posts', async ({ caller, query }) => {
+    const page = await listThreads(context, caller.userId, query);
+    await markRingable(context, caller.userId, page.items);
+    return page;
+  });
+  route('GET /posts/:id', async ({ caller, params }) => {
+    const opener = await findThread(context, caller.userId, params.id);
+    await markRingable(context, caller.userId, [opener]);
+    return opener;
+  });
   route('GET /posts/:id/replies', ({ caller, params, query }) =>
-    listReplies(db, caller.userId, params.id, query.cursor),
+    listReplies(context, caller.userId, params.id, query.cursor),
   );
   route('DELETE /posts/:id', ({ caller, params }) =>
     deleteOwnPost(context, caller.userId, params.id),

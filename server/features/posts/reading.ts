@@ -5,6 +5,10 @@ import type { Db } from '../../db/tables';
 import { unblocked } from '../../members/blocks';
 import { CARD_COLUMNS, toCard } from '../../members/cards';
 import { Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+import { notSuspendedInvite } from './invites';
+
+type Reading = Pick<Context, 'db' | 'clock'>;
 
 /** Per thread, how many replies a block hides from the reader. It starts from their few blocks. */
 async function hiddenReplies(
@@ -25,7 +29,7 @@ async function hiddenReplies(
 }
 
 async function readPosts(
-  db: Db,
+  { db, clock }: Reading,
   readerId: string,
   which: RawBuilder<boolean>,
   cursor?: string,
@@ -36,6 +40,7 @@ async function readPosts(
     .select(['id', 'kind', 'text', 'replyCount', 'createdAt', ...CARD_COLUMNS])
     .where(which)
     .where('state', '=', 'visible')
+    .where(notSuspendedInvite(clock.now()))
     .where(unblocked(readerId, 'authorId'));
   const { items, next } = await readPage(
     query,
@@ -47,34 +52,36 @@ async function readPosts(
   const posts = items.map((row) => ({
     ...row,
     author: toCard(row),
+    ringable: false,
     replyCount: row.replyCount - (hidden.get(row.id) ?? 0),
   }));
   return { items: posts, next };
 }
 
 export function listThreads(
-  db: Db,
+  context: Reading,
   readerId: string,
   { kind, cursor }: { kind: PostKind; cursor?: string },
 ): Promise<Page<Post>> {
-  return readPosts(db, readerId, sql`"parentId" is null and kind = ${kind}`, cursor);
+  return readPosts(context, readerId, sql`"parentId" is null and kind = ${kind}`, cursor);
 }
 
 /** A thread's opening post. Removed, blocked and unknown threads get one and the same refusal. */
-export async function findThread(db: Db, readerId: string, id: string): Promise<Post> {
-  const [opener] = (await readPosts(db, readerId, sql`id = ${id} and "parentId" is null`)).items;
+export async function findThread(context: Reading, readerId: string, id: string): Promise<Post> {
+  const [opener] = (await readPosts(context, readerId, sql`id = ${id} and "parentId" is null`))
+    .items;
   if (!opener) throw new Refusal('not_found', "This thread isn't here any more.");
   return opener;
 }
 
 export async function listReplies(
-  db: Db,
+  context: Reading,
   readerId: string,
   threadId: string,
   cursor: string | undefined,
 ): Promise<Page<Post>> {
-  await findThread(db, readerId, threadId);
-  return readPosts(db, readerId, sql`"parentId" = ${threadId}`, cursor);
+  await findThread(context, readerId, threadId);
+  return readPosts(context, readerId, sql`"parentId" = ${threadId}`, cursor);
 }
 
 /** Whether both have a visible post in one visible thread. */

@@ -18,7 +18,7 @@ function idFor(authorId: string, { retryKey = randomUUID(), kind, parentId, text
 }
 
 export async function addPost(
-  { db, filter }: Context,
+  { db, clock, filter }: Context,
   authorId: string,
   draft: Draft,
   createdAt: number,
@@ -30,7 +30,7 @@ export async function addPost(
     const status = (await lockMembers(db, authorId)).get(authorId);
     if (status === 'banned' || status === 'deleted') throw new Refusal('unauthorized');
     await ownCard(db, authorId);
-    if (parentId) await findThread(db, authorId, parentId);
+    if (parentId) await findThread({ db, clock }, authorId, parentId);
     const added = await db
       .insertInto('posts')
       .values({ id, authorId, kind: parentId ? 'post' : draft.kind, text, parentId, createdAt })

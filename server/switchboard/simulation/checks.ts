@@ -1,36 +1,46 @@
-import { fitEachOther, RECONNECT_MS, REMATCH_MS, type Activity } from '@voicematch/protocol';
+import { fitEachOther, MAX_UNANSWERED, RECONNECT_MS, type Activity } from '@voicematch/protocol';
 import assert from 'node:assert/strict';
 import { nextDue } from '../steps/deadlines';
-import type { CallSession, MemberSnapshot } from '../steps/model';
+import type { CallSession, Member, MemberSnapshot } from '../steps/model';
 import { restore, rowsOf, type LiveRows } from '../steps/rows';
 import { Output, SwitchboardState } from '../steps/state';
 import { activityView } from '../steps/views';
-import { eitherBlocks, type Person } from './world';
+import { eitherBlocks, mayMeet, type Asking, type People, type Person } from './world';
 
-type People = Map<string, Person>;
-type Asking = Person & Required<Pick<Person, 'asked'>>;
+/** Whether the member is kept from the pool for going too fast. A restart forgets that. */
+export function isSlowedDown({ ticket, history }: Member, now: number): boolean {
+  return Boolean(ticket && (ticket.away ? history.starts : history.skips).readyAt > now);
+}
 
-/**
- * Compares the matches that a step made with a brute-force search, which knows only what people
- * asked for. Equal pairs also mean that no filter, block or 24 hour rule was broken, that nobody
- * absent was proposed, and that no two fitting tickets were left waiting.
- */
-export function checkMatches(state: SwitchboardState, people: People, made: CallSession[]): void {
-  const pairs = made.map(({ participants }) => participants.map(({ member }) => member.id));
-  const waiting = [...people.values()]
+/** Who could be proposed, oldest first, were it not for the matches just `made`. */
+export function whoIsWaiting(
+  state: SwitchboardState,
+  people: People,
+  made: CallSession[] = [],
+): Asking[] {
+  return [...people.values()]
     .filter((person): person is Asking => {
       const member = state.members.get(person.id);
       if (!member?.ticket || (member.participant && !made.includes(member.participant.session)))
         return false;
       assert.equal(member.ticket.id, person.asked?.id, 'a ticket that nobody asked for');
-      return person.asked?.device.connection?.away === false;
+      const { device, unanswered } = (person as Asking).asked;
+      const present = device.connection !== null && device.connection.presence !== 'away';
+      return present && unanswered < MAX_UNANSWERED && !isSlowedDown(member, state.now);
     })
     .sort((a, b) => a.asked.order - b.asked.order);
+}
 
+/**
+ * Compares the matches that a step made with a brute-force search, which knows only what people
+ * asked for. Equal pairs also mean that no filter, block or 24 hour rule was broken, that nobody
+ * absent or held was proposed, and that no two fitting tickets were left waiting.
+ */
+export function checkMatches(state: SwitchboardState, people: People, made: CallSession[]): void {
+  const pairs = made.map(({ participants }) => participants.map(({ member }) => member.id));
+  const waiting = whoIsWaiting(state, people, made);
   const fits = (a: Asking, b: Asking): boolean =>
-    fitEachOther({ ...a, wants: a.asked.wants }, { ...b, wants: b.asked.wants }) &&
-    !eitherBlocks(a, b) &&
-    (a.proposedAt.get(b.id) ?? -Infinity) + REMATCH_MS <= state.now;
+    fitEachOther(a.asked, b.asked) && mayMeet(a, b, state.now);
 
   const expected: string[][] = [];
   for (let oldest = waiting.shift(); oldest; oldest = waiting.shift()) {
@@ -96,9 +106,9 @@ export function checkRows(
 
 function gist(activity: Activity | null): string {
   if (!activity || activity.state === 'idle') return String(activity?.state);
-  if (activity.elsewhere) return `${activity.state} elsewhere`;
+  if (activity.elsewhere) return `${activity.state} elsewhere ${activity.activityId}`;
   if (activity.state === 'searching')
-    return `${activity.ticket.id} ${activity.ticket.types} ${activity.ticket.gender}`;
+    return `${activity.ticket.id} ${activity.ticket.types} ${activity.ticket.gender} ${activity.ticket.hold}`;
   if (activity.state === 'previewing')
     return `${activity.proposal.proposalId} ${activity.proposal.saidCall}`;
   return `call ${activity.call.callId} ${activity.call.partnerReturnsInMs === null}`;

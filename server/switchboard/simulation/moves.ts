@@ -1,10 +1,12 @@
-import { GENDERS, type TypeCode } from '@voicematch/protocol';
+import { GENDERS, type Presence, type TypeCode } from '@voicematch/protocol';
 import type { SeededRandom } from '../../testing/seededRandom';
 import type { Command } from '../steps/commands';
 import type { Device, Person } from './world';
 
 /** Few enough that filters often fit. */
-export const TYPES: TypeCode[] = ['INTJ', 'ENFP', 'ISFJ', 'ESTP'];
+const TYPES: TypeCode[] = ['INTJ', 'ENFP', 'ISFJ', 'ESTP'];
+
+const PRESENCES: Presence[] = ['active', 'active', 'hidden', 'away'];
 
 export interface Scenario {
   random: SeededRandom;
@@ -12,6 +14,32 @@ export interface Scenario {
   newId(): string;
   /** The ids of recent proposals, anyone's, for commands that come late or from a third member. */
   sessionIds: string[];
+}
+
+export function createPerson(random: SeededRandom, index: number): Person {
+  const person: Person = {
+    id: `member-${index}`,
+    type: random.pick(TYPES),
+    gender: random.pick(GENDERS),
+    premium: random.chance(20),
+    banned: false,
+    inattentive: index % 4 === 0,
+    interruptedAt: -Infinity,
+    blocks: new Set(),
+    devices: [],
+    proposedAt: new Map(),
+    genderSearches: { day: 0, count: 0 },
+  };
+  const names = random.chance(40) ? ['phone', 'laptop'] : ['phone'];
+  person.devices = names.map((name) => ({
+    id: `${person.id}-${name}`,
+    person,
+    connection: null,
+    droppedAt: 0,
+    heard: null,
+    showsNotice: false,
+  }));
+  return person;
 }
 
 function connect({ random, newId }: Scenario, { id, person }: Device): Command {
@@ -23,9 +51,10 @@ function connect({ random, newId }: Scenario, { id, person }: Device): Command {
     serverId,
     since: Number(socketId),
     connectsEarly: true,
-    away: random.chance(5),
+    presence: random.chance(20) ? random.pick(PRESENCES) : 'active',
+    notices: random.chance(85),
   };
-  return { kind: 'connect', userId: person.id, connection };
+  return { kind: 'connect', userId: person.id, connection, ticketId: person.asked?.id };
 }
 
 /** What a device does next: mostly what its screen offers, and sometimes anything at all. */
@@ -36,12 +65,18 @@ export function nextMove(scenario: Scenario, device: Device): Command {
   const from = { userId: person.id, deviceId: device.id };
   if (random.chance(4))
     return { kind: 'disconnect', userId: person.id, socketId: connection.socketId };
-  if (random.chance(connection.away ? 50 : 3))
-    return { kind: 'presence', ...from, away: !connection.away };
+  if (random.chance(connection.presence === 'away' ? 50 : 6))
+    return {
+      kind: 'presence',
+      ...from,
+      presence: random.pick(PRESENCES),
+      notices: random.chance(85),
+    };
+  if (random.chance(1)) return { kind: 'connect', userId: person.id, connection, resync: true };
   if (random.chance(1))
     return random.chance(10)
       ? { kind: 'serverLost', serverId: connection.serverId }
-      : { kind: 'end', ...from };
+      : { kind: 'end', ...from, activityId: random.pick([undefined, person.asked?.id]) };
 
   const ticketId = person.asked?.id ?? newId();
   const shown = heard && heard.state !== 'idle' && !heard.elsewhere ? heard : null;
@@ -63,12 +98,20 @@ export function nextMove(scenario: Scenario, device: Device): Command {
     random.chance(10) ? random.pick(['idle', 'searching', 'previewing', 'in_call']) : heard?.state
   ) {
     case 'searching':
+      if (random.chance(15))
+        return {
+          kind: 'widen',
+          ...from,
+          id: ticketId,
+          keep: random.pick([undefined, 'types', 'gender'] as const),
+        };
       return {
-        kind: random.pick(['cancel', 'widen', 'outlook', 'outlook', 'outlook', 'outlook'] as const),
+        kind: random.chance(25) ? random.pick(['cancel', 'cancel', 'resume'] as const) : 'outlook',
         ...from,
         id: ticketId,
       };
     case 'previewing':
+      if (person.inattentive && random.chance(90)) return { kind: 'tick' };
       return {
         kind: 'decide',
         ...from,
@@ -81,6 +124,7 @@ export function nextMove(scenario: Scenario, device: Device): Command {
         : { kind: 'mute', ...from, callId: sessionId, muted: random.chance(50) };
     default:
       if (random.chance(8)) return ring;
+      if (random.chance(40)) return { kind: 'whoCanBeRung', userIds: [otherId] };
       return {
         kind: 'start',
         ...from,
@@ -91,8 +135,12 @@ export function nextMove(scenario: Scenario, device: Device): Command {
   }
 }
 
-/** A block, an unblock, a ban or its lifting. It is stored first, as the features do. */
-export function nextSanction({ random, people }: Scenario, person: Person): Command {
+/** A block, an unblock, a ban, its lifting or a new type. It is stored first, as the features do. */
+export function nextChange({ random, people }: Scenario, person: Person): Command {
+  if (random.chance(15)) {
+    person.type = random.pick(TYPES);
+    return { kind: 'membersChanged', userIds: [person.id] };
+  }
   const heard = person.devices[0]?.heard;
   const partnerId =
     heard?.state === 'in_call' && !heard.elsewhere ? heard.call.partner.id : undefined;

@@ -21,16 +21,18 @@ test.each(seeds)(`every rule holds through ${STEPS_PER_SEED} random steps from s
 test('those runs reached every kind of outcome between them', () => {
   const reached = ['match', 'friend', 'invite', 'call.ready', 'hangup', 'network', 'restart'];
   const refused = ['no_match', 'dropped', 'unavailable', 'replaced', 'busy', 'closed'];
-  expect([...outcomes]).toEqual(expect.arrayContaining([...reached, ...refused]));
+  const held = ['held away', 'held unanswered', 'away', 'unanswered'];
+  const told = ['interruption', 'quiet notice', 'ended_elsewhere', 'not_allowed'];
+  expect([...outcomes]).toEqual(expect.arrayContaining([...reached, ...refused, ...held, ...told]));
 });
 
 test.each([
-  ['blocks', (snapshot) => snapshot.blocked.clear(), /oracle|blocked/],
-  ['the 24 hour rule', (snapshot) => snapshot.met.clear(), /oracle|rebuilt/],
+  ['blocks', (snapshot) => snapshot.blocked.clear(), /oracle|blocked|crosses/],
+  ['the 24 hour rule', (snapshot) => snapshot.history?.met.clear(), /oracle|rebuilt|crosses/],
   ['bans', (snapshot) => (snapshot.barred = null), /banned/],
-  ['the gender filter', (snapshot) => (snapshot.gender = 'other'), /oracle/],
+  ['the gender filter', (snapshot) => (snapshot.gender = 'other'), /oracle|notice/],
   ['the gender limit', (snapshot) => (snapshot.premium = true), /too many gender searches/],
-  ['used ticket ids', (snapshot) => snapshot.usedTicketIds.clear(), /repeated Start/],
+  ['used ticket ids', (snapshot) => snapshot.namedTickets.clear(), /repeated Start/],
 ])('the checks notice a switchboard that ignores %s', (_, tamper, complaint) => {
   expect(() => new Simulation(1, tamper).run(STEPS_PER_SEED)).toThrow(complaint);
 });

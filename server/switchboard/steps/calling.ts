@@ -1,3 +1,5 @@
+import type { Signal } from '@voicematch/protocol';
+import { hash } from 'node:crypto';
 import { screenSignal } from '../../relay/signalCheck';
 import { Refusal } from '../../utils/refusal';
 import type { Answer, Command } from './commands';
@@ -18,18 +20,31 @@ function ownParticipant(
   return participant;
 }
 
+/** More than a connection and a few restarts take. */
+const SIGNALS_REMEMBERED = 32;
+
+/** Notes a signal as sent to a socket, and returns whether it is new there. A request always is. */
+function noteDelivery(receiver: Participant, socketId: string, signal: Signal): boolean {
+  if (signal.request) return true;
+  if (receiver.delivered?.socketId !== socketId) receiver.delivered = { socketId, digests: [] };
+  const { digests } = receiver.delivered;
+  const digest = hash('sha1', JSON.stringify(signal), 'base64');
+  if (digests.includes(digest)) return false;
+  if (digests.push(digest) > SIGNALS_REMEMBERED) digests.shift();
+  return true;
+}
+
 export function signal(state: SwitchboardState, command: Command<'signal'>): void {
   const participant = ownParticipant(state, command, command.signal.channelName);
   const { session } = participant;
   const screened = screenSignal(command.signal, mayGoDirect(state, session));
   if (screened === 'refuse') throw new Refusal('invalid', 'A call carries one audio stream only.');
   if (screened === 'drop') return;
+  const partner = partnerOf(participant);
+  const connection = state.connectionOf(partner.member.id, partner.deviceId);
+  if (connection && !noteDelivery(partner, connection.socketId, screened)) return;
   if (screened.description?.type === 'offer') session.offer = screened.description;
-  const { member, deviceId } = partnerOf(participant);
-  const connection = state
-    .connectionsOf(member.id)
-    .find((candidate) => candidate.deviceId === deviceId);
-  if (connection) state.send(member.id, connection, 'call.signal', screened);
+  if (connection) state.send(partner.member.id, connection, 'call.signal', screened);
 }
 
 export function credentials(

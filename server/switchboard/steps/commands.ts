@@ -1,10 +1,12 @@
 import type {
+  Card,
   ClientPayload,
   EndReason,
   ErrorBody,
   IceSettings,
   Origin,
   Outlook,
+  Presence,
 } from '@voicematch/protocol';
 
 /** One connected device. */
@@ -15,8 +17,12 @@ export interface Connection {
   /** When it connected. Of two sockets with one token, the later stays. */
   since: number;
   connectsEarly: boolean;
-  away: boolean;
+  presence: Presence;
+  /** Whether it wants `match.waiting`. */
+  notices: boolean;
 }
+
+type DirectOrigin = Exclude<Origin, 'match'>;
 
 interface Sender {
   userId: string;
@@ -25,22 +31,30 @@ interface Sender {
 
 /** Each command's fields. All are plain JSON, and all are safe to send twice. */
 export interface CommandFields {
-  connect: { userId: string; connection: Connection };
+  connect: {
+    userId: string;
+    connection: Connection;
+    /** The search that the device last knew of. */
+    ticketId?: string;
+    /** The socket isn't new, and may have missed events or heard from another switchboard. */
+    resync?: boolean;
+  };
   disconnect: { userId: string; socketId: string };
   /** Every socket of that server is gone, but for those named. */
   serverLost: { serverId: string; except?: string[] };
-  presence: Sender & { away: boolean };
+  presence: Sender & Pick<Connection, 'presence' | 'notices'>;
   start: Sender & ClientPayload<'ticket.start'>;
   cancel: Sender & ClientPayload<'ticket.cancel'>;
   widen: Sender & ClientPayload<'ticket.widen'>;
+  resume: Sender & ClientPayload<'ticket.resume'>;
   outlook: Sender & ClientPayload<'ticket.outlook'>;
   decide: Sender & ClientPayload<'proposal.decide'>;
-  ring: Sender & { id: string; toId: string; origin: Exclude<Origin, 'match'> };
+  ring: Sender & { id: string; toId: string; origin: DirectOrigin };
   signal: Sender & { signal: ClientPayload<'call.signal'> };
   credentials: Sender & ClientPayload<'call.refresh'>;
   mute: Sender & ClientPayload<'call.mute'>;
   hangUp: Sender & ClientPayload<'call.hangup'>;
-  end: Sender;
+  end: Sender & ClientPayload<'activity.end'>;
   /**
    * Sent by `changeMembers`. The switchboard reads these members again, and ends whatever they may
    * no longer do.
@@ -49,6 +63,7 @@ export interface CommandFields {
   /** Ends the pair's preview or call, if they are in one, as reported. */
   report: { userId: string; otherId: string };
   whoIsOnline: { userIds: string[] };
+  whoCanBeRung: { userIds: string[] };
   census: object;
   /** Does nothing but let deadlines pass. */
   tick: object;
@@ -60,9 +75,10 @@ export type Command<K extends CommandKind = CommandKind> = {
 }[K];
 
 interface Answers {
-  outlook: { outlook: Outlook };
+  outlook: { outlook: Outlook; told: boolean };
   credentials: { ice: IceSettings };
   whoIsOnline: { online: string[] };
+  whoCanBeRung: { ringable: string[] };
   census: { online: number; waiting: number; previews: number; calls: number };
 }
 export type Answer<K extends CommandKind> = K extends keyof Answers ? Answers[K] : object;
@@ -74,4 +90,6 @@ export type Outcome = { answer: object } | { refused: ErrorBody };
 export type DomainEvent =
   | { kind: 'presence'; userId: string; online: boolean }
   | { kind: 'proposed'; waitedMs: number }
+  | { kind: 'ringMissed'; caller: Card; calleeId: string; origin: DirectOrigin }
+  | { kind: 'ringAnswered'; callerId: string; calleeId: string }
   | { kind: 'callEnded'; reason: EndReason };

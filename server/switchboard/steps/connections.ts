@@ -1,4 +1,8 @@
+import type { SearchEnding } from '@voicematch/protocol';
 import type { Command, Connection } from './commands';
+import { setAway } from './holds';
+import type { Member } from './model';
+import { withdrawStaleNotice } from './noticeEvents';
 import type { SwitchboardState } from './state';
 import { activityView } from './views';
 
@@ -13,13 +17,21 @@ function setConnections(
   }
   if (online) state.connections.set(userId, connections);
   else state.connections.delete(userId);
+  state.audience.unsettled.add(userId);
   const member = state.members.get(userId);
   if (member) state.unsettled.add(member);
 }
 
-export function connect(state: SwitchboardState, { userId, connection }: Command<'connect'>): void {
+function endingOf({ endedTicket, snapshot }: Member, ticketId: string): SearchEnding | undefined {
+  const ending =
+    endedTicket?.id === ticketId ? endedTicket.ending : snapshot.namedTickets.get(ticketId);
+  return ending ?? undefined;
+}
+
+export function connect(state: SwitchboardState, command: Command<'connect'>): void {
+  const { userId, connection, ticketId, resync } = command;
   const connections = state.connectionsOf(userId);
-  const rival = connections.find(({ deviceId }) => deviceId === connection.deviceId);
+  const rival = state.connectionOf(userId, connection.deviceId);
   if (rival && rival.socketId !== connection.socketId) {
     const loser = rival.since > connection.since ? connection : rival;
     state.send(userId, loser, 'session.ended', { cause: 'replaced' });
@@ -30,14 +42,18 @@ export function connect(state: SwitchboardState, { userId, connection }: Command
     { ...connection },
   ]);
   const member = state.members.get(userId);
-  if (member?.ticket || member?.participant) state.changed(member);
-  else
+  if (member?.ticket || member?.participant) {
+    state.changed(member);
+  } else {
+    const cause = member && ticketId ? endingOf(member, ticketId) : undefined;
     state.send(
       userId,
       connection,
       'activity.changed',
-      activityView(state, member, connection.deviceId),
+      activityView(state, member, connection.deviceId, cause),
     );
+  }
+  if (resync) withdrawStaleNotice(state, userId, connection);
 }
 
 function dropConnections(
@@ -46,12 +62,16 @@ function dropConnections(
   isLost: (connection: Connection) => boolean,
 ): void {
   const connections = state.connectionsOf(userId);
-  if (connections.some(isLost))
-    setConnections(
-      state,
-      userId,
-      connections.filter((connection) => !isLost(connection)),
-    );
+  if (!connections.some(isLost)) return;
+  const ticket = state.members.get(userId)?.ticket;
+  const searching = ticket && state.connectionOf(userId, ticket.deviceId);
+  // Browsers freeze a hidden tab, often without warning it, so it can't say that it is away.
+  if (ticket && searching?.presence === 'hidden' && isLost(searching)) setAway(state, ticket, true);
+  setConnections(
+    state,
+    userId,
+    connections.filter((connection) => !isLost(connection)),
+  );
 }
 
 export function disconnect(
@@ -77,14 +97,14 @@ export function serverLost(
 
 export function presence(
   state: SwitchboardState,
-  { userId, deviceId, away }: Command<'presence'>,
+  { userId, deviceId, presence, notices }: Command<'presence'>,
 ): void {
   const connections = state.connectionsOf(userId);
   setConnections(
     state,
     userId,
     connections.map((connection) =>
-      connection.deviceId === deviceId ? { ...connection, away } : connection,
+      connection.deviceId === deviceId ? { ...connection, presence, notices } : connection,
     ),
   );
 }

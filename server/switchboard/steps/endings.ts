@@ -1,20 +1,44 @@
-import type { EndReason, IdleCause } from '@voicematch/protocol';
-import type { CallRecord, CallSession, Member, Participant } from './model';
+import type { EndReason, SearchEnding } from '@voicematch/protocol';
+import type { Command } from './commands';
+import {
+  holdOf,
+  type CallRecord,
+  type CallSession,
+  type Member,
+  type Participant,
+  type Ticket,
+} from './model';
 import type { SwitchboardState } from './state';
 
 export function endTicket(
   state: SwitchboardState,
   member: Member,
   outcome: 'matched' | 'cancelled' | 'expired',
-  cause?: IdleCause,
+  cause?: SearchEnding,
 ): void {
   const { ticket } = member;
   if (!ticket) return;
   ticket.state = outcome;
+  ticket.ending = cause ?? null;
   member.ticket = null;
+  member.endedTicket = ticket;
   state.pool.remove(ticket);
   state.output.tickets.add(ticket);
-  state.changed(member, cause);
+  state.changed(member, cause && { cause, deviceId: ticket.deviceId });
+}
+
+export function expireTicket(state: SwitchboardState, ticket: Ticket): void {
+  endTicket(state, ticket.member, 'expired', holdOf(ticket) ?? 'no_match');
+}
+
+/** Ends the member's search, if any, at the wish of one of their devices. */
+export function cancelTicket(
+  state: SwitchboardState,
+  member: Member,
+  deviceId: string | null,
+): void {
+  const elsewhere = member.ticket?.deviceId !== deviceId;
+  endTicket(state, member, 'cancelled', elsewhere ? 'ended_elsewhere' : undefined);
 }
 
 function removeSession(state: SwitchboardState, session: CallSession): void {
@@ -35,10 +59,11 @@ function resumeSearch(state: SwitchboardState, { member, session, decision }: Pa
   if (!ticket) return;
   const ignored =
     session.origin === 'match' && session.state === 'expired' && decision === 'pending';
-  if (!ignored) ticket.expiresAt += Math.min(state.now, session.expiresAt) - session.createdAt;
+  if (ignored) ticket.unanswered++;
+  else ticket.expiresAt += Math.min(state.now, session.expiresAt) - session.createdAt;
   ticket.state = 'searching';
   state.output.tickets.add(ticket);
-  if (ticket.expiresAt <= state.now) endTicket(state, member, 'expired', 'no_match');
+  if (ticket.expiresAt <= state.now) expireTicket(state, ticket);
 }
 
 /** Closes a proposal, which `leaver` turned down or which expired. Neither member is told which. */
@@ -46,6 +71,7 @@ export function closeProposal(
   state: SwitchboardState,
   session: CallSession,
   leaver?: Participant,
+  reason?: EndReason,
 ): void {
   for (const { member } of session.participants) {
     state.sendToOwner(member, 'proposal.closed', { proposalId: session.id });
@@ -55,8 +81,21 @@ export function closeProposal(
   state.output.proposals.add(session);
   removeSession(state, session);
   for (const participant of session.participants) resumeSearch(state, participant);
-  const [caller] = session.participants;
-  if (session.origin !== 'match' && leaver !== caller) state.changed(caller.member, 'unavailable');
+  const {
+    origin,
+    participants: [caller, callee],
+  } = session;
+  if (origin === 'match') return leaver?.member.history.skips.spend(state.now);
+  if (leaver !== caller)
+    state.changed(caller.member, { cause: 'unavailable', deviceId: caller.deviceId });
+  const declined = leaver === callee && reason !== 'network';
+  if (!declined)
+    state.output.domainEvents.push({
+      kind: 'ringMissed',
+      caller: caller.card,
+      calleeId: callee.member.id,
+      origin,
+    });
 }
 
 function endCall(
@@ -86,11 +125,18 @@ export function leaveSession(
 ): void {
   const { session } = participant;
   if (session.call) endCall(state, participant, session.call, reason);
-  else closeProposal(state, session, participant);
+  else closeProposal(state, session, participant, reason);
 }
 
-/** Makes a member idle. */
-export function endActivity(state: SwitchboardState, member: Member): void {
-  endTicket(state, member, 'cancelled');
-  if (member.participant) leaveSession(state, member.participant);
+/** Makes a member idle, unless the activity that the command names has already ended. */
+export function endActivity(
+  state: SwitchboardState,
+  { userId, deviceId, activityId }: Command<'end'>,
+): void {
+  const member = state.members.get(userId);
+  if (!member) return;
+  const { ticket, participant } = member;
+  if (activityId && activityId !== ticket?.id && activityId !== participant?.session.id) return;
+  cancelTicket(state, member, deviceId);
+  if (participant) leaveSession(state, participant);
 }

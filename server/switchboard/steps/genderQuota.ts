@@ -17,6 +17,11 @@ export function genderSearchesLeft(quota: GenderQuota | null | undefined, now: n
   return FREE_GENDER_SEARCHES - (quota && quota.resetsAt > now ? quota.count : 0);
 }
 
+/** How long until the used searches come back, or null if none is used. */
+export function quotaResetsInMs(quota: GenderQuota | undefined, now: number): number | null {
+  return quota && quota.resetsAt > now ? quota.resetsAt - now : null;
+}
+
 /** The quota after one more search. Moving to another zone can make a day longer, never shorter. */
 export function chargeSearch(
   quota: GenderQuota | null,

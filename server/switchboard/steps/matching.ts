@@ -1,27 +1,18 @@
-import { PROPOSAL_MS, REMATCH_MS } from '@voicematch/protocol';
-import type { Member, Ticket } from './model';
+import { PROPOSAL_MS } from '@voicematch/protocol';
+import { isKeptApart, type Member, type Ticket } from './model';
 import { openProposal } from './proposals';
 import type { SwitchboardState } from './state';
 
 /** Whether a block or the 24 hour rule keeps `member` from a ticket's holder. */
-export function isExcluded(
-  { now }: SwitchboardState,
-  { snapshot }: Member,
-): (other: Ticket) => boolean {
-  return ({ member: { id } }) => snapshot.blocked.has(id) || (snapshot.met.get(id) ?? 0) > now;
-}
-
-function rememberPartner({ snapshot }: Member, other: Member, until: number): void {
-  // Deleting first keeps the map in order of time.
-  snapshot.met.delete(other.id);
-  snapshot.met.set(other.id, until);
+export function isExcluded({ now }: SwitchboardState, member: Member): (other: Ticket) => boolean {
+  return (other) => isKeptApart(member, other.member.id, now);
 }
 
 function propose(state: SwitchboardState, one: Ticket, other: Ticket): void {
   const [older, newer] = one.rank < other.rank ? [one, other] : [other, one];
   const { now } = state;
-  rememberPartner(older.member, newer.member, now + REMATCH_MS);
-  rememberPartner(newer.member, older.member, now + REMATCH_MS);
+  older.member.history.meet(newer.member.id, now);
+  newer.member.history.meet(older.member.id, now);
   for (const { createdAt } of [older, newer]) {
     state.output.domainEvents.push({ kind: 'proposed', waitedMs: now - createdAt });
   }

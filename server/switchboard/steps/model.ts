@@ -1,38 +1,51 @@
-import type { Card, Description, EndReason, Gender, Origin } from '@voicematch/protocol';
+import {
+  MAX_UNANSWERED,
+  type Card,
+  type Description,
+  type EndReason,
+  type Gender,
+  type Hold,
+  type Origin,
+  type SearchEnding,
+} from '@voicematch/protocol';
 import type { Decision, ProposalState, TicketState } from '../../db/tables/calls';
 import type { GenderQuota } from './genderQuota';
+import type { History } from './history';
 import type { PoolItem } from './pool';
 
-/** What the database says of a member. Read when they start or ring, or are named in a `membersChanged`. */
+/** What the database says of a member. `readsFor` says when it is read. */
 export interface MemberSnapshot {
   card: Card;
   /** Null until the profile is set. */
   gender: Gender | null;
   /** Why the member may take part in nothing. */
-  barred: 'unauthorized' | 'suspended' | 'banned' | null;
+  barred: 'unauthorized' | 'suspended' | 'banned' | 'under_review' | null;
   termsCurrent: boolean;
   premium: boolean;
   timeZone: string;
   quota: GenderQuota | null;
   /** Blocked by them, or blocking them. */
   blocked: Set<string>;
-  /** When each of the last day's partners may be proposed again, soonest first. */
-  met: Map<string, number>;
-  /** The member's recent rings. */
-  rings: { id: string; toId: string; at: number; answered: boolean }[];
-  /** Those ids of the tickets being started that the member has used before. */
-  usedTicketIds: Set<string>;
+  /** Null unless it was asked for. */
+  history: History | null;
+  /** Those of the tickets named in this batch that the member has started, and why each ended. */
+  namedTickets: Map<string, SearchEnding | null>;
 }
 
 export interface Member {
   id: string;
   snapshot: MemberSnapshot;
+  history: History;
   /** Set while searching, and during a preview or ring that pauses the search. */
   ticket: Ticket | null;
+  /** The ticket that ended last. The database doesn't know that until the batch is committed. */
+  endedTicket: Ticket | null;
   /** Set while previewing or in a call. */
   participant: Participant | null;
   /** When the device that owns the activity lost its socket. */
   droppedAt: number | null;
+  /** When more idle members hear of the ticket. Null while it isn't in the pool. */
+  nextWaveAt: number | null;
   /** The time of the member's next deadline. */
   deadlineAt: number;
 }
@@ -42,7 +55,10 @@ export interface Ticket extends PoolItem {
   member: Member;
   deviceId: string;
   away: boolean;
+  /** How many previews in a row its member has let run out. */
+  unanswered: number;
   state: TicketState;
+  ending: SearchEnding | null;
   createdAt: number;
   expiresAt: number;
 }
@@ -53,6 +69,8 @@ export interface CallSession {
   id: string;
   origin: Origin;
   ringId: string | null;
+  /** The callee's own ring, if that crossed the caller's and so answered it. */
+  crossedRingId: string | null;
   /** The first participant makes the WebRTC offer. It is the older ticket's, or the caller's. */
   participants: [Participant, Participant];
   connectEarly: boolean;
@@ -72,20 +90,40 @@ export interface CallRecord {
 export interface Participant {
   member: Member;
   session: CallSession;
+  /** What the partner is shown. A later change to the profile doesn't reach them. */
+  card: Card;
   /** Null for a member who is being rung on several devices. */
   deviceId: string | null;
   decision: Decision;
   muted: boolean;
+  /** Digests of the signals that this participant's socket was last sent. */
+  delivered: { socketId: string; digests: string[] } | null;
+}
+
+type Joining = Pick<Participant, 'member' | 'deviceId' | 'decision'>;
+
+/** With the type that was matched, also if they have retaken the quiz since. */
+function cardOf({ snapshot, ticket }: Member): Card {
+  return ticket ? { ...snapshot.card, type: ticket.type } : snapshot.card;
 }
 
 /** Makes the session, and sets each member's `participant`. */
 export function createSession(
   fields: Omit<CallSession, 'participants' | 'offer'>,
-  pair: [Omit<Participant, 'session' | 'muted'>, Omit<Participant, 'session' | 'muted'>],
+  pair: [Joining, Joining],
 ): CallSession {
   const session = { ...fields, offer: null } as CallSession;
   session.participants = pair.map(
-    (place) => (place.member.participant = { ...place, session, muted: false }),
+    ({ member, deviceId, decision }) =>
+      (member.participant = {
+        member,
+        session,
+        card: cardOf(member),
+        deviceId,
+        decision,
+        muted: false,
+        delivered: null,
+      }),
   ) as CallSession['participants'];
   return session;
 }
@@ -103,4 +141,22 @@ export function isBeingRung({ session, decision }: Participant): boolean {
 export function owns({ participant, ticket }: Member, deviceId: string): boolean {
   if (participant) return participant.deviceId === deviceId || isBeingRung(participant);
   return ticket?.deviceId === deviceId;
+}
+
+export function holdOf({ away, unanswered }: Ticket): Hold | null {
+  if (away) return 'away';
+  return unanswered >= MAX_UNANSWERED ? 'unanswered' : null;
+}
+
+/** The refusal for a member who may neither search nor take a call, or null. */
+export function whyNotAllowed({
+  barred,
+  termsCurrent,
+}: MemberSnapshot): MemberSnapshot['barred'] | 'terms_required' {
+  return barred ?? (termsCurrent ? null : 'terms_required');
+}
+
+/** Whether a block or the 24 hour rule keeps a member from another. Both hold either way round. */
+export function isKeptApart({ snapshot, history }: Member, otherId: string, now: number): boolean {
+  return snapshot.blocked.has(otherId) || (history.met.get(otherId) ?? 0) > now;
 }

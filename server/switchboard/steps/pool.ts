@@ -79,7 +79,11 @@ export class Pool<T extends PoolItem> {
   }
 
   /** The oldest other item that fits `seeker` both ways and is not excluded. */
-  oldestFit(seeker: T, excluded: (item: T) => boolean, wants: Filters = seeker.wants): T | null {
+  oldestFit(
+    seeker: Seeker,
+    excluded: (item: T) => boolean,
+    wants: Filters = seeker.wants,
+  ): T | null {
     const [ownType, ownGender] = [TYPE[seeker.type], GENDER[seeker.gender]];
     const groups = [
       queueGroupOf(ANY_TYPE, ANY_GENDER),

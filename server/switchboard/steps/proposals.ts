@@ -1,6 +1,7 @@
 import { Refusal } from '../../utils/refusal';
 import type { Command } from './commands';
-import { closeProposal, endTicket } from './endings';
+import { cancelTicket, closeProposal, endTicket } from './endings';
+import { noteAnswer } from './holds';
 import {
   createSession,
   isBeingRung,
@@ -18,14 +19,20 @@ export function openProposal(
   fields: Pick<CallSession, 'origin' | 'ringId' | 'expiresAt'>,
   pair: Parameters<typeof createSession>[1],
 ): void {
-  const connectEarly = pair.every(({ member, deviceId }) =>
-    state
-      .connectionsOf(member.id)
-      .some((connection) => connection.deviceId === deviceId && connection.connectsEarly),
+  const connectEarly = pair.every(
+    ({ member, deviceId }) => state.connectionOf(member.id, deviceId)?.connectsEarly,
   );
   const id = state.rules.newId();
   const session = createSession(
-    { ...fields, id, connectEarly, state: 'open', createdAt: state.now, call: null },
+    {
+      ...fields,
+      id,
+      crossedRingId: null,
+      connectEarly,
+      state: 'open',
+      createdAt: state.now,
+      call: null,
+    },
     pair,
   );
   state.sessions.add(session);
@@ -49,12 +56,20 @@ function beginCall(state: SwitchboardState, session: CallSession): void {
   // An early connection is bound to the relay.
   if (mayGoDirect(state, session)) session.connectEarly = false;
   state.output.calls.add(session);
-  for (const ring of participants[0].member.snapshot.rings)
-    ring.answered ||= ring.id === session.ringId;
+  if (origin !== 'match') {
+    const [{ member: caller }, { member: callee }] = participants;
+    for (const ring of caller.history.rings) ring.answered ||= ring.id === session.ringId;
+    state.output.domainEvents.push({
+      kind: 'ringAnswered',
+      callerId: caller.id,
+      calleeId: callee.id,
+    });
+  }
   const offer = session.connectEarly ? session.offer : null;
   for (const participant of participants) {
     const { member } = participant;
-    endTicket(state, member, origin === 'match' ? 'matched' : 'cancelled');
+    if (origin === 'match') endTicket(state, member, 'matched');
+    else cancelTicket(state, member, participant.deviceId);
     state.sendToOwner(member, 'call.ready', {
       callId: id,
       channelName: id,
@@ -75,6 +90,7 @@ export function sayCall(state: SwitchboardState, participant: Participant, devic
     participant.deviceId = deviceId;
   }
   participant.decision = 'call';
+  noteAnswer(state, member);
   state.output.proposals.add(session);
   state.changed(member);
   if (partnerOf(participant).decision === 'call') beginCall(state, session);
@@ -105,6 +121,7 @@ export function decide(state: SwitchboardState, command: Command<'decide'>): voi
   } else if (participant.session.call) {
     throw new Refusal('closed', 'The call has already begun.');
   } else {
+    noteAnswer(state, participant.member);
     closeProposal(state, participant.session, participant);
   }
 }

@@ -2,6 +2,8 @@ import type { TypeCode } from '@voicematch/protocol';
 import type { CallTables } from '../../db/tables/calls';
 import { schedule } from './deadlines';
 import { createSession, type CallSession, type MemberSnapshot, type Ticket } from './model';
+import { withdrawStaleNotice } from './noticeEvents';
+import type { Reads } from './reads';
 import type { Output, SwitchboardState } from './state';
 import { applySnapshots, upsertMember } from './step';
 
@@ -10,7 +12,8 @@ export type Rows = { [Table in keyof CallTables]: CallTables[Table][] };
 export type LiveRows = Omit<Rows, 'genderSearches'>;
 
 function ticketRow(ticket: Ticket): CallTables['tickets'] {
-  const { id, deviceId, rank, type, gender, state, createdAt, expiresAt } = ticket;
+  const { id, deviceId, rank, type, gender, unanswered, state, ending, createdAt, expiresAt } =
+    ticket;
   return {
     id,
     userId: ticket.member.id,
@@ -21,19 +24,22 @@ function ticketRow(ticket: Ticket): CallTables['tickets'] {
     typeFilter: ticket.wants.types.join(),
     genderFilter: ticket.wants.gender,
     away: Number(ticket.away),
+    unanswered,
     state,
+    ending,
     createdAt,
     expiresAt,
   };
 }
 
 function proposalRow(session: CallSession): CallTables['proposals'] {
-  const { id, origin, ringId, state, createdAt, expiresAt } = session;
+  const { id, origin, ringId, crossedRingId, state, createdAt, expiresAt } = session;
   const [a, b] = session.participants;
   return {
     id,
     origin,
     ringId,
+    crossedRingId,
     userA: a.member.id,
     userB: b.member.id,
     deviceA: a.deviceId,
@@ -60,9 +66,10 @@ export function rowsOf({ tickets, proposals, calls, quotas }: Output): Rows {
   };
 }
 
-export function membersIn({ tickets, proposals }: LiveRows): string[] {
+export function readsToRestore({ tickets, proposals }: LiveRows): Reads {
   const pairs = proposals.flatMap(({ userA, userB }) => [userA, userB]);
-  return [...new Set([...tickets.map(({ userId }) => userId), ...pairs])];
+  const userIds = [...new Set([...tickets.map(({ userId }) => userId), ...pairs])];
+  return { userIds, historyIds: userIds, ticketIds: [] };
 }
 
 /** Fills an empty state from the tables. A device without a connection counts as dropped just now. */
@@ -93,9 +100,11 @@ export function restore(
   }
   // A commit that seemed to fail may have ended what these were doing.
   for (const [userId, connections] of state.connections) {
-    if (snapshots.has(userId)) continue;
-    for (const connection of connections)
-      state.send(userId, connection, 'activity.changed', { state: 'idle' });
+    for (const connection of connections) {
+      if (!snapshots.has(userId))
+        state.send(userId, connection, 'activity.changed', { state: 'idle' });
+      withdrawStaleNotice(state, userId, connection);
+    }
   }
   // What ran out meanwhile must end before anything is matched.
   state.now = now;

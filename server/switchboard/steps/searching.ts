@@ -1,17 +1,38 @@
 import { ANYONE, TICKET_MS, type Outlook } from '@voicematch/protocol';
 import { Refusal } from '../../utils/refusal';
 import type { Answer, Command } from './commands';
-import { endTicket, leaveSession } from './endings';
+import { cancelTicket, leaveSession } from './endings';
 import { chargeSearch, genderSearchesLeft } from './genderQuota';
+import { noteAnswer } from './holds';
 import { isExcluded } from './matching';
-import type { Member, Ticket } from './model';
+import { isKeptApart, whyNotAllowed, type Member, type Ticket } from './model';
 import type { SwitchboardState } from './state';
 
 /** Throws unless the member may begin a search or a call. */
 export function requireFree({ snapshot, ticket, participant }: Member): void {
-  if (snapshot.barred) throw new Refusal(snapshot.barred);
-  if (!snapshot.termsCurrent) throw new Refusal('terms_required');
+  const refusal = whyNotAllowed(snapshot);
+  if (refusal) throw new Refusal(refusal);
   if (ticket || participant) throw new Refusal('busy');
+}
+
+/** Counts a Start or a ring, and throws if they come faster than a person makes them. */
+export function keepPace({ now }: SwitchboardState, { history: { starts } }: Member): void {
+  const retryAfterMs = starts.readyAt - now;
+  if (retryAfterMs > 0) throw new Refusal('rate_limited', undefined, { retryAfterMs });
+  starts.spend(now);
+}
+
+function chargeGenderSearch(state: SwitchboardState, member: Member): void {
+  const { now, output } = state;
+  const { snapshot } = member;
+  if (genderSearchesLeft(snapshot.quota, now) <= 0) throw new Refusal('gender_limit');
+  const quota = (snapshot.quota = chargeSearch(snapshot.quota, now, snapshot.timeZone));
+  output.quotas.add(member);
+  output.events.push({
+    to: { userId: member.id },
+    event: 'genderSearches.changed',
+    payload: { left: genderSearchesLeft(quota, now), resetsInMs: quota.resetsAt - now },
+  });
 }
 
 export function start(state: SwitchboardState, command: Command<'start'>): void {
@@ -19,15 +40,12 @@ export function start(state: SwitchboardState, command: Command<'start'>): void 
   const { now } = state;
   const member = state.requireMember(command.userId);
   const { snapshot } = member;
-  if (snapshot.usedTicketIds.has(id)) return;
+  if (snapshot.namedTickets.has(id)) return;
   requireFree(member);
   if (!snapshot.card.type || !snapshot.gender) throw new Refusal('quiz_required');
-  if (command.gender && !snapshot.premium) {
-    if (genderSearchesLeft(snapshot.quota, now) <= 0) throw new Refusal('gender_limit');
-    snapshot.quota = chargeSearch(snapshot.quota, now, snapshot.timeZone);
-    state.output.quotas.add(member);
-  }
-  snapshot.usedTicketIds.add(id);
+  keepPace(state, member);
+  if (command.gender && !snapshot.premium) chargeGenderSearch(state, member);
+  snapshot.namedTickets.set(id, null);
   member.ticket = {
     id,
     member,
@@ -38,7 +56,9 @@ export function start(state: SwitchboardState, command: Command<'start'>): void 
     gender: snapshot.gender,
     wants: { types: [...new Set(command.types)], gender: command.gender },
     away: false,
+    unanswered: 0,
     state: 'searching',
+    ending: null,
     createdAt: now,
     expiresAt: now + TICKET_MS,
   };
@@ -54,20 +74,33 @@ function liveTicket(
   return ticket?.id === id ? ticket : null;
 }
 
+function requireTicket(state: SwitchboardState, command: { userId: string; id: string }): Ticket {
+  const ticket = liveTicket(state, command);
+  if (!ticket) throw new Refusal('closed');
+  return ticket;
+}
+
 export function cancel(state: SwitchboardState, command: Command<'cancel'>): void {
   const member = liveTicket(state, command)?.member;
   if (!member) return;
-  endTicket(state, member, 'cancelled');
+  cancelTicket(state, member, command.deviceId);
   if (member.participant?.session.origin === 'match') leaveSession(state, member.participant);
 }
 
 export function widen(state: SwitchboardState, command: Command<'widen'>): void {
-  const ticket = liveTicket(state, command);
-  if (!ticket) throw new Refusal('closed');
+  const ticket = requireTicket(state, command);
+  const { wants } = ticket;
+  const types = command.keep === 'types' ? wants.types : [];
+  const gender = command.keep === 'gender' ? wants.gender : null;
+  if (types.length === wants.types.length && gender === wants.gender) return;
   state.pool.remove(ticket);
-  ticket.wants = ANYONE;
+  ticket.wants = { types, gender };
   state.output.tickets.add(ticket);
   state.changed(ticket.member);
+}
+
+export function resume(state: SwitchboardState, command: Command<'resume'>): void {
+  noteAnswer(state, requireTicket(state, command).member);
 }
 
 /** Blocked members count as absent. The loop ends at the first stranger, so it stays short. */
@@ -77,14 +110,14 @@ function outlookOf(state: SwitchboardState, ticket: Ticket): Outlook {
   let anyMet = false;
   for (const { member: other } of state.pool.values()) {
     if (other === member || member.snapshot.blocked.has(other.id)) continue;
-    if ((member.snapshot.met.get(other.id) ?? 0) <= state.now) return 'others_filters';
+    if (!isKeptApart(member, other.id, state.now)) return 'others_filters';
     anyMet = true;
   }
   return anyMet ? 'met_everyone' : 'alone';
 }
 
 export function outlook(state: SwitchboardState, command: Command<'outlook'>): Answer<'outlook'> {
-  const ticket = liveTicket(state, command);
-  if (!ticket) throw new Refusal('closed');
-  return { outlook: outlookOf(state, ticket) };
+  const ticket = requireTicket(state, command);
+  const told = Boolean(state.audience.notices.get(command.userId)?.listeners.size);
+  return { outlook: outlookOf(state, ticket), told };
 }

@@ -3,13 +3,16 @@ import { LRUCache } from 'lru-cache';
 import TinyQueue from 'tinyqueue';
 import type { OutboundEvent } from '../../members/outboundEvents';
 import type { RelayAccess } from '../../relay/credentials';
+import { Audience, type Waves } from './audience';
 import type { Connection, DomainEvent } from './commands';
+import { createHistoryCache } from './history';
 import { owns, type CallSession, type Member, type Ticket } from './model';
 import { Pool } from './pool';
 
 export interface Rules {
   relay: RelayAccess;
   directFriendCalls: boolean;
+  waves: Waves;
   newId(): string;
 }
 
@@ -25,6 +28,12 @@ export class Output {
   readonly seen = new Set<Member>();
 }
 
+/** Why a member became idle. Only the device that owned their activity is told. */
+export interface Ending {
+  cause: IdleCause;
+  deviceId: string | null;
+}
+
 const NO_CONNECTIONS: readonly Connection[] = [];
 
 /** The switchboard's whole state. It does no I/O and reads no clock. */
@@ -35,6 +44,9 @@ export class SwitchboardState {
   /** The members who are searching, previewing or in a call, and those named in this batch. */
   readonly members = new Map<string, Member>();
   readonly pool = new Pool<Ticket>();
+  readonly audience = new Audience();
+  /** Of members who are not in `members`. */
+  readonly histories = createHistoryCache();
   readonly sessions = new Set<CallSession>();
   /** An entry counts only while it agrees with its member's `deadlineAt`. */
   readonly deadlines = new TinyQueue<{ at: number; userId: string }>([], (a, b) => a.at - b.at);
@@ -43,7 +55,7 @@ export class SwitchboardState {
   /** Members whose place in the pool and next deadline this step has yet to work out. */
   readonly unsettled = new Set<Member>();
   /** Members to be told their activity at the end of this step. */
-  readonly toNotify = new Map<Member, IdleCause | undefined>();
+  readonly toNotify = new Map<Member, Ending | undefined>();
 
   /** `connections` holds each member's connected devices, and outlives a rebuilt state. */
   constructor(
@@ -53,6 +65,10 @@ export class SwitchboardState {
 
   connectionsOf(userId: string): readonly Connection[] {
     return this.connections.get(userId) ?? NO_CONNECTIONS;
+  }
+
+  connectionOf(userId: string, deviceId: string | null): Connection | undefined {
+    return this.connectionsOf(userId).find((connection) => connection.deviceId === deviceId);
   }
 
   /** The connected device that owns the member's activity. */
@@ -67,9 +83,9 @@ export class SwitchboardState {
     return member;
   }
 
-  changed(member: Member, cause?: IdleCause): void {
+  changed(member: Member, ending?: Ending): void {
     this.unsettled.add(member);
-    this.toNotify.set(member, cause ?? this.toNotify.get(member));
+    this.toNotify.set(member, ending ?? this.toNotify.get(member));
   }
 
   send<E extends ServerEvent>(

@@ -4,10 +4,11 @@ import type { Answer, Command, CommandKind, Outcome } from './commands';
 import { connect, disconnect, presence, serverLost } from './connections';
 import { passDeadlines } from './deadlines';
 import { endActivity, endTicket, leaveSession } from './endings';
+import { UNREAD_HISTORY } from './history';
 import { partnerOf, type Member, type MemberSnapshot } from './model';
 import { decide } from './proposals';
-import { ring } from './ringing';
-import { cancel, outlook, start, widen } from './searching';
+import { ring, whoCanBeRung } from './ringing';
+import { cancel, outlook, resume, start, widen } from './searching';
 import { settle } from './settle';
 import { Output, type SwitchboardState } from './state';
 
@@ -23,6 +24,7 @@ const handlers: { [K in CommandKind]: Handler<K> } = {
   start,
   cancel,
   widen,
+  resume,
   outlook,
   decide,
   ring,
@@ -31,10 +33,8 @@ const handlers: { [K in CommandKind]: Handler<K> } = {
   mute,
   hangUp,
   report,
-  end(state, { userId }) {
-    const member = state.members.get(userId);
-    if (member) endActivity(state, member);
-  },
+  end: endActivity,
+  whoCanBeRung,
   whoIsOnline: ({ connections }, { userIds }) => ({
     online: userIds.filter((id) => connections.has(id)),
   }),
@@ -47,13 +47,6 @@ const handlers: { [K in CommandKind]: Handler<K> } = {
   tick() {},
 };
 
-/** Whose snapshot `applySnapshots` must be given before this command's step. */
-export function membersToRead(command: Command): string[] {
-  if (command.kind === 'start') return [command.userId];
-  if (command.kind === 'ring') return [command.userId, command.toId];
-  return command.kind === 'membersChanged' ? command.userIds : [];
-}
-
 export function upsertMember(
   state: SwitchboardState,
   id: string,
@@ -62,12 +55,19 @@ export function upsertMember(
   const member = state.members.get(id) ?? {
     id,
     snapshot,
+    history: UNREAD_HISTORY,
     ticket: null,
+    endedTicket: null,
     participant: null,
     droppedAt: null,
+    nextWaveAt: null,
     deadlineAt: Infinity,
   };
   member.snapshot = snapshot;
+  if (member.history === UNREAD_HISTORY) {
+    member.history = state.histories.get(id) ?? snapshot.history ?? UNREAD_HISTORY;
+    state.histories.delete(id);
+  }
   state.members.set(id, member);
   return member;
 }
@@ -76,7 +76,7 @@ export function upsertMember(
 function enforce(state: SwitchboardState, member: Member): void {
   const { snapshot, participant } = member;
   const lapsed = snapshot.barred || (!snapshot.termsCurrent && !participant?.session.call);
-  if (lapsed) endTicket(state, member, 'cancelled');
+  if (lapsed) endTicket(state, member, 'cancelled', 'not_allowed');
   if (participant && (lapsed || snapshot.blocked.has(partnerOf(participant).member.id)))
     leaveSession(state, participant);
   // A lifted block can make a match, so the ticket joins the pool anew.
@@ -116,11 +116,14 @@ export function step(state: SwitchboardState, command: Command, now: number): Ou
   }
 }
 
-/** Ends a batch of steps: hands over their output, and forgets the members who are idle. */
+/** Ends a batch of steps: hands over their output, and keeps only the history of who is idle. */
 export function flush(state: SwitchboardState): Output {
   const { output } = state;
-  for (const { id, ticket, participant } of output.seen)
-    if (!ticket && !participant) state.members.delete(id);
+  for (const { id, ticket, participant, history } of output.seen) {
+    if (ticket || participant) continue;
+    state.members.delete(id);
+    if (history !== UNREAD_HISTORY) state.histories.set(id, history);
+  }
   state.output = new Output();
   return output;
 }

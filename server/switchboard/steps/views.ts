@@ -10,6 +10,7 @@ import {
 } from '@voicematch/protocol';
 import { iceSettings } from '../../relay/credentials';
 import {
+  holdOf,
   owns,
   partnerOf,
   type CallRecord,
@@ -31,12 +32,10 @@ export function iceFor(state: SwitchboardState, { member, session }: Participant
 
 function channelView(state: SwitchboardState, participant: Participant): ChannelView {
   const { session } = participant;
-  const { snapshot, ticket } = partnerOf(participant).member;
   return {
     channelName: session.id,
     origin: session.origin,
-    // The type that was matched, also if they have retaken the quiz since.
-    partner: ticket ? { ...snapshot.card, type: ticket.type } : snapshot.card,
+    partner: partnerOf(participant).card,
     offerer: participant === session.participants[0],
     ice: iceFor(state, participant),
     connectEarly: session.connectEarly,
@@ -75,8 +74,9 @@ export function activityView(
 ): Activity {
   if (member?.participant) {
     const { participant } = member;
-    const { call } = participant.session;
-    if (!owns(member, deviceId)) return { state: call ? 'in_call' : 'previewing', elsewhere: true };
+    const { id, call } = participant.session;
+    if (!owns(member, deviceId))
+      return { state: call ? 'in_call' : 'previewing', elsewhere: true, activityId: id };
     return call
       ? { state: 'in_call', elsewhere: false, call: callView(state, participant, call) }
       : {
@@ -87,9 +87,10 @@ export function activityView(
         };
   }
   if (!member?.ticket) return cause ? { state: 'idle', cause } : { state: 'idle' };
-  if (!owns(member, deviceId)) return { state: 'searching', elsewhere: true };
   const { id, wants, expiresAt } = member.ticket;
+  if (!owns(member, deviceId)) return { state: 'searching', elsewhere: true, activityId: id };
+  const hold = holdOf(member.ticket);
   const expiresInMs = expiresAt - state.now;
-  const ticket = { id, ...wants, expiresInMs, elapsedMs: TICKET_MS - expiresInMs };
+  const ticket = { id, ...wants, hold, expiresInMs, elapsedMs: TICKET_MS - expiresInMs };
   return { state: 'searching', elsewhere: false, ticket };
 }

@@ -19,6 +19,7 @@ const theo: Friend = {
   online: true,
   unread: false,
   lastMessage: null,
+  missedCallAt: null,
 };
 const page = <Item,>(...items: Item[]) => ({ items, next: null });
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -35,6 +36,7 @@ beforeEach(async () => {
         text: 'Awake?',
         author: theo,
         replyCount: 0,
+        ringable: true,
         createdAt: 0,
       }),
   });

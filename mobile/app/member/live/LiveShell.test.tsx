@@ -41,7 +41,14 @@ const search = () =>
   become({
     state: 'searching',
     elsewhere: false,
-    ticket: { id: 'ticket', types: ['INTJ'], gender: null, elapsedMs: 0, expiresInMs: 300_000 },
+    ticket: {
+      id: 'ticket',
+      types: ['INTJ'],
+      gender: null,
+      hold: null,
+      elapsedMs: 0,
+      expiresInMs: 300_000,
+    },
   });
 async function talk(partnerMuted = false) {
   const call = { ...proposal, callId: 'one', elapsedMs: 0, partnerMuted, partnerReturnsInMs: null };
@@ -52,7 +59,7 @@ async function talk(partnerMuted = false) {
 beforeEach(async () => {
   jest.useFakeTimers();
   stubServer({});
-  fakeSocket.answers['ticket.outlook'] = () => ({ ok: true, outlook: 'alone' });
+  fakeSocket.answers['ticket.outlook'] = () => ({ ok: true, outlook: 'alone', told: false });
   await AsyncStorage.clear();
   await beginSession({ token: 'token', userId: 'own-id' });
   await renderScreen(
@@ -111,7 +118,7 @@ test('accepting a ring without the microphone offers Settings and starts nothing
 });
 
 test('a search on another device can be ended from here', async () => {
-  await become({ state: 'searching', elsewhere: true });
+  await become({ state: 'searching', elsewhere: true, activityId: 'ticket' });
   expect(screen.getByText('Active on another device')).toBeOnTheScreen();
   await press('End that search');
   await pass(0);
