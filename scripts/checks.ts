@@ -64,5 +64,6 @@ export const checks: Record<string, Check> = {
       VOICEMATCH_COMMAND: installed.command,
     });
   },
-  unused: commands('knip', 'knip --cycles'),
+  layers: commands('depcruise protocol server mobile'),
+  unused: commands('knip'),
 };
