@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { hermesRules } from './scripts/hermesRules.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
@@ -15,6 +16,11 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios', 'test-results']),
   { files: ['mobile/**'], extends: [expo], rules: mayNotImport('server') },
   { ignores: ['mobile/**'], extends: [typescript.configs.strict] },
+  {
+    files: ['{mobile,protocol}/**/*.{ts,tsx}'],
+    ignores: [...tests, '**/*.web.{ts,tsx}', 'mobile/{plugins,testing}/**'],
+    rules: hermesRules,
+  },
   { files: ['server/**'], rules: mayNotImport('mobile') },
   {
     files: ['**/*.{ts,tsx}'],

@@ -18,7 +18,9 @@ export default defineConfig({
   test: {
     globalSetup: 'scripts/bundleForTests.ts',
     projects: [
-      { test: { ...patience, name: 'sqlite', include: ['{protocol,server}/**/*.test.ts'] } },
+      {
+        test: { ...patience, name: 'sqlite', include: ['{protocol,scripts,server}/**/*.test.ts'] },
+      },
       ...(process.env.TEST_POSTGRES_URL ? [{ test: { ...patience, ...postgres } }] : []),
     ],
   },
