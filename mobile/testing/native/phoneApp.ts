@@ -1,0 +1,32 @@
+// The app without its screens, as a phone runs it. The browser tests steer it through `window.phone`.
+import { restoreSession } from '../../api/session';
+import { openSocket } from '../../api/socket';
+import { decide, hangUp, startSearch } from '../../stores/actions';
+import { useActivity } from '../../stores/activity';
+import { startActivitySync } from '../../stores/activitySync';
+import { setMuted, setSpeaker, useCall } from '../../stores/call';
+import { sendEvent } from './bridge';
+import { callService, phoneAudio } from './reactNative';
+import { heldNatively } from './webrtcModule';
+
+const phone = {
+  startSearch,
+  decide,
+  hangUp,
+  setMuted,
+  setSpeaker,
+  sendEvent,
+  state: () => ({
+    activity: useActivity.getState().activity,
+    call: useCall.getState(),
+    audio: phoneAudio,
+    service: callService.running,
+    heldNatively: heldNatively(),
+  }),
+};
+
+void restoreSession().then(() => {
+  startActivitySync();
+  openSocket();
+  Object.assign(window, { phone });
+});
