@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { RouteInput } from '@voicematch/protocol';
+import { uploadAvatar } from './avatar';
 import { request, type ApiError } from './http';
 import { updateMe } from './me';
 
@@ -7,7 +8,7 @@ export type ProfileDraft = RouteInput<'PUT /me/profile'>['body'];
 
 interface ProfileChange {
   draft: ProfileDraft;
-  /** A new photo as a data URL, null to remove the present one, or undefined to keep it. */
+  /** A new photo's address on this device, null to remove the present one, or undefined to keep it. */
   avatar?: string | null;
 }
 
@@ -15,11 +16,7 @@ export function useSaveProfile(): UseMutationResult<void, ApiError, ProfileChang
   return useMutation({
     mutationFn: async ({ draft, avatar }: ProfileChange) => {
       let profile = await request('PUT /me/profile', { body: draft });
-      if (avatar) {
-        const bytes = atob(avatar.slice(avatar.indexOf(',') + 1));
-        const body = Uint8Array.from(bytes, (byte) => byte.charCodeAt(0));
-        profile = await request('PUT /me/avatar', { body });
-      }
+      if (avatar) profile = await uploadAvatar(avatar);
       if (avatar === null) profile = await request('DELETE /me/avatar');
       await updateMe((me) => ({ ...me, profile }));
     },

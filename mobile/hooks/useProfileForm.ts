@@ -9,7 +9,7 @@ export interface ProfileEditor {
   control: Control<ProfileDraft, unknown, ProfileDraft>;
   /** The photo to show: the saved one, or the one just chosen. */
   avatarUrl: string | null;
-  /** Takes a data URL, or null for no photo. Nothing is sent until `save`. */
+  /** Takes a chosen photo's address, or null for no photo. Nothing is sent until `save`. */
   setAvatar: (avatar: string | null) => void;
   unsaved: boolean;
   saving: boolean;

@@ -1,52 +1,101 @@
-import { AVATAR_BYTES, AVATAR_TOO_LARGE, AVATAR_WRONG_KIND } from '@voicematch/protocol';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { chooseAvatar } from './photo';
+// The JavaScript of the picker, the manipulator and the file system runs here. Their native modules
+// are stood in for: the file system's by Expo's own mock, and the manipulator's by sharp.
+import { AVATAR_BYTES } from '@voicematch/protocol';
+import { File, Paths } from 'expo-file-system';
+import { randomFillSync, randomUUID } from 'node:crypto';
+import sharp, { type Region } from 'sharp';
+import { readPhoto } from './photoFile';
 
-let mockBytes = 0;
-const mockContext = {
-  crop: jest.fn().mockReturnThis(),
-  resize: jest.fn().mockReturnThis(),
-  renderAsync: async () => ({
-    width: 3000,
-    height: 4000,
-    saveAsync: async () => ({ base64: 'AAAA' }),
-  }),
-};
+jest.mock('expo-image-manipulator', () => {
+  globalThis.expo.modules.ExpoImageManipulator = {
+    manipulate: (source: string | MockImage) => mockManipulate(source),
+  };
+  return jest.requireActual('expo-image-manipulator');
+});
 
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: mockBytes })) }));
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-  ImageManipulator: { manipulate: () => mockContext },
-}));
-
-function pick(mimeType: string, bytes: number) {
-  mockBytes = bytes;
-  const assets = [{ uri: 'file:///photo', width: 0, height: 0, mimeType }];
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-  return chooseAvatar();
+interface MockImage {
+  png: Buffer;
 }
 
-test('a photo of exactly 5 MB becomes its middle square at 512 px', async () => {
-  expect(await pick('image/jpeg', AVATAR_BYTES)).toBe('data:image/jpeg;base64,AAAA');
-  expect(mockContext.crop).toHaveBeenCalledWith({
-    originX: 0,
-    originY: 500,
-    width: 3000,
-    height: 3000,
-  });
-  expect(mockContext.resize).toHaveBeenCalledWith({ width: 512 });
+function save(bytes: Uint8Array, extension: string): string {
+  const file = new File(Paths.cache, `${randomUUID()}.${extension}`);
+  file.write(new Uint8Array(bytes));
+  return file.uri;
+}
+
+/** Both systems turn a photo upright as they decode it, and JPEG blackens what was transparent. */
+function mockManipulate(source: string | MockImage) {
+  const bytes = typeof source === 'string' ? Buffer.from(new File(source).bytesSync()) : source.png;
+  const picture = sharp(bytes).autoOrient();
+  const context = {
+    crop({ originX, originY, ...size }: Omit<Region, 'left' | 'top'> & Record<string, number>) {
+      picture.extract({ ...size, left: originX ?? 0, top: originY ?? 0 });
+      return context;
+    },
+    resize: (size: { width: number }) => (picture.resize(size), context),
+    async renderAsync() {
+      const { data, info } = await picture
+        .png({ compressionLevel: 0 })
+        .toBuffer({ resolveWithObject: true });
+      const saveAsync = async ({ format }: { format: 'jpeg' | 'png' }) => ({
+        uri: save(await sharp(data).toFormat(format).toBuffer(), format),
+      });
+      return { png: data, width: info.width, height: info.height, saveAsync, release() {} };
+    },
+  };
+  return context;
+}
+
+let picked: object | null = null;
+globalThis.expo.modules.ExponentImagePicker = {
+  launchImageLibraryAsync: async () => ({ canceled: !picked, assets: picked && [picked] }),
+};
+// Loaded only now, because the picker looks for its native module as it is imported.
+const { chooseAvatar } = jest.requireActual<typeof import('./photo')>('./photo');
+
+/** Android hands over the file as it is, with the type that its name suggests. */
+async function upload(bytes: Uint8Array, mimeType: string) {
+  picked = { uri: save(bytes, 'jpg'), mimeType };
+  const file = await readPhoto((await chooseAvatar()) ?? '');
+  return { size: file.length, picture: sharp(Buffer.from(file)) };
+}
+
+const plain = (width: number, height: number, background: string) =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+test('a camera photo of over 5 MB is uploaded as a small square', async () => {
+  const raw = { width: 2400, height: 1800, channels: 3 } as const;
+  const noise = randomFillSync(Buffer.alloc(raw.width * raw.height * raw.channels));
+  const photo = await sharp(noise, { raw })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  expect(photo.length).toBeGreaterThan(AVATAR_BYTES);
+  const { size, picture } = await upload(photo, 'image/jpeg');
+  expect(await picture.metadata()).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
+  expect(size).toBeLessThan(200_000);
 });
 
-test('a larger file, or another kind, is refused by name', async () => {
-  await expect(pick('image/png', AVATAR_BYTES + 1)).rejects.toThrow(AVATAR_TOO_LARGE);
-  await expect(pick('image/gif', 10)).rejects.toThrow(AVATAR_WRONG_KIND);
+test('a WebP is converted, cut to its middle and not enlarged', async () => {
+  const margins = { left: 100, right: 100, background: 'red' };
+  const photo = await plain(200, 200, 'blue').extend(margins).webp({ lossless: true }).toBuffer();
+  const { picture } = await upload(photo, 'image/webp');
+  expect(await picture.metadata()).toMatchObject({ format: 'png', width: 200, height: 200 });
+  expect((await picture.stats()).channels[0]?.max).toBe(0);
 });
 
-test('closing the picker chooses nothing', async () => {
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+test('a transparent PNG that is named as a JPEG stays transparent', async () => {
+  const { picture } = await upload(
+    await plain(64, 64, 'transparent').png().toBuffer(),
+    'image/jpeg',
+  );
+  expect((await picture.stats()).channels[3]?.max).toBe(0);
+});
+
+test('a file that is no picture is refused in words, and closing the picker chooses nothing', async () => {
+  await expect(upload(Buffer.from('not a picture'), 'image/png')).rejects.toThrow(
+    'couldn’t be opened',
+  );
+  picked = null;
   expect(await chooseAvatar()).toBeNull();
 });

@@ -16,6 +16,18 @@ export const profileDraftSchema = z.object({
 export const AVATAR_TOO_LARGE = 'That photo is over 5 MB. Choose a smaller one.';
 export const AVATAR_WRONG_KIND = 'Choose a JPEG or PNG photo.';
 
+const PHOTO_SIGNATURES = {
+  'image/jpeg': [0xff, 0xd8, 0xff],
+  'image/png': [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
+};
+
+/** What a file is by its first bytes, since its name may lie. Undefined unless JPEG or PNG. */
+export function photoTypeOf(file: Uint8Array): string | undefined {
+  return Object.entries(PHOTO_SIGNATURES).find(([, signature]) =>
+    signature.every((byte, at) => file[at] === byte),
+  )?.[0];
+}
+
 export const profileRoutes = {
   'PUT /me/profile': {
     summary: "Set the member's profile",

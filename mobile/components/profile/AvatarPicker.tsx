@@ -46,7 +46,7 @@ export function AvatarPicker({ nickname, url, onChange }: Props): ReactElement {
             )}
           </View>
           <Text variant="caption" tone="quiet">
-            Optional, and it needn’t be your face. JPEG or PNG, up to 5 MB.
+            Optional, and it needn’t be your face.
           </Text>
         </View>
       </View>

@@ -1,9 +1,7 @@
-import { AVATAR_PIXELS, AVATAR_WRONG_KIND } from '@voicematch/protocol';
+import { AVATAR_PIXELS, AVATAR_WRONG_KIND, photoTypeOf } from '@voicematch/protocol';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../../utils/refusal';
-
-const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
 
 /** A small file can unpack to gigabytes. */
 const MAX_MEGAPIXELS = 50;
@@ -31,9 +29,7 @@ const decoding = pLimit(1);
 export async function toAvatarImage(file: Uint8Array): Promise<Buffer> {
   const field = { field: 'image' };
   // Checked here so that none of sharp's other decoders ever sees an upload.
-  if (!SIGNATURES.some((start) => start.equals(file.subarray(0, start.length)))) {
-    throw new Refusal('invalid', AVATAR_WRONG_KIND, field);
-  }
+  if (!photoTypeOf(file)) throw new Refusal('invalid', AVATAR_WRONG_KIND, field);
   const damaged = (): never => {
     throw new Refusal('invalid', 'That photo is damaged. Choose another.', field);
   };
