@@ -6,6 +6,7 @@ import { callRoutes } from './routes/calls';
 import { chatRoutes } from './routes/chat';
 import { friendRoutes } from './routes/friends';
 import { missedCallRoutes } from './routes/missedCalls';
+import { moderationRoutes } from './routes/moderation';
 import { profileRoutes } from './routes/profiles';
 import { quizRoutes } from './routes/quiz';
 import { registrationRoutes } from './routes/registration';
@@ -28,6 +29,7 @@ export const routes = {
   ...friendRoutes,
   ...chatRoutes,
   ...safetyRoutes,
+  ...moderationRoutes,
   ...billingRoutes,
 } as const satisfies RouteSpecs;
 

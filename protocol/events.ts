@@ -104,8 +104,13 @@ export interface ServerEvents {
   /** A friendship or request began or ended, or a block changed: lists are worth fetching again. */
   'friends.changed': Record<string, never>;
   'presence.changed': { userId: string; online: boolean };
+  /** The account is worth fetching again. */
+  'account.changed': Record<string, never>;
   /** Sent to moderators. */
   'report.new': { id: string };
+  'report.resolved': { id: string };
+  /** A moderator acted on something that the member wrote or reported. See `GET /me/removals`. */
+  'content.removed': Record<string, never>;
   /** The last event before the server closes a socket. Reconnecting will not help. */
   'session.ended': { cause: 'revoked' | 'replaced' };
 }

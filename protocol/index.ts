@@ -15,6 +15,7 @@ export * from './routes/calls';
 export * from './routes/chat';
 export * from './routes/friends';
 export * from './routes/missedCalls';
+export * from './routes/moderation';
 export * from './routes/profiles';
 export * from './routes/quiz';
 export * from './routes/registration';

@@ -34,6 +34,8 @@ export const AVATAR_PIXELS = 512;
 export const REPORT_TARGET_MS = DAY;
 export const REPORT_URGENT_MS = 20 * HOUR;
 export const SUSPENSION_MS = 7 * DAY;
+/** How long a card or a message can be reported, whoever blocks, unfriends or deletes meanwhile. */
+export const REPORTABLE_MS = 7 * DAY;
 
 export interface Length {
   min: number;

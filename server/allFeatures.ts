@@ -12,6 +12,7 @@ import { quizFeature } from './features/quiz/feature';
 import { registrationFeature } from './features/registration/feature';
 import type { Feature } from './features/registry';
 import { safetyFeature } from './features/safety/feature';
+import { moderationFeature } from './features/safety/moderationFeature';
 
 /** A feature imports only those above it in this list. */
 export const allFeatures: Feature[] = [
@@ -26,6 +27,7 @@ export const allFeatures: Feature[] = [
   chatFeature,
   callsFeature,
   safetyFeature,
+  moderationFeature,
   credentialsFeature,
   accountsFeature,
 ];

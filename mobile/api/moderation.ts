@@ -32,7 +32,7 @@ export function useReportDetail(id: string): UseQueryResult<ReportDetail> {
   });
 }
 
-export function useVerdict(id: string): UseMutationResult<void, ApiError, Verdict> {
+export function useVerdict(id: string): UseMutationResult<unknown, ApiError, Verdict> {
   return useMutation({
     mutationFn: (verdict: Verdict) =>
       request('POST /moderation/reports/:id/resolve', { params: { id }, body: { verdict } }),

@@ -57,6 +57,7 @@ export const someMember = {
     username: 'river',
     registered: true,
     termsCurrent: true,
+    underReview: false,
   },
   profile: {
     id: 'own-id',

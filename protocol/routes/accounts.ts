@@ -37,6 +37,8 @@ export const meSchema = z.object({
     /** Whether the age check is passed and some version of the terms accepted. */
     registered: z.boolean(),
     termsCurrent: z.boolean(),
+    /** Searches and rings are paused until a moderator has looked at the account. */
+    underReview: z.boolean(),
   }),
   profile: profileSchema.nullable(),
   premium: z.boolean(),

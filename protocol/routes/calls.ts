@@ -13,7 +13,7 @@ export type RecentCall = z.infer<typeof recentCallSchema>;
 
 export const callRoutes = {
   'GET /calls': {
-    summary: "The last day's calls, without those with blocked or departed members",
+    summary: "The last day's calls, each with the card that was seen then",
     query: pageQuery,
     reply: pageOf(recentCallSchema),
   },

@@ -1,85 +1,69 @@
 import { z } from 'zod';
 import { LENGTHS } from '../limits';
-import { idSchema, statusSchema } from '../people';
+import { cardSchema, idSchema } from '../people';
 import { textField } from '../text';
-import { created, idParams, pageOf, pageQuery, userParams, type RouteSpecs } from './route';
+import { messageSchema } from './chat';
+import { created, pageOf, pageQuery, userParams, type RouteSpecs } from './route';
 
-const targetKindSchema = z.enum(['user', 'post', 'message', 'call']);
-const reasonSchema = z.enum(['harassment', 'sexual', 'spam', 'underage', 'other']);
+export const targetKindSchema = z.enum(['user', 'post', 'message', 'call']);
+export type TargetKind = z.infer<typeof targetKindSchema>;
+
+export const reasonSchema = z.enum(['harassment', 'sexual', 'spam', 'underage', 'other']);
+export type ReportReason = z.infer<typeof reasonSchema>;
 
 export const reportDraftSchema = z.object({
   targetKind: targetKindSchema,
   targetId: idSchema,
   reason: reasonSchema,
   note: textField('The note', LENGTHS.note).nullish(),
+  /** The card on the reporter's screen. It counts only if the member really showed it. */
+  seen: cardSchema.pick({ nickname: true, bio: true, avatarUrl: true }).optional(),
+  /** Also blocks the member. */
+  block: z.boolean().optional(),
 });
 export type ReportDraft = z.infer<typeof reportDraftSchema>;
 
-/** A copy of the member's profile, and of the post or message, from when it was reported. */
-const evidenceSchema = z.object({
-  nickname: z.string(),
-  bio: z.string(),
-  text: z.string().optional(),
+const acquaintanceSchema = z.object({
+  /** As the member saw it then. Its photo's address is dead if the photo has been replaced. */
+  card: cardSchema,
+  /** Whether the member blocks them. A block the other way is never told. */
+  blocked: z.boolean(),
+  deleted: z.boolean(),
 });
-export type Evidence = z.infer<typeof evidenceSchema>;
+export type Acquaintance = z.infer<typeof acquaintanceSchema>;
 
-const queuedReportSchema = z.object({
+const encounterSchema = acquaintanceSchema.extend({
+  /** For a call, its id. */
   id: z.string(),
-  targetKind: targetKindSchema,
-  reason: reasonSchema,
-  evidence: evidenceSchema.nullable(),
-  createdAt: z.number(),
-  /** Until the 24 hour target; negative once it is missed. */
-  remainingMs: z.number(),
-  urgent: z.boolean(),
+  /** `request` is a friend request received, and `friendship` one that has ended. */
+  kind: z.enum(['preview', 'ring', 'call', 'request', 'friendship']),
+  at: z.number(),
 });
-export type QueuedReport = z.infer<typeof queuedReportSchema>;
-
-/** Null while the report is open. */
-const actionSchema = z.enum(['remove', 'suspend', 'ban', 'none']).nullable();
-
-const reportDetailSchema = queuedReportSchema.extend({
-  action: actionSchema,
-  note: z.string().nullable(),
-  /** A `data:` address. */
-  avatarUrl: z.string().nullable(),
-  targetStatus: statusSchema,
-  /** The member's device had been refused for age before they registered. */
-  refusedBefore: z.boolean(),
-  earlier: z.array(
-    z.object({ id: z.string(), reason: reasonSchema, action: actionSchema, createdAt: z.number() }),
-  ),
-});
-export type ReportDetail = z.infer<typeof reportDetailSchema>;
-
-const verdictSchema = z.enum(['dismiss', 'remove', 'suspend', 'ban']);
-export type Verdict = z.infer<typeof verdictSchema>;
+export type Encounter = z.infer<typeof encounterSchema>;
 
 export const safetyRoutes = {
   'PUT /blocks/:userId': { summary: 'Block a member', params: userParams },
   'DELETE /blocks/:userId': { summary: 'Unblock a member', params: userParams },
   'GET /blocks': {
-    summary: 'The members that this member blocks',
+    summary: 'The members that this member blocks, by the nicknames last seen',
     query: pageQuery,
     reply: pageOf(z.object({ id: z.string(), nickname: z.string() })),
   },
-  'POST /reports': { summary: 'Report something', body: reportDraftSchema, reply: created },
-  'GET /moderation/reports': {
-    summary: 'Open reports about other people, oldest first',
-    access: 'moderator',
+  'GET /encounters': {
+    summary: 'Whom the member met in the last 7 days, whoever has blocked or deleted since',
     query: pageQuery,
-    reply: pageOf(queuedReportSchema),
+    reply: pageOf(encounterSchema),
   },
-  'GET /moderation/reports/:id': {
-    summary: 'One report',
-    access: 'moderator',
-    params: idParams,
-    reply: reportDetailSchema,
+  'GET /encounters/:userId': {
+    summary: 'Someone met in the last 7 days, as last seen',
+    params: userParams,
+    reply: acquaintanceSchema,
   },
-  'POST /moderation/reports/:id/resolve': {
-    summary: 'Resolve a report. Suspending and banning also remove what was reported.',
-    access: 'moderator',
-    params: idParams,
-    body: z.object({ verdict: verdictSchema }),
+  'GET /encounters/:userId/messages': {
+    summary: 'The messages received from someone in the last 7 days, also once the chat has closed',
+    params: userParams,
+    query: pageQuery,
+    reply: pageOf(messageSchema),
   },
+  'POST /reports': { summary: 'Report something', body: reportDraftSchema, reply: created },
 } as const satisfies RouteSpecs;

@@ -43,6 +43,11 @@ moderator.command('add <username>').description('appoint one').action(onMember('
 moderator.command('remove <username>').description('remove one').action(onMember('dismiss'));
 
 program
+  .command('ban <username>')
+  .description('ban a member, as a moderator would, and print the case number')
+  .action(onMember('ban'));
+
+program
   .command('unban <username>')
   .description('lift a ban or a suspension')
   .action(onMember('unban'));

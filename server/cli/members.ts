@@ -3,9 +3,11 @@ import type { Settings } from '../config/settings';
 import { openExistingStorage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { acceptancesOf } from '../features/registration/acceptances';
-import { liftBan } from '../features/safety/operator';
+import { deletedUnder } from '../features/safety/deletedAccounts';
+import { banAccount, liftSanctions } from '../features/safety/operator';
 import { updateAccount, type User } from '../members/accounts';
-import { findUser, foldUsername, releaseSanctionedName } from '../members/usernames';
+import { statusAt } from '../members/standing';
+import { findUser, foldUsername, heldNameId, releaseSanctionedName } from '../members/usernames';
 import { createLog } from '../operations/log';
 
 /** A command about one member. It resolves to what to print. */
@@ -33,11 +35,26 @@ const commands = {
   appoint: giveRole('moderator', 'is a moderator'),
   dismiss: giveRole('member', 'is not a moderator'),
 
+  async ban(db, username) {
+    const [deletedId] = await deletedUnder(db, await heldNameId(db, foldUsername(username)));
+    const gone = deletedId && !(await findUser(db, username));
+    const user = gone ? { id: deletedId, username } : await requireUser(db, username);
+    const { outcome, caseNumber } = await banAccount(db, user.id, Date.now());
+    const done = outcome === 'already_banned' ? 'was already banned' : 'is banned';
+    const held = gone ? ' The account was deleted, so the ban holds its username.' : '';
+    return `${user.username} ${done}.${held} The case number is ${caseNumber}.`;
+  },
+
   async unban(db, username) {
-    if (await releaseSanctionedName(db, foldUsername(username)))
-      return 'That account was deleted. Its username is free again.';
+    const nameHash = await heldNameId(db, foldUsername(username));
+    const held = await releaseSanctionedName(db, nameHash);
+    for (const id of await deletedUnder(db, nameHash)) await liftSanctions(db, id, Date.now());
+    if (held) return 'That account was deleted. Its username is free again.';
     const user = await requireUser(db, username);
-    return `${user.username} ${(await liftBan(db, user.id)) ? 'can sign in again' : 'was not banned or suspended'}.`;
+    if (statusAt(user, Date.now()) === 'active')
+      return `${user.username} was not banned or suspended.`;
+    await liftSanctions(db, user.id, Date.now());
+    return `${user.username} can sign in again.`;
   },
 
   async acceptances(db, username) {

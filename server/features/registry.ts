@@ -7,6 +7,8 @@ import type { Context } from './context';
 
 /** What a feature erases when an account is deleted. */
 export interface Eraser {
+  /** Runs first in the deletion's transaction, while the account is still whole. */
+  prepare?(userId: string, change: MemberChange): Promise<void>;
   /** Runs in the deletion's transaction. */
   erase?(userId: string, change: MemberChange): Promise<void>;
   /** Runs afterwards, once the switchboard has ended the member's search or call. */

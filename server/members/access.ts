@@ -5,12 +5,13 @@ import type { Caller } from './sessions';
 
 export function sanctionNotice(
   { settings }: Pick<BaseContext, 'settings'>,
-  user: Pick<Caller, 'status' | 'sanctionReason' | 'suspendedUntil'>,
+  user: Pick<Caller, 'status' | 'sanctionReason' | 'sanctionCase' | 'suspendedUntil'>,
 ): SanctionNotice {
   return {
     reason: user.sanctionReason ?? 'Breaking the terms of use',
     until: user.status === 'suspended' ? user.suspendedUntil : null,
     contact: settings.operator.contact,
+    caseNumber: user.sanctionCase ?? undefined,
   };
 }
 

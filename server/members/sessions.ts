@@ -16,6 +16,7 @@ export interface Caller {
   status: Status;
   suspendedUntil: number | null;
   sanctionReason: string | null;
+  sanctionCase: string | null;
   termsVersion: string | null;
   timeZone: string;
 }
@@ -49,7 +50,7 @@ export async function findCaller({ db, clock }: Needs, token: string): Promise<C
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'deletionOnly', 'lastUsedAt', 'role', 'status', 'suspendedUntil'])
-    .select(['sanctionReason', 'termsVersion', 'timeZone'])
+    .select(['sanctionReason', 'sanctionCase', 'termsVersion', 'timeZone'])
     .where('sessions.id', '=', deviceId)
     .where('lastUsedAt', '>', now - SESSION_IDLE_MS)
     .executeTakeFirst();

@@ -24,16 +24,20 @@ export async function heldNameId(db: Db, username: string): Promise<string> {
     .digest('base64url');
 }
 
+async function storeHold(db: Db, hold: Tables['heldNames']): Promise<void> {
+  await db
+    .insertInto('heldNames')
+    .values(hold)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(hold))
+    .execute();
+}
+
 export async function holdName(
   db: Db,
   username: string,
   hold: Omit<Tables['heldNames'], 'id'>,
 ): Promise<void> {
-  await db
-    .insertInto('heldNames')
-    .values({ id: await heldNameId(db, username), ...hold })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(hold))
-    .execute();
+  await storeHold(db, { id: await heldNameId(db, username), ...hold });
 }
 
 export async function isHeld(db: Db, username: string, now: number): Promise<boolean> {
@@ -46,12 +50,15 @@ export async function isHeld(db: Db, username: string, now: number): Promise<boo
   return hold !== undefined;
 }
 
+export function holdSanctionedName(db: Db, id: string, heldUntil: number): Promise<void> {
+  return storeHold(db, { id, cause: 'sanction', heldUntil });
+}
+
 /** Frees a name that a deleted account's sanction still held. Resolves to whether there was one. */
-export async function releaseSanctionedName(db: Db, username: string): Promise<boolean> {
+export async function releaseSanctionedName(db: Db, id: string): Promise<boolean> {
   const { numDeletedRows } = await db
     .deleteFrom('heldNames')
-    .where('id', '=', await heldNameId(db, username))
-    .where('cause', '=', 'sanction')
+    .where((is) => is.and({ id, cause: 'sanction' }))
     .executeTakeFirst();
   return numDeletedRows > 0;
 }

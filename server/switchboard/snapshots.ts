@@ -48,7 +48,14 @@ async function readAccounts(
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .leftJoin('entitlements', 'entitlements.userId', 'users.id')
     .leftJoin('genderSearches', 'genderSearches.userId', 'users.id')
-    .select(['users.id', 'status', 'suspendedUntil', 'termsVersion', 'users.timeZone'])
+    .select([
+      'users.id',
+      'status',
+      'suspendedUntil',
+      'termsVersion',
+      'users.timeZone',
+      'underReview',
+    ])
     .select(['nickname', 'avatarId', 'type', 'bio', 'gender', 'premium', 'expiresAt'])
     .select(['count', 'resetsAt', 'genderSearches.timeZone as quotaZone'])
     .where('users.id', 'in', userIds)
@@ -58,7 +65,7 @@ async function readAccounts(
     Object.assign(snapshots.get(id) as MemberSnapshot, {
       card: toCard({ ...row, userId: id, nickname: row.nickname ?? '', bio: row.bio ?? '' }),
       gender: row.gender,
-      barred: BARRED_BY_STATUS[statusAt(row, now)],
+      barred: BARRED_BY_STATUS[statusAt(row, now)] ?? (row.underReview ? 'under_review' : null),
       termsCurrent: row.termsVersion === termsVersion,
       premium: isPremium(row, now),
       timeZone: row.timeZone,

@@ -5,6 +5,7 @@ import { createProfileTables } from './first/profiles';
 import { createSafetyTables } from './first/safety';
 import { createSocialTables } from './first/social';
 import { holdsAndMissedCalls } from './holdsAndMissedCalls';
+import { addModeration } from './moderation';
 
 /** Run in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
     },
   },
   '002-holds-and-missed-calls': holdsAndMissedCalls,
+  '003-moderation': { up: addModeration },
 };

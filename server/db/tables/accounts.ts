@@ -18,6 +18,10 @@ export interface AccountTables {
     status: Generated<Status>;
     suspendedUntil: number | null;
     sanctionReason: string | null;
+    /** The number of the case behind the suspension or ban. */
+    sanctionCase: string | null;
+    /** 1 while open reports pause the member's searches and rings. */
+    underReview: Generated<number>;
     /** 1 if the device had been refused for age before this registration. */
     refusedBefore: Generated<number>;
     createdAt: number;

@@ -14,6 +14,7 @@ import { statusAt } from '../../members/standing';
 import { findUser, foldUsername, isHeld } from '../../members/usernames';
 import { Refusal } from '../../utils/refusal';
 import type { Feature } from '../registry';
+import { linkSuccessor } from '../safety/deletedAccounts';
 import { networkOf, throttleGuesses } from './guesses';
 import { hashPassword, passwordMatches, refuseWeakPassword } from './passwords';
 
@@ -77,7 +78,14 @@ export const credentialsFeature: Feature = ({ route }, context) => {
     refuseWeakPassword(password, username);
     await signups.take(networkOf(ip));
     const passwordHash = await hashPassword(password);
-    return createAccount(db, { id: randomUUID(), username, passwordHash, createdAt: clock.now() });
+    const user = await createAccount(db, {
+      id: randomUUID(),
+      username,
+      passwordHash,
+      createdAt: clock.now(),
+    });
+    if (user) await linkSuccessor(db, username, user.id);
+    return user;
   }
 
   async function identify(ip: string, username: string, password: string): Promise<User> {

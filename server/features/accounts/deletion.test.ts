@@ -26,7 +26,7 @@ test('deleting ends a call as an ordinary hang-up, and drops the friendship and 
 });
 
 test.skipIf(onPostgres)(
-  "only report evidence stays in SQLite's files, and that for 90 days",
+  "only what can be or was reported stays in SQLite's files, and that for 90 days at most",
   async () => {
     const server = await serverForTest();
     const { db } = server.context;
@@ -72,11 +72,10 @@ test.skipIf(onPostgres)(
       passwordHash,
       '1990-05-04',
       answers,
-      laterAvatar,
       'An ordinary post',
       'A private word',
     ];
-    const evidence = ['A reported post', 'Marigold', 'I keep bees', reportedAvatar];
+    const evidence = ['A reported post', 'Marigold', 'I keep bees', reportedAvatar, laterAvatar];
     expect(tracesOnDisk(server, [...own, ...evidence])).toEqual([...own, ...evidence]);
 
     await leaver.request('DELETE /me');

@@ -26,6 +26,8 @@ async function blankAccount(db: Db, userId: string, now: number): Promise<void> 
     timeZone: 'UTC',
     suspendedUntil: null,
     sanctionReason: null,
+    sanctionCase: null,
+    underReview: 0,
     refusedBefore: 0,
   });
   await revokeTokens(db, userId);
@@ -40,6 +42,7 @@ export async function deleteAccount(
   try {
     await changeMembers(context, [userId], async (change) => {
       requireAccount(change.statuses.get(userId));
+      for (const eraser of erasers) await eraser.prepare?.(userId, change);
       await blankAccount(change.db, userId, context.clock.now());
       change.events.push(sessionEnded(userId));
       for (const eraser of erasers) await eraser.erase?.(userId, change);

@@ -12,7 +12,11 @@ export const accountsFeature: Feature = ({ route, job, erasers }, context) => {
   route('GET /me', async ({ caller }) => {
     const { userId, role, status, termsVersion } = caller;
     const [user, profile, entitlement, quota] = await Promise.all([
-      db.selectFrom('users').select('username').where('id', '=', userId).executeTakeFirst(),
+      db
+        .selectFrom('users')
+        .select(['username', 'underReview'])
+        .where('id', '=', userId)
+        .executeTakeFirst(),
       db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst(),
       db.selectFrom('entitlements').selectAll().where('userId', '=', userId).executeTakeFirst(),
       db.selectFrom('genderSearches').selectAll().where('userId', '=', userId).executeTakeFirst(),
@@ -26,6 +30,7 @@ export const accountsFeature: Feature = ({ route, job, erasers }, context) => {
         username: user?.username ?? '',
         registered: termsVersion !== null,
         termsCurrent: termsVersion === legal.termsVersion,
+        underReview: user?.underReview === 1,
       },
       profile: profile ? toProfile(profile) : null,
       premium,

@@ -1,10 +1,9 @@
 import { DAY, type Page, type RecentCall } from '@voicematch/protocol';
 import { readPage } from '../../db/paging';
-import { unblocked } from '../../members/blocks';
-import { CARD_COLUMNS, toCard } from '../../members/cards';
-import { notBannedOrDeleted } from '../../members/standing';
+import { withCardsAsSeen } from '../../members/cardHistory';
 import type { Context } from '../context';
 
+/** A block or a deletion changes nothing here: each call keeps the card that its preview showed. */
 export async function recentCalls(
   { db, clock }: Context,
   userId: string,
@@ -20,19 +19,18 @@ export async function recentCalls(
     .unionAll(recent.select('userA as partnerId').where('userB', '=', userId));
   const query = db
     .selectFrom(own.as('own'))
-    .innerJoin('profiles', 'profiles.userId', 'partnerId')
-    .select(['own.id', 'startedAt', 'endedAt', 'endReason', ...CARD_COLUMNS])
-    .where(notBannedOrDeleted('partnerId'))
-    .where(unblocked(userId, 'partnerId'));
+    .leftJoin('proposals', 'proposals.id', 'own.id')
+    .select(['own.id', 'startedAt', 'endedAt', 'endReason', 'partnerId as userId'])
+    .select((eb) => eb.fn.coalesce('proposals.createdAt', 'startedAt').as('at'));
   const { items, next } = await readPage(
     query,
     { columns: ['startedAt', 'own.id'], keyOf: ({ startedAt, id }) => [startedAt, id] },
     cursor,
   );
   // Whoever was reported must not learn it here.
-  const calls = items.map(({ endReason, ...row }) => ({
+  const calls = (await withCardsAsSeen(db, items)).map(({ endReason, card, ...row }) => ({
     ...row,
-    partner: toCard(row),
+    partner: card,
     endReason: endReason === 'report' ? ('hangup' as const) : endReason,
   }));
   return { items: calls, next };

@@ -42,7 +42,9 @@ export const friendsFeature: Feature = ({ route, http, onDeletion }, context) =>
   );
   route('DELETE /friends/:userId', async ({ caller, params }) => {
     if (!(await areFriends(db, caller.userId, params.userId))) return;
-    await db.transaction().execute((db) => endFriendship(db, caller.userId, params.userId));
+    await db
+      .transaction()
+      .execute((db) => endFriendship(db, caller.userId, params.userId, clock.now()));
     context.emit(friendsChanged([caller.userId, params.userId]));
   });
   route('GET /inbox', async ({ caller }) => ({
@@ -53,5 +55,5 @@ export const friendsFeature: Feature = ({ route, http, onDeletion }, context) =>
 
   http.addHook('onClose', relayPresence(context));
 
-  onDeletion({ erase: eraseFriendships });
+  onDeletion({ erase: (userId, change) => eraseFriendships(userId, change, clock.now()) });
 };

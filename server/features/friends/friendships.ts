@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/tables';
 import { lockMembers } from '../../members/accounts';
+import { recordEncounters } from '../../members/encounters';
 import type { OutboundEvent } from '../../members/outboundEvents';
 import { notBannedOrDeleted } from '../../members/standing';
 import { newestMessages } from './newestMessages';
@@ -42,14 +43,43 @@ export async function beginFriendship(db: Db, a: string, b: string, now: number)
     .execute();
 }
 
-/** Also cancels the pair's pending requests. Call it inside a transaction. */
-export async function endFriendship(db: Db, a: string, b: string): Promise<void> {
-  await lockMembers(db, a, b);
-  await db.deleteFrom('friendships').where(isPair(a, b)).execute();
+/** Lets each of two former friends find the other for a week, to report or block them. */
+export function recordPartings(
+  db: Db,
+  pairs: { a: string; b: string }[],
+  at: number,
+): Promise<void> {
+  return recordEncounters(
+    db,
+    pairs.flatMap(({ a, b }) => [
+      { viewerId: a, otherId: b, kind: 'friendship', at },
+      { viewerId: b, otherId: a, kind: 'friendship', at },
+    ]),
+  );
+}
+
+/**
+ * Also withdraws `userId`'s pending request, and declines the other's, which to them stays
+ * unanswered. Resolves to whether the two were friends. Call it inside a transaction.
+ */
+export async function endFriendship(
+  db: Db,
+  userId: string,
+  otherId: string,
+  now: number,
+): Promise<boolean> {
+  await lockMembers(db, userId, otherId);
+  const ended = await db
+    .deleteFrom('friendships')
+    .where(isPair(userId, otherId))
+    .returning(['userLow as a', 'userHigh as b'])
+    .execute();
+  await recordPartings(db, ended, now);
   await db
     .updateTable('friendRequests')
-    .set({ state: 'cancelled' })
-    .where(between(a, b))
+    .set({ state: sql`case when "fromId" = ${userId} then 'cancelled' else 'declined' end` })
+    .where(between(userId, otherId))
     .where('state', '=', 'pending')
     .execute();
+  return ended.length > 0;
 }

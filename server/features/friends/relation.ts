@@ -1,6 +1,6 @@
 import { DAY, type Relation } from '@voicematch/protocol';
 import type { Db } from '../../db/tables';
-import { unblocked } from '../../members/blocks';
+import { isBlocking } from '../../members/blocks';
 import { notBannedOrDeleted } from '../../members/standing';
 import { shareThread } from '../posts/reading';
 import { areFriends, between } from './friendships';
@@ -18,6 +18,7 @@ export async function findCallBetween(db: Db, a: string, b: string): Promise<str
   return call?.id;
 }
 
+/** A block by the other member makes no difference here, so that it isn't announced. */
 export async function relationTo(
   db: Db,
   userId: string,
@@ -29,9 +30,9 @@ export async function relationTo(
     .select('userId')
     .where('userId', '=', otherId)
     .where(notBannedOrDeleted('profiles.userId'))
-    .where(unblocked(userId, 'profiles.userId'))
     .executeTakeFirst();
-  if (!other || otherId === userId) return { state: 'none' };
+  if (!other || otherId === userId || (await isBlocking(db, userId, otherId)))
+    return { state: 'none' };
   if (await areFriends(db, userId, otherId)) return { state: 'friends' };
 
   const requests = await db

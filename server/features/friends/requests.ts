@@ -4,14 +4,32 @@ import { randomUUID } from 'node:crypto';
 import { readPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { lockMembers } from '../../members/accounts';
+import { isBlocking } from '../../members/blocks';
 import { CARD_COLUMNS, ownCard, toCard } from '../../members/cards';
+import { recordEncounters } from '../../members/encounters';
 import { notBannedOrDeleted } from '../../members/standing';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { beginFriendship, friendsChanged } from './friendships';
-import { findCallBetween, relationTo } from './relation';
+import { DECLINED_QUIET_MS, findCallBetween, relationTo } from './relation';
 
 const GONE = "That request isn't here any more.";
+
+/** A block withdraws a request, so without this a member could ask, block and unblock in a loop. */
+async function requireNotWithdrawnLately(
+  db: Db,
+  fromId: string,
+  toId: string,
+  now: number,
+): Promise<void> {
+  const withdrawn = await db
+    .selectFrom('friendRequests')
+    .select('id')
+    .where((is) => is.and({ fromId, toId, state: 'cancelled' }))
+    .where('createdAt', '>', now - DECLINED_QUIET_MS)
+    .executeTakeFirst();
+  if (withdrawn) throw new Refusal('duplicate', 'You can ask the same person only once a week.');
+}
 
 /** Asking someone who has already asked accepts their request, and resolves to its id. */
 export async function askToBeFriends(
@@ -20,7 +38,8 @@ export async function askToBeFriends(
   toId: string,
 ): Promise<string> {
   const now = clock.now();
-  const { id, from, crossed } = await db.transaction().execute(async (db) => {
+  const events = friendsChanged([fromId]);
+  const requestId = await db.transaction().execute(async (db) => {
     await lockMembers(db, fromId, toId);
     const from = await ownCard(db, fromId);
     const relation = await relationTo(db, fromId, toId, now);
@@ -33,21 +52,27 @@ export async function askToBeFriends(
         throw new Refusal('duplicate', "You've already sent a request.");
       case 'asked_me':
         await beginFriendship(db, fromId, toId, now);
-        return { id: relation.requestId, from, crossed: true };
+        events.push(...friendsChanged([toId]));
+        return relation.requestId;
       case 'may_ask': {
+        await requireNotWithdrawnLately(db, fromId, toId, now);
         const id = randomUUID();
         const callId = await findCallBetween(db, fromId, toId);
+        // A blocked member's request is declined unseen, which to them looks unanswered.
+        const state = (await isBlocking(db, toId, fromId)) ? 'declined' : 'pending';
         await db
           .insertInto('friendRequests')
-          .values({ id, fromId, toId, callId, state: 'pending', createdAt: now })
+          .values({ id, fromId, toId, callId, state, createdAt: now })
           .execute();
-        return { id, from, crossed: false };
+        if (state === 'declined') return id;
+        await recordEncounters(db, [{ viewerId: toId, otherId: fromId, kind: 'request', at: now }]);
+        events.push({ to: { userId: toId }, event: 'friend.request', payload: { id, from } });
+        return id;
       }
     }
   });
-  if (!crossed) emit([{ to: { userId: toId }, event: 'friend.request', payload: { id, from } }]);
-  emit(friendsChanged(crossed ? [fromId, toId] : [fromId]));
-  return id;
+  emit(events);
+  return requestId;
 }
 
 /** Giving the same answer twice is harmless. The sender is not told of a refusal. */

@@ -2,6 +2,7 @@ import { HOUR, routes, type Profile } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/tables';
 import { requireAccount } from '../../members/accounts';
+import { editCard } from '../../members/cardHistory';
 import { Refusal } from '../../utils/refusal';
 import { changeMembers } from '../changeMembers';
 import type { Feature } from '../registry';
@@ -17,11 +18,11 @@ export const profilesFeature: Feature = ({ route, http, onDeletion }, context) =
     message: "You've changed your photo too often. Try again in an hour.",
   });
 
-  /** A search under way shows the new card too, since that is the one a report would copy. */
+  /** A search under way shows the new card too. */
   function changeCard(userId: string, change: (db: Db) => Promise<Profile>): Promise<Profile> {
     return changeMembers(context, [userId], ({ db, statuses }) => {
       requireAccount(statuses.get(userId));
-      return change(db);
+      return editCard(db, { userId, at: clock.now() }, () => change(db));
     });
   }
 

@@ -1,21 +1,29 @@
 import {
-  PAGE_SIZE,
   REPORT_TARGET_MS,
   REPORT_URGENT_MS,
   type Page,
   type QueuedReport,
-  type ReportDetail,
 } from '@voicematch/protocol';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Db, Tables } from '../../db/tables';
-import { statusAt } from '../../members/standing';
+import type { Address } from '../../members/outboundEvents';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
+import { PAUSING_REASONS } from './review';
+
+export type Report = Tables['reports'];
 
 const QUEUED = ['id', 'targetKind', 'reason', 'evidence', 'createdAt'] as const;
 
-function toQueued(
-  row: Pick<Tables['reports'], (typeof QUEUED)[number]>,
+const PAUSING = sql<boolean>`(state = 'open' and reason in (${sql.join(PAUSING_REASONS)})
+  and (select "underReview" from users where users.id = "targetUserId") = 1)`;
+
+/** The queue's order as one number: the time, and for all but pausing reports three centuries more. */
+const PLACE = sql<number>`"createdAt" + case when ${PAUSING} then 0 else 10000000000000 end`;
+
+export function toQueued(
+  row: Pick<Report, (typeof QUEUED)[number]> & { pausing: boolean },
   now: number,
 ): QueuedReport {
   const age = now - row.createdAt;
@@ -24,7 +32,15 @@ function toQueued(
     evidence: row.evidence && JSON.parse(row.evidence),
     remainingMs: REPORT_TARGET_MS - age,
     urgent: age > REPORT_URGENT_MS,
+    pausing: Boolean(row.pausing),
   };
+}
+
+function openFor(db: Db, moderatorId: string): SelectQueryBuilder<Tables, 'reports', object> {
+  return db
+    .selectFrom('reports')
+    .where('state', '=', 'open')
+    .where('targetUserId', '!=', moderatorId);
 }
 
 export async function listOpenReports(
@@ -32,20 +48,23 @@ export async function listOpenReports(
   moderatorId: string,
   cursor: string | undefined,
 ): Promise<Page<QueuedReport>> {
+  const open = openFor(db, moderatorId).select([
+    ...QUEUED,
+    PAUSING.as('pausing'),
+    PLACE.as('place'),
+  ]);
   const { items, next } = await readPage(
-    db
-      .selectFrom('reports')
-      .select(QUEUED)
-      .where('state', '=', 'open')
-      .where('targetUserId', '!=', moderatorId),
-    {
-      columns: ['createdAt', 'id'],
-      keyOf: ({ createdAt, id }) => [createdAt, id],
-      oldestFirst: true,
-    },
+    db.selectFrom(open.as('queue')).selectAll(),
+    { columns: ['place', 'id'], keyOf: ({ place, id }) => [place, id], oldestFirst: true },
     cursor,
   );
   return { items: items.map((row) => toQueued(row, clock.now())), next };
+}
+
+export function countOpenReports(db: Db, moderatorId: string): Promise<{ open: number }> {
+  return openFor(db, moderatorId)
+    .select((eb) => eb.fn.countAll<number>().as('open'))
+    .executeTakeFirstOrThrow();
 }
 
 /** A moderator can neither read nor resolve a report about themselves. */
@@ -53,42 +72,27 @@ export async function findReport(
   db: Db,
   moderatorId: string,
   id: string,
-): Promise<Tables['reports']> {
-  const report = await db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
+): Promise<Report & { pausing: boolean }> {
+  const report = await db
+    .selectFrom('reports')
+    .selectAll()
+    .select(PAUSING.as('pausing'))
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!report) throw new Refusal('not_found');
   if (report.targetUserId === moderatorId)
     throw new Refusal('forbidden', 'Another moderator must handle a report about you.');
   return report;
 }
 
-export async function describeReport(
-  { db, clock }: Context,
-  moderatorId: string,
-  id: string,
-): Promise<ReportDetail> {
-  const report = await findReport(db, moderatorId, id);
-  const target = await db
+/** The moderators who handle reports about a member. */
+export function moderatorsFor(db: Db, userId: string): Promise<Address[]> {
+  return db
     .selectFrom('users')
-    .select(['status', 'suspendedUntil', 'refusedBefore'])
-    .where('id', '=', report.targetUserId)
-    .executeTakeFirstOrThrow();
-  const earlier = await db
-    .selectFrom('reports')
-    .select(['id', 'reason', 'action', 'createdAt'])
-    .where('targetUserId', '=', report.targetUserId)
-    .where('id', '!=', id)
-    .orderBy('createdAt', 'desc')
-    .limit(PAGE_SIZE)
+    .select('id as userId')
+    .where('role', '=', 'moderator')
+    .where('id', '!=', userId)
     .execute();
-  return {
-    ...toQueued(report, clock.now()),
-    action: report.action,
-    note: report.note,
-    avatarUrl: report.avatar && `data:image/jpeg;base64,${report.avatar.toString('base64')}`,
-    targetStatus: statusAt(target, clock.now()),
-    refusedBefore: target.refusedBefore === 1,
-    earlier,
-  };
 }
 
 export async function oldestOpenReportAt(db: Db): Promise<number | undefined> {

@@ -1,38 +1,14 @@
-import { DAY, type Evidence, type ReportDraft } from '@voicematch/protocol';
+import type { ReportDraft } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../../db/tables';
-import { changeAccount } from '../../members/accounts';
+import { requireAccount } from '../../members/accounts';
 import { Refusal } from '../../utils/refusal';
+import { changeMembers } from '../changeMembers';
 import type { Context } from '../context';
-import { findTarget, type Target } from './targets';
-
-export const EVIDENCE_KEPT_MS = 90 * DAY;
-
-async function gatherEvidence(
-  db: Db,
-  { userId, text }: Target,
-): Promise<{ evidence: string; avatar: Buffer | null }> {
-  const profile = await db
-    .selectFrom('profiles')
-    .leftJoin('avatars', 'avatars.id', 'avatarId')
-    .select(['nickname', 'bio', 'image'])
-    .where('profiles.userId', '=', userId)
-    .executeTakeFirst();
-  const { nickname = 'Deleted member', bio = '', image = null } = profile ?? {};
-  return { evidence: JSON.stringify({ nickname, bio, text } satisfies Evidence), avatar: image };
-}
-
-async function tellModerators({ db, emit }: Context, id: string, aboutId: string): Promise<void> {
-  const moderators = await db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'moderator')
-    .where('id', '!=', aboutId)
-    .execute();
-  emit(
-    moderators.map(({ id: userId }) => ({ to: { userId }, event: 'report.new', payload: { id } })),
-  );
-}
+import { block } from './blocks';
+import { gatherEvidence } from './evidence';
+import { moderatorsFor } from './queue';
+import { updateReview } from './review';
+import { findTarget } from './targets';
 
 /** Resolves to the report's id. Sending the same report again, while it is open, makes no second. */
 export async function fileReport(
@@ -40,23 +16,18 @@ export async function fileReport(
   reporterId: string,
   draft: ReportDraft,
 ): Promise<string> {
-  const { db, clock, switchboard } = context;
   const { targetKind, targetId, reason } = draft;
   const note = draft.note || null;
-  const target = await findTarget[targetKind](db, reporterId, targetId);
+  const now = context.clock.now();
+  const target = await findTarget[targetKind](context.db, reporterId, targetId, now);
   if (!target) throw new Refusal('not_found', "What you're reporting isn't here any more.");
-  if (target.userId === reporterId) throw new Refusal('invalid', "You can't report yourself.");
+  const targetUserId = target.userId;
+  if (targetUserId === reporterId) throw new Refusal('invalid', "You can't report yourself.");
 
-  const what = {
-    reporterId,
-    targetUserId: target.userId,
-    targetKind,
-    targetId,
-    reason,
-    state: 'open',
-  } as const;
-  const fresh = randomUUID();
-  const id = await changeAccount(db, reporterId, async (db) => {
+  const what = { reporterId, targetUserId, targetKind, targetId, reason, state: 'open' } as const;
+  const id = await changeMembers(context, [reporterId, targetUserId], async (change) => {
+    const { db, statuses, events } = change;
+    requireAccount(statuses.get(reporterId));
     const alike = await db
       .selectFrom('reports')
       .select(['id', 'note'])
@@ -64,24 +35,20 @@ export async function fileReport(
       .execute();
     const same = alike.find((report) => report.note === note);
     if (same) return same.id;
-    const copy = await gatherEvidence(db, target);
+
+    const id = randomUUID();
+    const copy = await gatherEvidence(db, target, draft.seen);
     await db
       .insertInto('reports')
-      .values({ id: fresh, ...what, note, ...copy, createdAt: clock.now() })
+      .values({ id, ...what, note, ...copy, createdAt: now })
       .execute();
-    return fresh;
+    await updateReview(change, targetUserId);
+    for (const to of await moderatorsFor(db, targetUserId))
+      events.push({ to, event: 'report.new', payload: { id } });
+    return id;
   });
-  if (id === fresh) await tellModerators(context, id, target.userId);
-  await switchboard.send({ kind: 'report', userId: reporterId, otherId: target.userId });
+  // Before the block, which would end the call as an ordinary hang-up.
+  await context.switchboard.send({ kind: 'report', userId: reporterId, otherId: targetUserId });
+  if (draft.block) await block(context, reporterId, targetUserId);
   return id;
-}
-
-export async function purgeEvidence({ db, clock, scrub }: Context): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('reports')
-    .set({ evidence: null, avatar: null, note: null })
-    .where('resolvedAt', '<=', clock.now() - EVIDENCE_KEPT_MS)
-    .where('evidence', 'is not', null)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) await scrub();
 }

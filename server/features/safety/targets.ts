@@ -1,54 +1,61 @@
-import type { ReportDraft } from '@voicematch/protocol';
+import type { TargetKind } from '@voicematch/protocol';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import { findReceivedMessage } from '../chat/messages';
 import { between } from '../friends/friendships';
-import { isPair } from '../friends/pair';
+import { lastMetAt } from './encounters';
 
 export interface Target {
   userId: string;
+  /** When the reporter saw the member's card. */
+  seenAt: number;
   text?: string;
 }
 
-type Finder = (db: Db, reporterId: string, id: string) => Promise<Target | undefined>;
+type Finder = (db: Db, reporterId: string, id: string, now: number) => Promise<Target | undefined>;
 
-/** Whether one member's card was ever before another: in a preview, a call, a request or the board. */
-async function couldSee(db: Db, a: string, b: string): Promise<boolean> {
+/** Whether one member's card was before another at any time: in a call, a request or the board. */
+async function everSaw(db: Db, a: string, b: string): Promise<boolean> {
   const together = sql`("userA" = ${a} and "userB" = ${b}) or ("userA" = ${b} and "userB" = ${a})`;
   const { rows } = await sql`
-    select 1 where exists (select 1 from proposals where ${together})
-      or exists (select 1 from calls where ${together})
-      or exists (select 1 from friendships where ${isPair(a, b)})
+    select 1 where exists (select 1 from calls where ${together})
       or exists (select 1 from "friendRequests" where ${between(a, b)})
       or exists (select 1 from posts where "authorId" = ${b})`.execute(db);
   return rows.length > 0;
 }
 
 /** Each finds only what the reporter could see. A block since then makes no difference. */
-export const findTarget: Record<ReportDraft['targetKind'], Finder> = {
-  user: async (db, reporterId, userId) =>
-    (await couldSee(db, reporterId, userId)) ? { userId } : undefined,
+export const findTarget: Record<TargetKind, Finder> = {
+  async user(db, reporterId, userId, now) {
+    const seenAt = await lastMetAt(db, reporterId, userId, now);
+    if (seenAt !== undefined) return { userId, seenAt };
+    return (await everSaw(db, reporterId, userId)) ? { userId, seenAt: now } : undefined;
+  },
 
-  post: (db, _, id) =>
-    db
+  async post(db, _, id, now) {
+    const post = await db
       .selectFrom('posts')
       .select(['authorId as userId', 'text'])
       .where('id', '=', id)
       .where('state', '=', 'visible')
-      .executeTakeFirst(),
+      .executeTakeFirst();
+    return post && { ...post, seenAt: now };
+  },
 
   async message(db, reporterId, id) {
     const message = await findReceivedMessage(db, reporterId, id);
-    return message && { userId: message.senderId, text: message.text };
+    return message && { userId: message.senderId, text: message.text, seenAt: message.sentAt };
   },
 
   async call(db, reporterId, id) {
     const call = await db
       .selectFrom('calls')
-      .select(['userA', 'userB'])
-      .where('id', '=', id)
+      .leftJoin('proposals', 'proposals.id', 'calls.id')
+      .select(['calls.userA', 'calls.userB', 'startedAt', 'proposals.createdAt as previewedAt'])
+      .where('calls.id', '=', id)
       .executeTakeFirst();
-    if (call?.userA === reporterId) return { userId: call.userB };
-    return call?.userB === reporterId ? { userId: call.userA } : undefined;
+    if (!call || ![call.userA, call.userB].includes(reporterId)) return undefined;
+    const userId = call.userA === reporterId ? call.userB : call.userA;
+    return { userId, seenAt: call.previewedAt ?? call.startedAt };
   },
 };

@@ -1,54 +1,58 @@
-import { SUSPENSION_MS, type ReportDraft, type Verdict } from '@voicematch/protocol';
-import type { Db, Tables } from '../../db/tables';
-import { readAccount, updateAccount } from '../../members/accounts';
-import { limitTokensToDeletion, sessionEnded } from '../../members/sessions';
+import type { Verdict } from '@voicematch/protocol';
+import type { Db } from '../../db/tables';
+import { sessionEnded } from '../../members/sessions';
 import { Refusal } from '../../utils/refusal';
-import { changeMembers } from '../changeMembers';
-import { removeMessage } from '../chat/messages';
+import { changeMembers, type MemberChange } from '../changeMembers';
 import type { Context } from '../context';
 import { friendsChanged } from '../friends/friendships';
-import { removePost, removePostsBy } from '../posts/removal';
-import { clearProfile } from '../profiles/queries';
-import { findReport } from './queue';
+import { findAnswerable } from './deletedAccounts';
+import { penalise, type Decision, type Reported, type Result } from './penalties';
+import { findReport, moderatorsFor, type Report } from './queue';
+import { updateReview } from './review';
 
-type Report = Tables['reports'];
+type Subject = Pick<Report, 'targetKind' | 'targetId' | 'reason' | 'evidence'>;
+type OpenReport = Subject & Reported & { id: string };
 
-/** What the sanctioned member is told. */
-const GROUNDS: Record<ReportDraft['reason'], string> = {
-  harassment: 'Harassment',
-  sexual: 'Sexual content or behaviour',
-  spam: 'Spam or scams',
-  underage: 'Being under 18',
-  other: 'Breaking the terms of use',
-};
-
-async function removeReported(
-  db: Db,
-  { targetKind, targetId: id, targetUserId: userId }: Report,
-): Promise<void> {
-  if (targetKind === 'post') await removePost(db, id);
-  if (targetKind === 'message') await removeMessage(db, { id, senderId: userId });
-  if (targetKind === 'user') await clearProfile(db, userId, { nickname: 'Member' });
+/**
+ * Whether a verdict on one report answers another about the same member. Their age is one question,
+ * wherever it was raised, and only a verdict on that closes it. Each version of a card is its own.
+ */
+export function isAlike(report: Subject, other: Subject): boolean {
+  if (other.reason === 'underage') return report.reason === 'underage';
+  if (report.targetKind !== other.targetKind || report.targetId !== other.targetId) return false;
+  return report.targetKind !== 'user' || report.evidence === other.evidence;
 }
 
-async function sanction(
-  db: Db,
-  report: Report,
-  verdict: 'suspend' | 'ban',
-  now: number,
-): Promise<void> {
-  const userId = report.targetUserId;
-  const terms =
-    verdict === 'ban'
-      ? { status: 'banned' as const, suspendedUntil: null }
-      : { status: 'suspended' as const, suspendedUntil: now + SUSPENSION_MS };
-  const { status } = await readAccount(db, userId);
-  if (status === 'active' || status === 'suspended') {
-    await updateAccount(db, userId, { ...terms, sanctionReason: GROUNDS[report.reason] });
+export function openReportsAbout(db: Db, userId: string): Promise<OpenReport[]> {
+  return db
+    .selectFrom('reports')
+    .select(['id', 'reporterId', 'targetUserId', 'targetKind', 'targetId', 'reason', 'evidence'])
+    .where((is) => is.and({ targetUserId: userId, state: 'open' }))
+    .execute();
+}
+
+/** Carries a decision out, and closes the reports that it answers. Lock the member first. */
+export async function decide(
+  change: Pick<MemberChange, 'db' | 'events'>,
+  { action, ...decision }: Omit<Decision, 'action'> & { action: Decision['action'] | 'none' },
+  reports: OpenReport[],
+): Promise<Result> {
+  const { db } = change;
+  const result: Result =
+    action === 'none'
+      ? { outcome: 'dismissed', caseNumber: null }
+      : await penalise(db, { ...decision, action }, reports);
+  const state = action === 'none' ? 'dismissed' : 'actioned';
+  const { decidedBy: resolvedBy, decidedAt: resolvedAt } = decision;
+  for (const { id } of reports) {
+    await db
+      .updateTable('reports')
+      .set({ state, action, resolvedBy, resolvedAt, ...result })
+      .where('id', '=', id)
+      .execute();
   }
-  if (verdict === 'suspend') return;
-  await removePostsBy(db, userId);
-  await limitTokensToDeletion(db, userId);
+  await updateReview(change, decision.userId);
+  return result;
 }
 
 /** Of two moderators who resolve one report, the first decides. Their own repeat is harmless. */
@@ -57,27 +61,37 @@ export async function resolveReport(
   moderatorId: string,
   id: string,
   verdict: Verdict,
-): Promise<void> {
-  const { db, clock } = context;
-  const { targetUserId: userId, targetKind, reporterId } = await findReport(db, moderatorId, id);
+): Promise<Result> {
+  const { targetUserId: userId, targetKind } = await findReport(context.db, moderatorId, id);
   if (verdict === 'remove' && targetKind === 'call')
     throw new Refusal('invalid', "Calls aren't recorded, so there is nothing to remove.");
   const action = verdict === 'dismiss' ? 'none' : verdict;
-  const expelling = verdict === 'suspend' || verdict === 'ban';
+  const answerable = await findAnswerable(context.db, userId);
 
-  await changeMembers(context, [userId], async ({ db, events }) => {
-    if (expelling) events.push(sessionEnded(userId));
-    if (verdict !== 'dismiss') events.push(...friendsChanged([reporterId, userId]));
+  const userIds = [...new Set([userId, answerable.userId])];
+  const result = await changeMembers(context, userIds, async (change) => {
+    const { db, events } = change;
     const report = await findReport(db, moderatorId, id);
-    if (report.resolvedBy === moderatorId && report.action === action) return;
+    const { outcome, caseNumber, reason } = report;
+    if (outcome && report.resolvedBy === moderatorId && report.action === action)
+      return { outcome, caseNumber };
     if (report.state !== 'open') throw new Refusal('duplicate', 'This report is already resolved.');
-    const state = verdict === 'dismiss' ? 'dismissed' : 'actioned';
-    await db
-      .updateTable('reports')
-      .set({ state, action, resolvedBy: moderatorId, resolvedAt: clock.now() })
-      .where('id', '=', id)
-      .execute();
-    if (verdict !== 'dismiss') await removeReported(db, report);
-    if (expelling) await sanction(db, report, verdict, clock.now());
+
+    const answered = (await openReportsAbout(db, userId)).filter(
+      (other) => verdict === 'ban' || isAlike(report, other),
+    );
+    if (verdict !== 'dismiss') {
+      const concerned = [...new Set([userId, ...answered.map(({ reporterId }) => reporterId)])];
+      events.push(...friendsChanged(concerned));
+      for (const userId of concerned)
+        events.push({ to: { userId }, event: 'content.removed', payload: {} });
+    }
+    if (verdict === 'suspend' || verdict === 'ban') events.push(sessionEnded(answerable.userId));
+    for (const to of await moderatorsFor(db, userId))
+      events.push({ to, event: 'report.resolved', payload: { id } });
+    const decided = { reportId: id, decidedBy: moderatorId, decidedAt: context.clock.now() };
+    return decide(change, { userId, action, reason, ...decided }, answered);
   });
+  if (verdict === 'ban') await context.scrub();
+  return result;
 }
