@@ -56,7 +56,11 @@ export const checks: Record<string, Check> = {
   app: ({ run, toolArguments }) => run(`npm test --silent -w mobile -- ${toolArguments}`),
   lint: commands('eslint . --max-warnings 0', 'prettier --check .'),
   types: commands(...globSync('*/tsconfig.json', { cwd: root }).map((file) => `tsc -p ${file}`)),
-  phones: commands('npm run --silent build:phones -w mobile'),
+  phones({ run, skip }) {
+    const compiler = process.platform !== 'linux' || process.arch === 'x64';
+    if (!compiler) skip('the phones’ bytecode. On Linux, Hermes ships its compiler for x64 only.');
+    return run(`npm run --silent build:phones -w mobile -- ${compiler ? '' : '--no-bytecode'}`);
+  },
   async package({ run }) {
     if (!(await prepareBrowserTests())) return false;
     await using installed = await installPackage();
