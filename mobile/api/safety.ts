@@ -4,12 +4,14 @@ import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
 import { queryKeys } from './queryKeys';
 
+export async function sendBlock(userId: string): Promise<void> {
+  await request('PUT /blocks/:userId', { params: { userId } });
+  // The blocked member can be in any list.
+  void queryClient.invalidateQueries();
+}
+
 export function useBlock(): UseMutationResult<void, ApiError, string> {
-  return useMutation({
-    mutationFn: (userId: string) => request('PUT /blocks/:userId', { params: { userId } }),
-    // The blocked member can be in any list.
-    onSuccess: () => void queryClient.invalidateQueries(),
-  });
+  return useMutation({ mutationFn: sendBlock });
 }
 
 export function useReport(): UseMutationResult<unknown, ApiError, ReportDraft> {

@@ -9,6 +9,7 @@ import type {
 import { REQUEST_TIMEOUT_MS } from '@voicematch/protocol';
 import { io } from 'socket.io-client';
 import { serverUrl } from '../platform/serverUrl';
+import { isOtherTabBusy } from '../platform/tabLock';
 
 export interface ConnectionListener {
   opened(): void;
@@ -34,6 +35,14 @@ export const connectToServer: Connect = (handshake, listener) => {
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,
+    autoConnect: false,
+  });
+  let closed = false;
+  // The newer socket of a sign-in replaces the older, so this one would take the other tab's call.
+  void isOtherTabBusy().then((busy) => {
+    if (closed) return;
+    if (busy) listener.received('session.ended', { cause: 'replaced' });
+    else socket.connect();
   });
   socket.on('connect', listener.opened);
   socket.on('connect_error', (error: Error & { data?: ErrorBody }) => listener.closed(error.data));
@@ -43,9 +52,10 @@ export const connectToServer: Connect = (handshake, listener) => {
   return {
     send: (event, payload) => socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(event, payload),
     close() {
+      closed = true;
       socket.disconnect();
       // That leaves a WebSocket that is still opening, behind which a browser queues the next.
-      socket.io.engine.transport.close();
+      socket.io.engine?.transport.close();
     },
   };
 };

@@ -1,12 +1,23 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
+import { AppState } from 'react-native';
 
 /** Keeps the screen on while mounted. Unlike the library's hook, it survives a browser's refusal. */
 export function useStayAwake(): void {
-  const tag = useId();
+  const id = useId();
+  // A browser drops the lock whenever the page is hidden, so each return asks for a new one.
+  const [returns, setReturns] = useState(0);
   useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') setReturns((count) => count + 1);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    const tag = `${id}${returns}`;
     const held = activateKeepAwakeAsync(tag);
     held.catch(() => undefined);
     return () => void held.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
-  }, [tag]);
+  }, [id, returns]);
 }

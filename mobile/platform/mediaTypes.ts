@@ -16,8 +16,11 @@ export type Peer = Pick<
   | 'setRemoteDescription'
 >;
 
-/** `insecure` is a web page that is neither on HTTPS nor on this computer. */
-export type MicrophoneProblem = 'denied' | 'missing' | 'insecure';
+/**
+ * `busy` is a microphone that another program holds. `insecure` is a web page that is neither on
+ * HTTPS nor on this computer.
+ */
+export type MicrophoneProblem = 'denied' | 'missing' | 'busy' | 'insecure';
 
 export interface Microphone {
   track: MediaStreamTrack;

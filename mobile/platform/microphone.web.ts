@@ -2,6 +2,12 @@ import type { Microphone, MicrophoneProblem } from './mediaTypes';
 
 const VOICE = { echoCancellation: true, noiseSuppression: true, autoGainControl: true };
 
+const PROBLEMS: Record<string, MicrophoneProblem> = {
+  NotAllowedError: 'denied',
+  NotReadableError: 'busy',
+  AbortError: 'busy',
+};
+
 /** A browser asks only when the microphone is opened, so the first time it is, for an instant. */
 export async function requestMicrophone(): Promise<'granted' | MicrophoneProblem> {
   if (!window.isSecureContext) return 'insecure';
@@ -22,7 +28,7 @@ export async function openMicrophone(): Promise<Microphone | MicrophoneProblem> 
     const [track] = (await navigator.mediaDevices.getUserMedia({ audio: VOICE })).getAudioTracks();
     return track ? { track, release: () => track.stop() } : 'missing';
   } catch (error) {
-    return (error as Error).name === 'NotAllowedError' ? 'denied' : 'missing';
+    return PROBLEMS[(error as Error).name] ?? 'missing';
   }
 }
 

@@ -19,6 +19,9 @@ export interface VoiceFailureHandlers {
 /** Holds the channel of a muted call, so that reloading the app does not unmute it. */
 const MUTED_KEY = 'voicematch.mutedCall';
 
+/** The partner sees each of these as "muted". */
+const SILENCERS: (keyof CallStatus)[] = ['muted', 'interrupted', 'microphoneDeadline'];
+
 let engine: CallEngine | null = null;
 /** The microphone stays closed until a rejoined call has its mute back. */
 let muteRestored: Promise<void> | null = null;
@@ -32,7 +35,7 @@ function createEngine(channel: ChannelView, onFailure: VoiceFailureHandlers): Ca
     refreshIce: async () => (await command('call.refresh', { channelName })).ice,
     changed(status) {
       useCall.setState(status);
-      if ('muted' in status || 'interrupted' in status) sendMuted();
+      if (SILENCERS.some((field) => field in status)) sendMuted();
     },
   });
 }

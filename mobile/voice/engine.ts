@@ -15,6 +15,7 @@ export const FIRST_STATUS: CallStatus = {
   phase: 'connecting',
   liveSince: null,
   giveUpAt: null,
+  microphoneDeadline: null,
   muted: false,
   interrupted: false,
   paused: false,

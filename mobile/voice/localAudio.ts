@@ -1,8 +1,12 @@
+import { RECONNECT_MS } from '@voicematch/protocol';
 import { startAudioSession } from '../platform/audioSession';
 import { holdCallService } from '../platform/foregroundService';
 import type { AudioSession, Microphone, MicrophoneProblem } from '../platform/mediaTypes';
 import { openMicrophone } from '../platform/microphone';
+import { clockNow } from '../utils/clock';
 import type { CallStatus } from './types';
+
+const MICROPHONE_RETRY_MS = 500;
 
 export interface LocalAudioListener {
   changed(status: Partial<CallStatus>): void;
@@ -22,6 +26,11 @@ export class LocalAudio {
   private paused = false;
   private partner: MediaStreamTrack | null = null;
   private closed = false;
+  /** While the microphone is missing from a call: until when it is waited for. */
+  private microphoneDeadline: number | null = null;
+  private retry: ReturnType<typeof setTimeout> | undefined;
+  /** A call under way waits for a missing microphone. One that hasn't begun fails at once. */
+  waitsForMicrophone = false;
 
   constructor(
     private speaker: boolean,
@@ -33,7 +42,7 @@ export class LocalAudio {
   }
 
   get silenced(): boolean {
-    return this.muted || this.interrupted || this.paused;
+    return this.muted || this.interrupted || this.paused || this.microphoneDeadline !== null;
   }
 
   async open(): Promise<void> {
@@ -44,18 +53,33 @@ export class LocalAudio {
   private async acquire(): Promise<void> {
     const result = await openMicrophone();
     this.opening = null;
-    if (typeof result === 'string') return this.closed ? undefined : this.listener.failed(result);
+    if (typeof result === 'string') return this.closed ? undefined : this.retryOrFail(result);
     if (this.closed) return result.release();
 
     this.microphone = result;
+    if (this.microphoneDeadline !== null) this.setMicrophoneDeadline(null);
     this.applyMute();
     result.track.onended = () => {
       this.releaseMicrophone();
+      this.waitsForMicrophone = true;
       void this.open();
     };
     // Now, while the member is looking: Android refuses the service once the screen is locked.
     this.releaseService ??= holdCallService();
     await this.listener.opened();
+  }
+
+  private retryOrFail(problem: MicrophoneProblem): void {
+    const deadline = this.microphoneDeadline ?? clockNow() + RECONNECT_MS;
+    if (!this.waitsForMicrophone || clockNow() >= deadline) return this.listener.failed(problem);
+    if (this.microphoneDeadline === null) this.setMicrophoneDeadline(deadline);
+    clearTimeout(this.retry);
+    this.retry = setTimeout(() => void this.open(), MICROPHONE_RETRY_MS);
+  }
+
+  private setMicrophoneDeadline(microphoneDeadline: number | null): void {
+    this.microphoneDeadline = microphoneDeadline;
+    this.listener.changed({ microphoneDeadline });
   }
 
   startSession(): void {
@@ -100,6 +124,7 @@ export class LocalAudio {
   close(): void {
     if (this.closed) return;
     this.closed = true;
+    clearTimeout(this.retry);
     this.releaseMicrophone();
     this.session?.stop();
     this.session = null;

@@ -13,6 +13,8 @@ export interface CallStatus {
   liveSince: number | null;
   /** While connecting or reconnecting: when the call ends as `network`. */
   giveUpAt: number | null;
+  /** While the microphone is unplugged or busy: when the call ends for lack of it. */
+  microphoneDeadline: number | null;
   muted: boolean;
   interrupted: boolean;
   /** Sound is stopped both ways, as while the member writes a report. */

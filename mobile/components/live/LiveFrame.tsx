@@ -1,17 +1,24 @@
 import type { Card } from '@voicematch/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRelation } from '../../api/friends';
 import { space } from '../../constants';
+import { channelOf, useActivity } from '../../stores/activity';
+import { leaveAndBlock } from '../safety/leaveAndBlock';
 import { openMemberSheet } from '../safety/MemberSheets';
-import { useLeaveAndBlock } from '../safety/useLeaveAndBlock';
 import { Icon, Screen, Text, Touchable, type IconName } from '../ui';
+
+interface Partner {
+  partner: Card;
+  callId?: string;
+}
 
 interface Props {
   status: string;
   /** Under the status: a timer or a countdown. */
   clock: ReactNode;
   /** Adds the buttons that report and block this partner. */
-  subject?: { partner: Card; callId?: string };
+  subject?: Partner;
   /** Disables those buttons. */
   tapsBlocked?: boolean;
   footer: ReactNode;
@@ -36,6 +43,21 @@ function Corner({ icon, label, ...rest }: CornerProps): ReactElement {
   );
 }
 
+/** One tap leaves a stranger. With a friend it asks first, because the friendship ends for good. */
+function BlockCorner({ subject, disabled }: { subject: Partner; disabled?: boolean }): ReactElement {
+  const friendsCall = useActivity(({ activity }) => channelOf(activity)?.origin === 'friend');
+  const relation = useRelation(subject.partner.id, !friendsCall).data;
+  const asksFirst = friendsCall || relation?.state === 'friends';
+  return (
+    <Corner
+      icon="ban"
+      label="Leave and block"
+      disabled={disabled}
+      onPress={() => (asksFirst ? openMemberSheet('block', subject) : leaveAndBlock(subject.partner))}
+    />
+  );
+}
+
 /** What searching, preview and call have in common. */
 export function LiveFrame({
   status,
@@ -46,7 +68,6 @@ export function LiveFrame({
   children,
 }: Props): ReactElement {
   const gap = useWindowDimensions().height < 700 ? space.sm : space.xl;
-  const leaveAndBlock = useLeaveAndBlock();
   const header = (
     <View style={styles.header}>
       {subject && (
@@ -63,14 +84,7 @@ export function LiveFrame({
         </Text>
         {clock}
       </View>
-      {subject && (
-        <Corner
-          icon="ban"
-          label="Leave and block"
-          disabled={tapsBlocked}
-          onPress={() => leaveAndBlock(subject)}
-        />
-      )}
+      {subject && <BlockCorner subject={subject} disabled={tapsBlocked} />}
     </View>
   );
   return (

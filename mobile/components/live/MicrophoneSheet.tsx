@@ -15,6 +15,10 @@ const problems = {
     title: 'No microphone found',
     advice: 'Connect one, or close the app that is using it, then try again.',
   },
+  busy: {
+    title: 'Your microphone is busy',
+    advice: 'Close the app that is using it, then try again.',
+  },
   insecure: {
     title: 'This address can’t use a microphone',
     advice: 'Browsers allow one only over HTTPS or on localhost. Open Voice Match there.',

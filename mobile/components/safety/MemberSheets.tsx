@@ -8,6 +8,7 @@ import { channelOf, useActivity } from '../../stores/activity';
 import { openReportForm, type Subject } from '../../stores/reportForm';
 import { showToast } from '../../stores/toast';
 import { ActionMenu, ConfirmSheet, type MenuAction } from '../ui';
+import { leaveAndBlock } from './leaveAndBlock';
 import { ReportForms } from './ReportForm';
 
 interface MenuSubject extends Subject {
@@ -27,7 +28,7 @@ export function openMemberSheet(step: OpenSheet['step'] | 'report', subject: Men
   else useSheets.setState({ open: { ...subject, step } });
 }
 
-export function afterBlock({ partner }: Subject): void {
+function afterBlock({ partner }: Subject): void {
   showToast(`${partner.nickname} is blocked`);
   close();
   dismissLastCall();
@@ -55,6 +56,13 @@ function OpenSheets({ step, actions = [], ...subject }: OpenSheet): ReactElement
   const mayAsk = useRelation(partner.id, content?.kind === 'post').data?.state === 'may_ask';
   const ask = useAskToBeFriends();
   const block = useBlock();
+
+  function confirmBlock(): void {
+    const together = channelOf(useActivity.getState().activity)?.partner.id === partner.id;
+    if (!together) return block.mutate(partner.id, { onSuccess: () => afterBlock(subject) });
+    close();
+    void leaveAndBlock(partner);
+  }
 
   const befriendAction: MenuAction = {
     label: 'Send friend request',
@@ -88,12 +96,12 @@ function OpenSheets({ step, actions = [], ...subject }: OpenSheet): ReactElement
       <ConfirmSheet
         visible={step === 'block'}
         title={`Block ${partner.nickname}?`}
-        message="You’ll never be matched again, and neither of you will see the other’s posts or messages. They aren’t told, and you can still report them from your Profile."
+        message="Any friendship ends, you’ll never be matched again, and neither of you will see the other’s posts or messages. They aren’t told, and you can still report them from your Profile."
         confirmLabel="Block"
         danger
         loading={block.isPending}
         error={block.error}
-        onConfirm={() => block.mutate(partner.id, { onSuccess: () => afterBlock(subject) })}
+        onConfirm={confirmBlock}
         onClose={close}
       />
     </>

@@ -1,5 +1,5 @@
 import type { CallView } from '@voicematch/protocol';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useOwnProfile } from '../../../api/me';
@@ -12,9 +12,12 @@ import { radius, space } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useNow } from '../../../hooks/useNow';
 import { usePalette } from '../../../hooks/usePalette';
+import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useTapGuard } from '../../../hooks/useTapGuard';
+import { guardAgainstLeaving } from '../../../platform/leaveGuard';
 import { hangUp } from '../../../stores/actions';
 import { setMuted, setSpeaker, useCall } from '../../../stores/call';
+import { showToast } from '../../../stores/toast';
 import { starterFor } from '../../../utils/starters';
 import { secondsUntil, stopwatch } from '../../../utils/stopwatch';
 
@@ -29,7 +32,7 @@ const routeIcons = {
 function Clock(): ReactElement {
   const now = useNow();
   const liveSince = useCall((call) => call.liveSince);
-  const giveUpAt = useCall((call) => (call.phase === 'reconnecting' ? call.giveUpAt : null));
+  const giveUpAt = useCall((call) => (call.phase === 'reconnecting' ? call.giveUpAt : call.microphoneDeadline));
   return (
     <ClockText>
       {giveUpAt
@@ -59,16 +62,19 @@ function MutedBadge({ call }: { call: CallView }): ReactElement {
 }
 
 export function Call({ call }: { call: CallView }): ReactElement {
+  useStayAwake();
+  useEffect(() => guardAgainstLeaving(() => showToast('Hang up to leave the call')), []);
   const { partner } = call;
   const own = useOwnProfile().type;
   const tapsBlocked = useTapGuard();
   const size = usePortraitSize();
   // Everything but the voice level, which changes several times a second.
-  const { phase, muted, speaker, route, interrupted, silentMicrophone, weak } = useCall(
+  const { phase, muted, speaker, route, interrupted, microphoneDeadline, silentMicrophone, weak } = useCall(
     useShallow(({ partnerLevel, ...rest }) => rest),
   );
   const onFailure =
-    (interrupted && 'Another app is using your phone’s sound, so you can’t be heard.') ||
+    (microphoneDeadline !== null && 'Your microphone is gone. Plug it back in to go on.') ||
+    (interrupted && 'Another app is using your device’s sound, so you can’t be heard.') ||
     (silentMicrophone && !muted && 'No sound is coming from your microphone.') ||
     (weak && phase === 'live' && 'Weak connection');
 
