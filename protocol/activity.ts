@@ -46,7 +46,10 @@ export interface ProposalView extends ChannelView {
 
 export interface CallView extends ChannelView {
   callId: string;
+  /** Since both said Call. */
   elapsedMs: number;
+  /** The part of that with sound. */
+  talkedMs: number;
   partnerMuted: boolean;
   /** While the partner's socket is down: how long until the call ends as `network`. */
   partnerReturnsInMs: number | null;

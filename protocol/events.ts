@@ -46,13 +46,25 @@ export const clientEvents = {
   'ticket.resume': ticketId,
   'ticket.outlook': ticketId,
   'proposal.decide': z.object({ proposalId: idSchema, decision: z.enum(['call', 'skip']) }),
-  /** Rings a friend, or with `postId` the author of an invite. */
-  'call.ring': z.object({ id: idSchema, toId: idSchema, postId: idSchema.optional() }),
+  /** Rings a friend, the author of the invite `postId`, or the partner in the dropped call `callId`. */
+  'call.ring': z.object({
+    id: idSchema,
+    toId: idSchema,
+    postId: idSchema.optional(),
+    callId: idSchema.optional(),
+  }),
   'call.signal': signalSchema,
   /** Asks for fresh relay credentials, for an ICE restart. */
   'call.refresh': z.object({ channelName: idSchema }),
   'call.mute': z.object({ callId: idSchema, muted: z.boolean() }),
-  'call.hangup': z.object({ callId: idSchema, reason: z.enum(['hangup', 'network']).optional() }),
+  /** The device's count of the call's time with sound, and whether sound is arriving now. */
+  'call.sound': z.object({ callId: idSchema, talkedMs: z.number().min(0), flowing: z.boolean() }),
+  'call.hangup': z.object({
+    callId: idSchema,
+    reason: z.enum(['hangup', 'network']).optional(),
+    /** Returns both members to their searches, if the call has only just begun and had no sound. */
+    keepSearching: z.boolean().optional(),
+  }),
   /** Ends what the member is doing, on whichever device. Name it, so that a repeat ends no other. */
   'activity.end': z.object({ activityId: idSchema.optional() }),
   /** Turns `match.waiting` on or off for this socket. */

@@ -25,6 +25,8 @@ export const FREE_GENDER_SEARCHES = 5;
 /** Unanswered rings that one member may send another within `RING_WINDOW_MS`. */
 export const MAX_RINGS = 3;
 export const RING_WINDOW_MS = 10 * MINUTE;
+/** How long after a call that dropped or never connected either member may ring the other. */
+export const RING_BACK_MS = 10 * MINUTE;
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 export const PAGE_SIZE = 30;

@@ -63,6 +63,7 @@ export function ready(change?: Partial<CallView>): Promise<void> {
     ...channel,
     elapsedMs: 0,
     partnerMuted: false,
+    talkedMs: 0,
     partnerReturnsInMs: null,
     ...change,
   };

@@ -7,6 +7,10 @@ const recentCallSchema = z.object({
   partner: cardSchema,
   startedAt: z.number(),
   endedAt: z.number().nullable(),
+  /** The call's length: its time with sound. Zero if it never connected. */
+  talkedMs: z.number(),
+  /** How much longer `call.ring` takes this call's id, or null. */
+  ringBackInMs: z.number().nullable(),
   endReason: z.enum(['hangup', 'network']).nullable(),
 });
 export type RecentCall = z.infer<typeof recentCallSchema>;

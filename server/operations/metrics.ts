@@ -1,4 +1,4 @@
-import { SECOND, type EndReason } from '@voicematch/protocol';
+import { SECOND } from '@voicematch/protocol';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -12,7 +12,7 @@ interface Sources extends Pick<BaseContext, 'clock' | 'log'> {
   oldestOpenReportAt(): Promise<number | undefined>;
 }
 
-const END_REASONS: EndReason[] = ['hangup', 'network', 'report'];
+const END_REASONS = ['hangup', 'network', 'report', 'never_connected'];
 
 const CENSUS = {
   online: 'Members who are connected',

@@ -106,8 +106,13 @@ export class Runner {
   }
 
   #read(reads: Reads): Promise<Map<string, MemberSnapshot>> {
-    const { db, clock, legal } = this.parts;
-    return readSnapshots(db, { ...reads, termsVersion: legal.termsVersion, now: clock.now() });
+    const { db, clock, legal, rules } = this.parts;
+    return readSnapshots(db, {
+      ...reads,
+      withFriends: rules.directFriendCalls,
+      termsVersion: legal.termsVersion,
+      now: clock.now(),
+    });
   }
 
   /** What restoring changes is committed with the batch that follows. */

@@ -10,6 +10,7 @@ import type { Reads } from './steps/reads';
 
 export interface SnapshotQuery extends Reads {
   termsVersion: string;
+  withFriends: boolean;
   now: number;
 }
 
@@ -26,6 +27,7 @@ export function blankSnapshot(id: string): MemberSnapshot {
     timeZone: 'UTC',
     quota: null,
     blocked: new Set(),
+    friends: new Set(),
     history: null,
     namedTickets: new Map(),
   };
@@ -86,6 +88,23 @@ async function readBlocks(db: Db, snapshots: Snapshots, { userIds }: SnapshotQue
   }
 }
 
+async function readFriends(
+  db: Db,
+  snapshots: Snapshots,
+  { userIds, withFriends }: SnapshotQuery,
+): Promise<void> {
+  if (!withFriends) return;
+  const rows = await db
+    .selectFrom('friendships')
+    .select(['userLow', 'userHigh'])
+    .where((is) => is.or([is('userLow', 'in', userIds), is('userHigh', 'in', userIds)]))
+    .execute();
+  for (const { userLow, userHigh } of rows) {
+    snapshots.get(userLow)?.friends.add(userHigh);
+    snapshots.get(userHigh)?.friends.add(userLow);
+  }
+}
+
 async function readHistories(
   db: Db,
   snapshots: Snapshots,
@@ -123,12 +142,12 @@ async function readNamedTickets(
   for (const { userId, id, ending } of rows) snapshots.get(userId)?.namedTickets.set(id, ending);
 }
 
-/** Reads a whole batch's members in four queries at most. */
+/** Reads a whole batch's members in five queries at most. */
 export async function readSnapshots(db: Db, query: SnapshotQuery): Promise<Snapshots> {
   const all: Snapshots = new Map();
   for (const userIds of inChunks(query.userIds)) {
     const snapshots: Snapshots = new Map(userIds.map((id) => [id, blankSnapshot(id)]));
-    for (const read of [readAccounts, readBlocks, readHistories, readNamedTickets]) {
+    for (const read of [readAccounts, readBlocks, readFriends, readHistories, readNamedTickets]) {
       await read(db, snapshots, { ...query, userIds });
     }
     for (const [id, snapshot] of snapshots) all.set(id, snapshot);

@@ -13,7 +13,7 @@ const UPSERTS = {
     key: ['id'],
     changing: ['crossedRingId', 'deviceB', 'decisionA', 'decisionB', 'connectEarly', 'state'],
   },
-  calls: { key: ['id'], changing: ['endedAt', 'endReason'] },
+  calls: { key: ['id'], changing: ['endedAt', 'endReason', 'talkedMs'] },
   genderSearches: { key: ['userId'], changing: ['count', 'resetsAt', 'timeZone'] },
 } as const satisfies {
   [Table in keyof Rows]: Record<'key' | 'changing', (keyof Tables[Table])[]>;

@@ -44,7 +44,13 @@ function Corner({ icon, label, ...rest }: CornerProps): ReactElement {
 }
 
 /** One tap leaves a stranger. With a friend it asks first, because the friendship ends for good. */
-function BlockCorner({ subject, disabled }: { subject: Partner; disabled?: boolean }): ReactElement {
+function BlockCorner({
+  subject,
+  disabled,
+}: {
+  subject: Partner;
+  disabled?: boolean;
+}): ReactElement {
   const friendsCall = useActivity(({ activity }) => channelOf(activity)?.origin === 'friend');
   const relation = useRelation(subject.partner.id, !friendsCall).data;
   const asksFirst = friendsCall || relation?.state === 'friends';
@@ -53,7 +59,9 @@ function BlockCorner({ subject, disabled }: { subject: Partner; disabled?: boole
       icon="ban"
       label="Leave and block"
       disabled={disabled}
-      onPress={() => (asksFirst ? openMemberSheet('block', subject) : leaveAndBlock(subject.partner))}
+      onPress={() =>
+        asksFirst ? openMemberSheet('block', subject) : leaveAndBlock(subject.partner)
+      }
     />
   );
 }

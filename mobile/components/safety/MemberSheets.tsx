@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { useAskToBeFriends, useRelation } from '../../api/friends';
+import { resendPendingBlocks } from '../../api/pendingBlocks';
 import { useBlock } from '../../api/safety';
 import { onSessionEnd } from '../../api/session';
 import { dismissLastCall } from '../../stores/actions';
@@ -42,6 +43,7 @@ export function MemberSheets(): ReactElement {
   useEffect(() => {
     if (channelName) close();
   }, [channelName]);
+  useEffect(resendPendingBlocks, []);
 
   return (
     <>

@@ -11,6 +11,8 @@ export async function leaveAndBlock({ id, nickname }: Subject['partner']): Promi
   dismissLastCall();
   showToast(`Blocking ${nickname}…`);
   showToast(
-    (await blocked) ? `${nickname} is blocked` : `${nickname} will be blocked when you’re back online`,
+    (await blocked)
+      ? `${nickname} is blocked`
+      : `${nickname} will be blocked when you’re back online`,
   );
 }

@@ -6,6 +6,7 @@ import { createSafetyTables } from './first/safety';
 import { createSocialTables } from './first/social';
 import { holdsAndMissedCalls } from './holdsAndMissedCalls';
 import { addModeration } from './moderation';
+import { timeWithSound } from './timeWithSound';
 
 /** Run in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   },
   '002-holds-and-missed-calls': holdsAndMissedCalls,
   '003-moderation': { up: addModeration },
+  '004-time-with-sound': timeWithSound,
 };

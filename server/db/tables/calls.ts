@@ -54,6 +54,8 @@ export interface CallTables {
     startedAt: number;
     endedAt: number | null;
     endReason: EndReason | null;
+    /** The time with sound. Null if neither device has reported it. */
+    talkedMs: number | null;
   };
   genderSearches: { userId: string; count: number; resetsAt: number; timeZone: string };
 }

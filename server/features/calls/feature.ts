@@ -4,7 +4,7 @@ import type { Connection } from '../../switchboard/steps/commands';
 import { Refusal } from '../../utils/refusal';
 import type { Feature } from '../registry';
 import { recentCalls } from './history';
-import { mayRing } from './mayRing';
+import { ringOrigin } from './ringOrigin';
 
 const from = ({ userId, deviceId }: Caller): Pick<Caller, 'userId' | 'deviceId'> => ({
   userId,
@@ -30,21 +30,16 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
     send({ kind: 'credentials', ...from(caller), ...input }),
   );
   event('call.mute', (input, caller) => send({ kind: 'mute', ...from(caller), ...input }));
+  event('call.sound', (input, caller) => send({ kind: 'sound', ...from(caller), ...input }));
   event('call.hangup', (input, caller) => send({ kind: 'hangUp', ...from(caller), ...input }));
   event('activity.end', (input, caller) => send({ kind: 'end', ...from(caller), ...input }));
 
   event(
     'call.ring',
     async (input, caller) => {
-      if (!(await mayRing(context.db, caller.userId, input))) throw new Refusal('unavailable');
-      const { id, toId, postId } = input;
-      return send({
-        kind: 'ring',
-        ...from(caller),
-        id,
-        toId,
-        origin: postId ? 'invite' : 'friend',
-      });
+      const origin = await ringOrigin(context, caller.userId, input);
+      if (!origin) throw new Refusal('unavailable');
+      return send({ kind: 'ring', ...from(caller), id: input.id, toId: input.toId, origin });
     },
     'current_terms',
   );

@@ -1,4 +1,5 @@
 import { HOUR } from '@voicematch/protocol';
+import { changeMembers } from '../changeMembers';
 import { unseenMissedCalls } from '../missedCalls/reading';
 import type { Feature } from '../registry';
 import { eraseFriendships } from './erase';
@@ -42,10 +43,11 @@ export const friendsFeature: Feature = ({ route, http, onDeletion }, context) =>
   );
   route('DELETE /friends/:userId', async ({ caller, params }) => {
     if (!(await areFriends(db, caller.userId, params.userId))) return;
-    await db
-      .transaction()
-      .execute((db) => endFriendship(db, caller.userId, params.userId, clock.now()));
-    context.emit(friendsChanged([caller.userId, params.userId]));
+    const pair = [caller.userId, params.userId];
+    await changeMembers(context, pair, async ({ db, events }) => {
+      await endFriendship(db, caller.userId, params.userId, clock.now());
+      events.push(...friendsChanged(pair));
+    });
   });
   route('GET /inbox', async ({ caller }) => ({
     requests: await countRequests(db, caller.userId),

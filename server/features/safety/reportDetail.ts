@@ -2,6 +2,7 @@ import { PAGE_SIZE, type ReportDetail } from '@voicematch/protocol';
 import type { Db } from '../../db/tables';
 import { readAccount } from '../../members/accounts';
 import { statusAt } from '../../members/standing';
+import { lengthOf } from '../calls/length';
 import type { Context } from '../context';
 import { findAnswerable } from './deletedAccounts';
 import { findReport, toQueued } from './queue';
@@ -9,7 +10,7 @@ import { isAlike } from './verdicts';
 
 async function lengthOfCall(db: Db, id: string, now: number): Promise<number | null> {
   const call = await db.selectFrom('calls').selectAll().where('id', '=', id).executeTakeFirst();
-  return call ? (call.endedAt ?? now) - call.startedAt : null;
+  return call ? lengthOf(call, now) : null;
 }
 
 export async function describeReport(

@@ -1,9 +1,9 @@
-import type { Signal } from '@voicematch/protocol';
+import { SECOND, type Signal } from '@voicematch/protocol';
 import { hash } from 'node:crypto';
 import { screenSignal } from '../../relay/signalCheck';
 import { Refusal } from '../../utils/refusal';
 import type { Answer, Command } from './commands';
-import { leaveSession } from './endings';
+import { leaveSession, withdraw } from './endings';
 import { partnerOf, type Participant } from './model';
 import { participantIn, requireHasLeft } from './proposals';
 import type { SwitchboardState } from './state';
@@ -62,13 +62,25 @@ export function mute(state: SwitchboardState, command: Command<'mute'>): void {
   state.changed(partnerOf(participant).member);
 }
 
-export function hangUp(
-  state: SwitchboardState,
-  { userId, callId, reason }: Command<'hangUp'>,
-): void {
+/** Each device counts for itself, and the higher count stands. So a repeat adds nothing. */
+export function sound(state: SwitchboardState, command: Command<'sound'>): void {
+  const { session } = ownParticipant(state, command, command.callId);
+  const { call } = session;
+  if (!call) throw new Refusal('closed', "The call hasn't begun.");
+  const counted = Math.min(Math.round(command.talkedMs), state.now - call.startedAt);
+  const talkedMs = Math.max(call.talkedMs ?? 0, counted);
+  // A write for each report would let one client keep the disk busy.
+  if (talkedMs >= (call.talkedMs ?? 0) + SECOND) state.output.calls.add(session);
+  call.talkedMs = talkedMs;
+  call.flowingSince = command.flowing ? state.now : null;
+}
+
+export function hangUp(state: SwitchboardState, command: Command<'hangUp'>): void {
+  const { userId, callId, reason, keepSearching } = command;
   const participant = participantIn(state, userId, callId);
-  if (participant) leaveSession(state, participant, reason);
-  else requireHasLeft(state, userId, callId);
+  if (!participant) return requireHasLeft(state, userId, callId);
+  if (keepSearching) withdraw(state, participant);
+  else leaveSession(state, participant, reason);
 }
 
 export function report(state: SwitchboardState, { userId, otherId }: Command<'report'>): void {

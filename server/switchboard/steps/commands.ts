@@ -53,6 +53,7 @@ export interface CommandFields {
   signal: Sender & { signal: ClientPayload<'call.signal'> };
   credentials: Sender & ClientPayload<'call.refresh'>;
   mute: Sender & ClientPayload<'call.mute'>;
+  sound: Sender & ClientPayload<'call.sound'>;
   hangUp: Sender & ClientPayload<'call.hangup'>;
   end: Sender & ClientPayload<'activity.end'>;
   /**
@@ -92,4 +93,4 @@ export type DomainEvent =
   | { kind: 'proposed'; waitedMs: number }
   | { kind: 'ringMissed'; caller: Card; calleeId: string; origin: DirectOrigin }
   | { kind: 'ringAnswered'; callerId: string; calleeId: string }
-  | { kind: 'callEnded'; reason: EndReason };
+  | { kind: 'callEnded'; reason: EndReason | 'never_connected' };

@@ -1,7 +1,9 @@
-import type { EndReason, SearchEnding } from '@voicematch/protocol';
+import { RECONNECT_MS, type EndReason, type SearchEnding } from '@voicematch/protocol';
 import type { Command } from './commands';
 import {
   holdOf,
+  talkedBy,
+  whyNotAllowed,
   type CallRecord,
   type CallSession,
   type Member,
@@ -112,8 +114,15 @@ function endCall(
   }
   call.endedAt = state.now;
   call.endReason = reason;
+  // If neither device could report the silence, the sound is taken to have ended with a socket.
+  const drops = session.participants.map(({ member }) => member.droppedAt ?? state.now);
+  call.talkedMs = talkedBy(call, Math.min(...drops));
   state.output.calls.add(session);
-  state.output.domainEvents.push({ kind: 'callEnded', reason });
+  const neverConnected = call.talkedMs === 0 && reason !== 'report';
+  state.output.domainEvents.push({
+    kind: 'callEnded',
+    reason: neverConnected ? 'never_connected' : reason,
+  });
   removeSession(state, session);
 }
 
@@ -126,6 +135,31 @@ export function leaveSession(
   const { session } = participant;
   if (session.call) endCall(state, participant, session.call, reason);
   else closeProposal(state, session, participant, reason);
+}
+
+/**
+ * Takes back a member's Call. If it has already made a call, and that has had no sound yet, both
+ * get back the tickets that the match used up.
+ */
+export function withdraw(state: SwitchboardState, participant: Participant): void {
+  const { call, origin, createdAt, participants } = participant.session;
+  const unheard =
+    call &&
+    !call.talkedMs &&
+    call.flowingSince === null &&
+    state.now <= call.startedAt + RECONNECT_MS;
+  if (unheard) call.talkedMs = 0;
+  leaveSession(state, participant);
+  if (!unheard || origin !== 'match') return;
+  for (const { member } of participants) {
+    const ticket = member.endedTicket;
+    if (ticket?.state !== 'matched' || whyNotAllowed(member.snapshot)) continue;
+    member.ticket = ticket;
+    member.endedTicket = null;
+    ticket.state = 'searching';
+    ticket.expiresAt += state.now - createdAt;
+    state.output.tickets.add(ticket);
+  }
 }
 
 /** Makes a member idle, unless the activity that the command names has already ended. */

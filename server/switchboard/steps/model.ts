@@ -26,6 +26,8 @@ export interface MemberSnapshot {
   quota: GenderQuota | null;
   /** Blocked by them, or blocking them. */
   blocked: Set<string>;
+  /** Read only where friends may call without the relay. */
+  friends: Set<string>;
   /** Null unless it was asked for. */
   history: History | null;
   /** Those of the tickets named in this batch that the member has started, and why each ended. */
@@ -85,6 +87,15 @@ export interface CallRecord {
   startedAt: number;
   endedAt: number | null;
   endReason: EndReason | null;
+  /** The time with sound, as last reported. Null until a device has reported. */
+  talkedMs: number | null;
+  /** When that report came, if it said that sound was arriving. It is not stored. */
+  flowingSince: number | null;
+}
+
+/** A call's time with sound, on the assumption that nothing has changed since the last report. */
+export function talkedBy({ talkedMs, flowingSince }: CallRecord, time: number): number | null {
+  return talkedMs === null ? null : talkedMs + Math.max(0, time - (flowingSince ?? time));
 }
 
 export interface Participant {

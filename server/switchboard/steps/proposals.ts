@@ -52,7 +52,13 @@ export function openProposal(
 function beginCall(state: SwitchboardState, session: CallSession): void {
   const { id, origin, participants } = session;
   session.state = 'accepted';
-  session.call = { startedAt: state.now, endedAt: null, endReason: null };
+  session.call = {
+    startedAt: state.now,
+    endedAt: null,
+    endReason: null,
+    talkedMs: null,
+    flowingSince: null,
+  };
   // An early connection is bound to the relay.
   if (mayGoDirect(state, session)) session.connectEarly = false;
   state.output.calls.add(session);

@@ -1,7 +1,13 @@
 import type { TypeCode } from '@voicematch/protocol';
 import type { CallTables } from '../../db/tables/calls';
 import { schedule } from './deadlines';
-import { createSession, type CallSession, type MemberSnapshot, type Ticket } from './model';
+import {
+  createSession,
+  type CallRecord,
+  type CallSession,
+  type MemberSnapshot,
+  type Ticket,
+} from './model';
 import { withdrawStaleNotice } from './noticeEvents';
 import type { Reads } from './reads';
 import type { Output, SwitchboardState } from './state';
@@ -53,13 +59,17 @@ function proposalRow(session: CallSession): CallTables['proposals'] {
   };
 }
 
+function callRow({ id, origin, participants: [a, b], call }: CallSession): CallTables['calls'][] {
+  if (!call) return [];
+  const { flowingSince, ...stored } = call;
+  return [{ id, origin, userA: a.member.id, userB: b.member.id, ...stored }];
+}
+
 export function rowsOf({ tickets, proposals, calls, quotas }: Output): Rows {
   return {
     tickets: [...tickets].map(ticketRow),
     proposals: [...proposals].map(proposalRow),
-    calls: [...calls].flatMap(({ id, origin, participants: [a, b], call }) =>
-      call ? { id, origin, userA: a.member.id, userB: b.member.id, ...call } : [],
-    ),
+    calls: [...calls].flatMap(callRow),
     genderSearches: [...quotas].flatMap(({ id, snapshot: { quota } }) =>
       quota ? { userId: id, ...quota } : [],
     ),
@@ -87,11 +97,15 @@ export function restore(
     member.ticket = { ...fields, member, wants, away: away === 1, place: null };
     state.lastRank = Math.max(state.lastRank, fields.rank);
   }
-  const starts = new Map(rows.calls.map(({ id, startedAt }) => [id, startedAt]));
+  const calls = new Map(
+    rows.calls.map(({ id, startedAt, talkedMs }): [string, CallRecord] => [
+      id,
+      { startedAt, endedAt: null, endReason: null, talkedMs, flowingSince: null },
+    ]),
+  );
   for (const row of rows.proposals) {
     const { userA, userB, deviceA, deviceB, decisionA, decisionB, connectEarly, ...fields } = row;
-    const startedAt = starts.get(row.id);
-    const call = startedAt === undefined ? null : { startedAt, endedAt: null, endReason: null };
+    const call = calls.get(row.id) ?? null;
     const session = createSession({ ...fields, connectEarly: connectEarly === 1, call }, [
       { member: state.requireMember(userA), deviceId: deviceA, decision: decisionA },
       { member: state.requireMember(userB), deviceId: deviceB, decision: decisionB },

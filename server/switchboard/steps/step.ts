@@ -1,5 +1,5 @@
 import { Refusal } from '../../utils/refusal';
-import { credentials, hangUp, mute, report, signal } from './calling';
+import { credentials, hangUp, mute, report, signal, sound } from './calling';
 import type { Answer, Command, CommandKind, Outcome } from './commands';
 import { connect, disconnect, presence, serverLost } from './connections';
 import { passDeadlines } from './deadlines';
@@ -31,6 +31,7 @@ const handlers: { [K in CommandKind]: Handler<K> } = {
   signal,
   credentials,
   mute,
+  sound,
   hangUp,
   report,
   end: endActivity,

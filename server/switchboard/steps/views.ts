@@ -13,6 +13,7 @@ import {
   holdOf,
   owns,
   partnerOf,
+  talkedBy,
   type CallRecord,
   type CallSession,
   type Member,
@@ -22,7 +23,10 @@ import type { SwitchboardState } from './state';
 
 /** Whether the pair may go around the relay: only friends, once both have accepted, if allowed. */
 export function mayGoDirect({ rules }: SwitchboardState, session: CallSession): boolean {
-  return rules.directFriendCalls && session.origin === 'friend' && session.call !== null;
+  if (!rules.directFriendCalls || session.origin !== 'friend' || !session.call) return false;
+  // The friendship may have ended since the ring.
+  const [caller, callee] = session.participants;
+  return caller.member.snapshot.friends.has(callee.member.id);
 }
 
 export function iceFor(state: SwitchboardState, { member, session }: Participant): IceSettings {
@@ -59,6 +63,7 @@ function callView(state: SwitchboardState, participant: Participant, call: CallR
     ...channelView(state, participant),
     callId: participant.session.id,
     elapsedMs: state.now - call.startedAt,
+    talkedMs: talkedBy(call, state.now) ?? 0,
     partnerMuted: muted,
     partnerReturnsInMs:
       member.droppedAt === null ? null : Math.max(0, member.droppedAt + RECONNECT_MS - state.now),

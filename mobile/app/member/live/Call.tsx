@@ -32,7 +32,9 @@ const routeIcons = {
 function Clock(): ReactElement {
   const now = useNow();
   const liveSince = useCall((call) => call.liveSince);
-  const giveUpAt = useCall((call) => (call.phase === 'reconnecting' ? call.giveUpAt : call.microphoneDeadline));
+  const giveUpAt = useCall((call) =>
+    call.phase === 'reconnecting' ? call.giveUpAt : call.microphoneDeadline,
+  );
   return (
     <ClockText>
       {giveUpAt
@@ -69,9 +71,8 @@ export function Call({ call }: { call: CallView }): ReactElement {
   const tapsBlocked = useTapGuard();
   const size = usePortraitSize();
   // Everything but the voice level, which changes several times a second.
-  const { phase, muted, speaker, route, interrupted, microphoneDeadline, silentMicrophone, weak } = useCall(
-    useShallow(({ partnerLevel, ...rest }) => rest),
-  );
+  const { phase, muted, speaker, route, interrupted, microphoneDeadline, silentMicrophone, weak } =
+    useCall(useShallow(({ partnerLevel, ...rest }) => rest));
   const onFailure =
     (microphoneDeadline !== null && 'Your microphone is gone. Plug it back in to go on.') ||
     (interrupted && 'Another app is using your device’s sound, so you can’t be heard.') ||

@@ -51,7 +51,14 @@ const search = () =>
     },
   });
 async function talk(partnerMuted = false) {
-  const call = { ...proposal, callId: 'one', elapsedMs: 0, partnerMuted, partnerReturnsInMs: null };
+  const call = {
+    ...proposal,
+    callId: 'one',
+    elapsedMs: 0,
+    talkedMs: 0,
+    partnerMuted,
+    partnerReturnsInMs: null,
+  };
   await become({ state: 'in_call', elsewhere: false, call });
   await pass(200);
 }
@@ -160,15 +167,17 @@ test('a second tap on Hang up starts no search', async () => {
   expect(fakeSocket.sentAs('ticket.start')).toHaveLength(1);
 });
 
-test('“Leave and block” leaves in one tap, and offers a failed block again', async () => {
+test('“Leave and block” leaves in one tap, and sends a failed block again', async () => {
   const received = stubServer({ 'PUT /blocks/:userId': () => refusal('try_again') });
   await talk();
   await pass(700);
   await press('Leave and block');
   await pass(0);
   expect(fakeSocket.sentAs('call.hangup')).toHaveLength(1);
-  expect(received).toHaveLength(1);
-  expect(screen.getByText('Block Theo?')).toBeOnTheScreen();
+  const blocks = () => received.filter(({ route }) => route === 'PUT /blocks/:userId');
+  expect(blocks()).toHaveLength(1);
+  await pass(5000);
+  expect(blocks()).toHaveLength(2);
 });
 
 test('crossed rings stop the chime before the call takes the audio session', async () => {
