@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { textField, tidyLine, tidyText } from './text';
+import { textField, tidyLine, tidyParagraphs, tidyText } from './text';
 
 test.each([
   ['  Hello \r\n', 'Hello'],
@@ -9,9 +9,20 @@ test.each([
   ['\u202Egnp.exe', 'gnp.exe'],
   ['half \uD83D', 'half \uFFFD'],
   ['\u200B\u3164\u3000', ''],
+  ['\uFE0F\u034F \u0301\u{E0100}', ''],
+  ['❤️', '❤️'],
   ['👩‍👩‍👧 こんにちは', '👩‍👩‍👧 こんにちは'],
 ])('%j is stored as %j', (typed, stored) => {
   expect(tidyText(typed)).toBe(stored);
+});
+
+test.each([
+  [`a${'\n'.repeat(490)}b`, 'a\n\nb'],
+  [`a${'\n \uFE0F\u2028\u2800\r\n'.repeat(50)}b`, 'a\n\nb'],
+  ['\u200B\n\na\n\u034F', 'a'],
+  ['a\n  b\n\nc', 'a\n  b\n\nc'],
+])('a run of blank lines becomes one (%#)', (typed, stored) => {
+  expect(tidyParagraphs(typed)).toBe(stored);
 });
 
 test('a line has single spaces and no breaks', () => {

@@ -1,4 +1,4 @@
-import { countCharacters, tidyText, type Length } from '@voicematch/protocol';
+import { countCharacters, tidyParagraphs, type Length } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { useConnection } from '../api/connection';
@@ -18,7 +18,7 @@ export function Composer({ label, length, onSend }: Props): ReactElement {
   const [text, setText] = useState('');
   const [sending, setSending] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const count = countCharacters(tidyText(text));
+  const count = countCharacters(tidyParagraphs(text));
   const tooLong = count > length.max && `That’s ${count} characters. The most is ${length.max}.`;
   const ready = online && !sending && count >= length.min && !tooLong;
 
@@ -36,9 +36,16 @@ export function Composer({ label, length, onSend }: Props): ReactElement {
     setSending(false);
   }
 
+  function edit(typed: string): void {
+    setText(typed);
+    setFailure(undefined);
+  }
+
   function sendOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
-    if (key !== 'Enter' || shiftKey || isComposing) return;
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
+    // Safari ends the composition before it reports the Enter that confirmed it, under this code.
+    const confirmsWord = isComposing || keyCode === 229;
+    if (key !== 'Enter' || shiftKey || confirmsWord) return;
     event.preventDefault();
     void send();
   }
@@ -54,7 +61,7 @@ export function Composer({ label, length, onSend }: Props): ReactElement {
             label={label}
             placeholder={label}
             value={text}
-            onChangeText={setText}
+            onChangeText={edit}
             style={styles.input}
             // A browser's box doesn't grow by itself, and its Enter key is expected to send.
             {...(Platform.OS === 'web' && {

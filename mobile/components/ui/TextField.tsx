@@ -1,4 +1,4 @@
-import { countCharacters, tidyText } from '@voicematch/protocol';
+import { countCharacters, tidyParagraphs } from '@voicematch/protocol';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
@@ -39,7 +39,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const field = useScrollIntoView(focused && (error ?? 'focused'));
   const Input = (use(InSheet) ? SheetInput : TextInput) as typeof TextInput;
-  const length = limit === undefined ? 0 : countCharacters(tidyText(input.value ?? ''));
+  const length = limit === undefined ? 0 : countCharacters(tidyParagraphs(input.value ?? ''));
   const edge = error ? palette.danger : focused ? palette.primary : palette.outline;
 
   return (
