@@ -1,22 +1,10 @@
-import { DAY, type Entitlement } from '@voicematch/protocol';
-import type { Db } from '../../db/tables';
+import { DAY } from '@voicematch/protocol';
 import { changeAccount } from '../../members/accounts';
-import { isPremium } from '../../members/premium';
 import { Refusal } from '../../utils/refusal';
 import type { Feature } from '../registry';
+import { grantPremium, readEntitlement } from './entitlements';
 
 const TEST_PURCHASE_MS = 30 * DAY;
-
-async function readEntitlement(db: Db, userId: string, now: number): Promise<Entitlement> {
-  const row = await db
-    .selectFrom('entitlements')
-    .selectAll()
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return row && isPremium(row, now)
-    ? { premium: true, expiresAt: row.expiresAt }
-    : { premium: false, expiresAt: null };
-}
 
 export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, settings }) => {
   route('GET /me/entitlement', async ({ caller }) => ({
@@ -29,13 +17,9 @@ export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, sett
     return changeAccount(db, userId, async (db) => {
       const current = await readEntitlement(db, userId, clock.now());
       if (current.premium) return current;
-      const grant = { premium: 1, expiresAt: clock.now() + TEST_PURCHASE_MS, source: 'test' };
-      await db
-        .insertInto('entitlements')
-        .values({ userId, ...grant })
-        .onConflict((conflict) => conflict.column('userId').doUpdateSet(grant))
-        .execute();
-      return { premium: true, expiresAt: grant.expiresAt };
+      const expiresAt = clock.now() + TEST_PURCHASE_MS;
+      await grantPremium(db, userId, expiresAt, 'test');
+      return { premium: true, expiresAt };
     });
   });
 
