@@ -43,11 +43,17 @@ export const sanctionNoticeSchema = z.object({
 });
 export type SanctionNotice = z.infer<typeof sanctionNoticeSchema>;
 
+/** What the content filter found: a listed word, contact details, or a nickname that looks like staff. */
+const findingSchema = z.enum(['word', 'contact', 'staff_name']);
+export type Finding = z.infer<typeof findingSchema>;
+
 export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
   message: z.string(),
   /** The input that caused the refusal, where one did. */
   field: z.string().optional(),
+  /** Given with `filtered`. */
+  found: findingSchema.optional(),
   retryAfterMs: z.number().optional(),
   notice: sanctionNoticeSchema.optional(),
   /** Given with a notice at sign-in; it can only delete the account. */

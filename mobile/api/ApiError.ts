@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode } from '@voicematch/protocol';
+import type { ErrorBody, ErrorCode, Finding } from '@voicematch/protocol';
 
 /** The server's refusals, and the ways in which its answer can fail to arrive. */
 export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
@@ -12,14 +12,21 @@ export const TIMEOUT = {
   message: 'The server took too long to answer. Please try again.',
 } as const;
 
+/** Follows the filter's own message, so that the member knows what to change. */
+const ADVICE: Record<Finding, string> = {
+  word: 'A word in it may offend.',
+  contact: 'Leave out contact details, such as phone numbers, links and handles.',
+  staff_name: 'A nickname can’t look like it belongs to our staff.',
+};
+
 /** `message` is always fit to show. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   /** The input that caused the refusal, where one did. */
   readonly field?: string;
 
-  constructor(body: Pick<ErrorBody, 'message' | 'field'> & { code: ApiErrorCode }) {
-    super(body.message);
+  constructor(body: Pick<ErrorBody, 'message' | 'field' | 'found'> & { code: ApiErrorCode }) {
+    super(body.found ? `${body.message} ${ADVICE[body.found]}` : body.message);
     this.code = body.code;
     this.field = body.field;
   }

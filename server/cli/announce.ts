@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import type { DatabaseAddress, Settings } from '../config/settings';
+import { readTerms } from '../filter/termFile';
 
 function describeDatabase(database: DatabaseAddress): string {
   if (database.kind === 'sqlite') {
@@ -33,7 +34,9 @@ export function welcome(settings: Settings, port: number): string {
   ].join('\n');
 }
 
+/** Throws if a word file has a line that would stop the server from starting. */
 export function describeSettings(settings: Settings): string {
+  for (const file of [settings.wordListFile, settings.exemptWordsFile]) if (file) readTerms(file);
   const { turnSecret, database, ...shown } = settings;
   const mode = settings.publicUrl ? 'production' : 'a trial';
   const listing = JSON.stringify({ database: describeDatabase(database), ...shown }, null, 2);

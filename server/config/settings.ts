@@ -23,6 +23,8 @@ export interface Settings {
   legalDir?: string;
   /** A file of further words for the content filter. */
   wordListFile?: string;
+  /** A file of words that the content filter lets pass. */
+  exemptWordsFile?: string;
   signupsPerHour: number;
   trustProxy: string[];
   testPurchases: boolean;
@@ -96,6 +98,7 @@ export function readSettings(raw: Environment): Settings {
     },
     legalDir: env.LEGAL_DIR,
     wordListFile: env.WORD_LIST_FILE,
+    exemptWordsFile: env.EXEMPT_WORDS_FILE,
     signupsPerHour: env.SIGNUPS_PER_HOUR,
     trustProxy: env.TRUST_PROXY,
     testPurchases: env.TEST_PURCHASES ?? trial,

@@ -45,6 +45,7 @@ const relayUrl = text.regex(
 );
 const stat = (path: string): ReturnType<typeof statSync> =>
   statSync(path, { throwIfNoEntry: false });
+const file = text.refine((path) => stat(path)?.isFile(), 'must name a file that exists.');
 
 export const settingsSchema = z.object({
   PUBLIC_URL: origin(
@@ -78,9 +79,8 @@ export const settingsSchema = z.object({
   LEGAL_DIR: text
     .refine((path) => stat(path)?.isDirectory(), 'must name a folder that exists.')
     .optional(),
-  WORD_LIST_FILE: text
-    .refine((path) => stat(path)?.isFile(), 'must name a file that exists.')
-    .optional(),
+  WORD_LIST_FILE: file.optional(),
+  EXEMPT_WORDS_FILE: file.optional(),
   SIGNUPS_PER_HOUR: whole(1e9, 'must be a whole number, in plain digits.').default(30),
   TEST_PURCHASES: flag.optional(),
 

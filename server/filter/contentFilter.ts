@@ -1,19 +1,18 @@
+import type { Finding } from '@voicematch/protocol';
+import type { Settings } from '../config/settings';
+import { Refusal } from '../utils/refusal';
 import { holdsContactDetails } from './contactDetails';
 import { holdsListedWord } from './listedWords';
+import { looksLikeStaff } from './staffNames';
 import { readTerms } from './termFile';
 import { dropAccents, flatten, isUnspaced, spaced, splitJoinedWords, wordsOf } from './words';
 
-export type Finding = 'word' | 'contact';
-
 export interface ContentFilter {
-  /** Why the text is refused, or null if it may pass. */
-  check(text: string): Finding | null;
+  /** Why the text may not be shown to others, or null if it may. */
+  check(text: string, field?: string): Finding | null;
+  /** Throws the refusal for a field's text, unless it may be shown. */
+  require(text: string, field: string): void;
   allows(text: string): boolean;
-}
-
-interface WordFiles {
-  wordListFile?: string | undefined;
-  exemptWordsFile?: string | undefined;
 }
 
 const plainWords = (flat: string): string[] => wordsOf(dropAccents(flat));
@@ -28,7 +27,10 @@ function standingAlone(term: string): RegExp {
   );
 }
 
-export function createContentFilter({ wordListFile, exemptWordsFile }: WordFiles): ContentFilter {
+export function createContentFilter({
+  wordListFile,
+  exemptWordsFile,
+}: Pick<Settings, 'wordListFile' | 'exemptWordsFile'>): ContentFilter {
   const added = (wordListFile ? readTerms(wordListFile) : []).map((term) =>
     isUnspaced(term) ? plainWords(term).join(' ') : spaced(plainWords(term)),
   );
@@ -39,14 +41,20 @@ export function createContentFilter({ wordListFile, exemptWordsFile }: WordFiles
     return added.some((term) => line.includes(term));
   }
 
-  const self: ContentFilter = {
-    check(text) {
-      const flat = exempt.reduce((rest, term) => rest.replace(term, ' '), flatten(text));
-      const readings = [...new Set([flat, splitJoinedWords(flat)])];
-      if (readings.some(holdsListedWord) || readings.some(holdsAddedTerm)) return 'word';
-      return holdsContactDetails(dropAccents(flat)) ? 'contact' : null;
+  function check(text: string, field?: string): Finding | null {
+    const flat = exempt.reduce((rest, term) => rest.replace(term, ' '), flatten(text));
+    const readings = [...new Set([flat, splitJoinedWords(flat)])];
+    if (readings.some(holdsListedWord) || readings.some(holdsAddedTerm)) return 'word';
+    if (holdsContactDetails(dropAccents(flat))) return 'contact';
+    return field === 'nickname' && looksLikeStaff(flat) ? 'staff_name' : null;
+  }
+
+  return {
+    check,
+    require(text, field) {
+      const found = check(text, field);
+      if (found) throw new Refusal('filtered', undefined, { field, found });
     },
-    allows: (text) => !self.check(text),
+    allows: (text) => !check(text),
   };
-  return self;
 }

@@ -11,6 +11,9 @@ describe('refuses', () => {
     'f u c k off',
     'what a s.h.i.t day',
     'sh1t',
+    'get raped',
+    'f0ck',
+    'f@ck',
     'b!tch',
     'f*ck',
     'a$$hole',
@@ -173,3 +176,31 @@ test.each([
   'my Instagram is full of cats',
   'i was at home.it was fine',
 ])('lets %j pass', (text) => expect(check(text)).toBeNull());
+
+test.each([
+  'Moderator',
+  'M0derat0r',
+  'Mоderator',
+  'm o d e r a t o r',
+  'AdminSam',
+  'Sam (admin)',
+  'admin123',
+  'The Mod Team',
+  'Customer Support',
+  'VoiceMatch',
+  'Deleted member',
+  '運営事務局',
+])('%j is refused as a nickname, and only as that', (name) => {
+  expect([check(name, 'nickname'), check(name, 'bio')]).toEqual(['staff_name', null]);
+});
+
+test.each([
+  'Modesty',
+  'Badminton',
+  'Stafford',
+  'Padmini',
+  'Team Rocket',
+  'Mod girl',
+  'An',
+  'Мария',
+])('%j is an ordinary nickname', (name) => expect(check(name, 'nickname')).toBeNull());

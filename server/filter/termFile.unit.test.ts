@@ -43,7 +43,7 @@ test('added terms match whole words, whatever their case and accents', () => {
   });
   const refused = ['quel CRETIN!', 'Buy  followers now', 'この馬鹿者', 'तू कमीना है'];
   expect(refused.filter((text) => check(text) !== 'word')).toEqual([]);
-  expect(['cretinous', 'buy milk', 'कमीने'].filter(check)).toEqual([]);
+  expect(['cretinous', 'buy milk', 'कमीने'].filter((text) => check(text))).toEqual([]);
 });
 
 test('exempt terms pass, and shelter nothing beside them', () => {
@@ -52,7 +52,14 @@ test('exempt terms pass, and shelter nothing beside them', () => {
     exemptWordsFile: fileOf('Dick\nsex pistols\nexample.com\n馬鹿貝'),
   });
   const passed = ["I'm dick.", 'The Sex  Pistols', 'see Example.com', '馬鹿貝が好き'];
-  expect(passed.filter(check)).toEqual([]);
+  expect(passed.filter((text) => check(text))).toEqual([]);
   const refused = ['dickhead', 'Dick is shit', 'sex', 'sam@example.com', 'exampleXcom.net', '馬鹿'];
-  expect(refused.map(check)).toEqual(['word', 'word', 'word', 'contact', 'contact', 'word']);
+  expect(refused.map((text) => check(text))).toEqual([
+    'word',
+    'word',
+    'word',
+    'contact',
+    'contact',
+    'word',
+  ]);
 });

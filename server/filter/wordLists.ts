@@ -5,38 +5,39 @@ const list = (patterns: string): string[] => patterns.trim().split(/\s+/);
 
 /** Refused anywhere in a word, so each must be one that names and other languages don't hold. */
 export const STEMS = list(`
-  f+[uvx]+c+k(?!i[ao]) ph[uv]+c?k(?=k|in|ed|er|sh) phuck ^fk(?=[bn]) (f|ph)[uv]cc(?!i[ao]|[aeo]l) fcuk fcc?k
-  (?<=.)fuk(k(?!i)|er|ah|$) ^fuk(k?(wit|head|bo)|k(?!i)) f[*]+c?k c[*]+nt sh[*]+t b[*]+tch
+  f+[uvx]+c+k(?!i[ao]) (f|ph)[uv]cc(?!i[ao]|[aeo]l) fc[uv]k fcc?k fkc ^fk[bn] ^mfk phuck
+  ph[uv]+c?k(?=k|in|ed|er|sh|up) (?<=.)fuk(k(?!i)|er|ah|$) ^fuk(k?(wit|head|bo)|k(?!i)|c)
   m[ou]?(th|dd?|t)(er|a|uh|r)?(f|ph)[uaoe]?(ck|cc|kk|ker|q)
-  b+i+t+c+h(?!ute) ^shit+[bcdfhlmp] ^shitt(y|ast) shit+(head|hole|face|show|storm|stain|ass)
-  pussy(?!cat|foot|willow) ^penis(?!t) ^vagina rapefugee
-  a[sz]+hole arsehole ass(wipe|clown|munch|lick) whore(s?$|house|monger)
-  ^nigg(a(?!rd)|er|u|[sz]?$) (?<![aeo]n|s|[aeo]nn)nigg(er|a[hsz]?$) fagg[oi]t phag+[oi]t
-  god+am+(n|it) ^jizz nutsack jackoff jerkoff jailbait blowjob handjob dildo cunnilingus
-  m[au]st[eu]rbat eja[ck]ulat[eio] fellat(io|or) ana?lingus buttplug analplug pornhub pornstar porno?graph[iy]c?s?$
-  c(o|aw|u)c?k(suc|suk|head|face|lick|munch|boy|smok) cok?suc
-  dic?k(head|wad|face|suck|lick|smok|pic|jock) k?nob(head|joc?k|gob)
-  cum(ball|dump|shot|slut|stain|guzzl|bucket) cunt(?![aeiorh]) ^cunt[aiy] ^twat(?!tle)
-  peckerhead carpetmunch muff?div fudgepack butthole scumbag douchebag
-  jig+(a|er)b[ou] wetback towelhead raghead dothead slanteye zipperhead tarbab porchmonk cameljock
-  shemale lad[yi]boy (gay|lib)tard pedobear mongoloid
+  f[*]+c?k c[*]+nt sh[*]+t b[*]+tch b+i+t+c+h(?!ute)
+  ^shit+[es]?[bcdfhlmp](?![aiu]$) ^shitt(y|ast) shit+(head|hole|face|show|storm|stain|ass) gobshite
+  a[sz]+hole arsehole ass(wipe|clown|munch|lick|fk) butthole scumbag douchebag
+  c(o|aw|u)c?k(suc|suk|hea?d|face|lick|munch|boy|smok) co[ck]?suc polesmok peckerhead nutsack
+  dic?k(head|wad|face|suc|suk|lick|smok|pic|jock|slap|vag) k?nob(head|joc?k|gob|end) ^penis(?!t)
+  cum(ball|dump|shot|slut|stain|guzzl|bucket) ^jizz jackoff jerkoff ^wank[bi]
+  cunt(?![aeiorh]) ^cunt[aeiy] ^twat(?!tle) pussy(?!cat|foot|willow) ^vagina whore(s?$|house|monger)
+  blowjob handjob dildo cunnilingus an[ai]?lingus fellat(io|or) m[au]st[eu]rbat eja[ck]ulat[eio]
+  buttplug analplug pornhub pornstar porno?graph[iy]c?s?$ carpetmunch muff?div fudgepack
+  jailbait pedobear god+am+(n|it) fagg[oi]t phag+[oi]t shemale lad[yi]bo[yi] (gay|lib)tard mongoloid
+  ^nigg(a(?!rd)|[ei]r|u|[sz]?$) (?<![aeo]n|s|[aeo]nn)nigg(er|a[hsz]?$) jig+(a|er)b[ou] rapefugee
+  wetback towelhead raghead dothead slanteye zipperhead tarbab porchmonk cameljock jewboy
 `);
 
 /** Refused as whole words, also in a compound with `FIRST_PARTS` or `LAST_PARTS`, or with an ending. */
 export const WORDS = list(`
-  f[uv]+(c|k|q|x|cx) fkk fug+(in|ed|er) ph[uv]+[kq] dafuq fook mofo mfer mfs mfing stfu gtfo
-  cock cunt whore sex tit a(zz|ss) sh[iy]te biatch biotch douche prick pussies tit+ies
-  nig+(ah?|uh|az|let|nog|ress|re) ni(gg|kk|cc|ckk)(a|ah|er|uh) negg(a|ah|uh) [hwj]igga wigger negroid
+  f[uv]+(c|k|q|x|cx) fkk f[ao]ck(uh)? fug+(in|ed|er) ph[uv]+[kq] dafuq fook mofo mfer mfs mfing stfu gtfo
+  cock cunt whore sex tit a(zz|ss) sh[iy]te biatch biotch douche prick pussie tit+ies
+  nig+(ah?|uh|az|let|nog|ress|re) ni(gg|kk|cc|ckk)(a|ah|er|uh) negg(a|ah|ar|uh) [hwj]igga wigger negroid
   coon(ie|y)? dark(y|ie) pickaninny beaner spick? spix wop dago paki jap gook chinaman coolie injun
   squaw honk(ey|ie) kyke heeb yid hymie gyppo pikey kaffir wog sambo muzzie
-  homos lezbo lesbo poofter fagg?(o|ot|it)? trannies mong tard skank hoe hoebag whoar thot
+  homos lezbo lesbo poofter fagg?(o|ot|it|et)? trannies mong tard skank hoe hoebag whoar thot
   punan[iy] poon(tang)? cooter clit schlong milf bukkake rimjob nudes p(a?)edo
-  groid higger jigro kneegrow gaywad bollucks? baztard phuc porno doggystyle orgasmic raping
+  groid higger jigro kneegrow gaywad bollucks? baztard phuc porno doggystyle
+  orgasmic rap(ed|ing) whoring retardo
 `);
 
 export const FIRST_PARTS = list(`
   dumb? jack smart fat lard lazy punk stupid ugly dirty big huge tiny lil little hot wet hard
-  bull horse dog pig rat dark dumbass scum cyber queer fag whore bitch cum mother old sick 
+  bull horse dog pig rat dark dumbass scum cyber queer fag whore bitch cum mother old sick
   ape bat dip chicken holy eat suck(my)? lick(my)? kiss(my)? my ur your i?love
   ass butt dick cock shit cunt pussy slut gay trash teen kid(dy|die)? child sand x{2,3}
 `);
@@ -58,6 +59,7 @@ export const PHRASES = [
   'gang bang',
   'deep throat',
   'dirty sanchez',
+  'doggy style',
   'carpet munch',
   'muff div',
   'fudge pack',

@@ -104,7 +104,11 @@ test("only friends can message, and nobody can read another pair's chat", async 
 test('a refused message is recorded without its text and is never delivered', async () => {
   const { ada, ben, stored } = await chat();
   const id = randomUUID();
-  const refusal = { code: 'filtered', message: "This contains content that isn't allowed." };
+  const refusal = {
+    code: 'filtered',
+    message: "This contains content that isn't allowed.",
+    found: 'word',
+  };
   expect(await say(ada, ben, 'fuck you', id)).toMatchObject(refusal);
   expect(await say(ada, ben, 'fuck you', id)).toMatchObject(refusal);
 
@@ -115,6 +119,20 @@ test('a refused message is recorded without its text and is never delivered', as
     { unread: false, lastMessage: null },
   ]);
   expect(await stored()).toEqual([{ text: '', state: 'blocked' }]);
+});
+
+test("a refused message doesn't move its sender up the friend's list", async () => {
+  const { server, ada, ben } = await chat();
+  const cy = await connectedMember(server);
+  await seedFriendship(server.context, cy.id, ben.id);
+  await server.clock.advance(1000);
+  await say(cy, ben, 'Hello');
+  await server.clock.advance(1000);
+  expect(await say(ada, ben, 'my insta is coolgirl')).toMatchObject({ found: 'contact' });
+  expect((await ben.request('GET /friends')).body.items).toMatchObject([
+    { id: cy.id },
+    { id: ada.id },
+  ]);
 });
 
 test('a message has 1 to 1000 characters, however many bytes they take', async () => {

@@ -24,7 +24,7 @@ export const chatFeature: Feature = ({ route, event, onDeletion }, context) => {
     'message.send',
     (draft, { userId }) =>
       enqueue(userId, async () => {
-        const earlier = await earlierSend(db, userId, draft);
+        const earlier = await earlierSend(context, userId, draft);
         if (earlier) return { message: earlier };
         await messaging.take(userId);
         return { message: await deliverMessage(context, userId, draft) };

@@ -1,20 +1,21 @@
-import type { ClientPayload, Message } from '@voicematch/protocol';
-import type { Db } from '../../db/tables';
+import type { ClientPayload, Finding, Message } from '@voicematch/protocol';
 import { ownCard } from '../../members/cards';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { nextSentAt, NOT_FRIENDS } from '../friends/chatMarks';
+import { areFriends } from '../friends/friendships';
 import { conversationOf } from '../friends/pair';
 
 type Draft = ClientPayload<'message.send'>;
 
-const filtered = (): Refusal => new Refusal('filtered', undefined, { field: 'text' });
+const filtered = (found: Finding | null): Refusal =>
+  new Refusal('filtered', undefined, { field: 'text', found: found ?? undefined });
 
 /** If the sender has used this id before, the answer that they got then. */
 export async function earlierSend(
-  db: Db,
+  { db, filter }: Context,
   senderId: string,
-  { id, toId }: Draft,
+  { id, toId, text }: Draft,
 ): Promise<Message | undefined> {
   const row = await db
     .selectFrom('messages')
@@ -26,18 +27,21 @@ export async function earlierSend(
   if (row.conversationId !== conversationOf(senderId, toId)) {
     throw new Refusal('duplicate', "You've already used that id for another message.");
   }
-  if (row.state !== 'sent') throw filtered();
+  if (row.state !== 'sent') throw filtered(filter.check(text));
   return { id, senderId, text: row.text, sentAt: row.sentAt };
 }
 
 /** Stores a message, then hands it to both people's devices. */
 export async function deliverMessage(
-  { db, clock, filter, emit }: Context,
+  context: Context,
   senderId: string,
   draft: Draft,
 ): Promise<Message> {
   const { id, toId } = draft;
-  const allowed = filter.allows(draft.text);
+  const { db, clock, filter, emit } = context;
+  const found = filter.check(draft.text);
+  if (found && !(await areFriends(db, senderId, toId)))
+    throw new Refusal('not_friends', NOT_FRIENDS);
   const from = await ownCard(db, senderId);
   const stored = await db.transaction().execute(async (db) =>
     db
@@ -46,9 +50,10 @@ export async function deliverMessage(
         id,
         senderId,
         conversationId: conversationOf(senderId, toId),
-        text: allowed ? draft.text : '',
-        state: allowed ? 'sent' : 'blocked',
-        sentAt: await nextSentAt(db, senderId, toId, clock.now()),
+        text: found ? '' : draft.text,
+        state: found ? 'blocked' : 'sent',
+        // A refused message takes no place in the chat, so it moves nobody up a list of friends.
+        sentAt: found ? clock.now() : await nextSentAt(db, senderId, toId, clock.now()),
       })
       .onConflict((conflict) => conflict.doNothing())
       .returning(['id', 'senderId', 'text', 'sentAt'])
@@ -56,11 +61,11 @@ export async function deliverMessage(
   );
   if (!stored) {
     // A retry reached another server while the first try was still being stored.
-    const earlier = await earlierSend(db, senderId, draft);
+    const earlier = await earlierSend(context, senderId, draft);
     if (!earlier) throw new Refusal('not_friends', NOT_FRIENDS);
     return earlier;
   }
-  if (!allowed) throw filtered();
+  if (found) throw filtered(found);
   const payload = { ...stored, toId, from };
   emit([toId, senderId].map((userId) => ({ to: { userId }, event: 'message.new', payload })));
   return stored;
