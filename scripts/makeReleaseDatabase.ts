@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { version } from '../server/config/installation';
 import { backUp } from '../server/operations/backup';
 import { search } from '../server/testing/matchmaking';
+import { moderatorOf, report } from '../server/testing/safety';
 import { register, signIn, signUp } from '../server/testing/signUp';
 import { createTestClock } from '../server/testing/testClock';
 import { TestServer } from '../server/testing/testServer';
@@ -41,6 +42,13 @@ await ben.request('POST /posts', { kind: 'post', text: 'Good evening' });
 const post = await cal.request('POST /posts', { kind: 'post', text: 'Buy my hats' });
 await ada.request('POST /reports', { targetKind: 'post', targetId: post.body.id, reason: 'spam' });
 await ada.request(`PUT /blocks/${cal.id}`);
+
+// A case, against an account that was deleted first.
+const dan = await signUp(server, 'dan');
+const rude = await dan.request('POST /posts', { kind: 'post', text: 'Go away' });
+const filed = await report(ben, 'post', rude.body.id);
+await dan.request('DELETE /me');
+await (await moderatorOf(server)).resolve(filed, 'ban');
 
 const copy = join(server.database.env.DATA_DIR, 'copy.sqlite');
 await backUp(server.context.settings.database, copy);

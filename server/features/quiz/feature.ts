@@ -2,6 +2,7 @@ import { HOUR, scoreQuiz, STATEMENTS, type Scores } from '@voicematch/protocol';
 import { hash, randomUUID } from 'node:crypto';
 import { readPage } from '../../db/paging';
 import { requireAccount } from '../../members/accounts';
+import { editCard } from '../../members/cardHistory';
 import { changeMembers } from '../changeMembers';
 import { updateProfile } from '../profiles/queries';
 import type { Feature } from '../registry';
@@ -26,7 +27,7 @@ export const quizFeature: Feature = ({ route, onDeletion }, context) => {
     };
     await changeMembers(context, [userId], async ({ db, statuses }) => {
       requireAccount(statuses.get(userId));
-      await updateProfile(db, userId, { type });
+      await editCard(db, { userId, at: row.takenAt }, () => updateProfile(db, userId, { type }));
       await db
         .insertInto('quizResults')
         .values({ id, userId, ...row })

@@ -24,6 +24,8 @@ export async function fileReport(
   const targetUserId = target.userId;
   if (targetUserId === reporterId) throw new Refusal('invalid', "You can't report yourself.");
 
+  // First, because a pause or a block would end the call as an ordinary hang-up.
+  await context.switchboard.send({ kind: 'report', userId: reporterId, otherId: targetUserId });
   const what = { reporterId, targetUserId, targetKind, targetId, reason, state: 'open' } as const;
   const id = await changeMembers(context, [reporterId, targetUserId], async (change) => {
     const { db, statuses, events } = change;
@@ -47,8 +49,6 @@ export async function fileReport(
       events.push({ to, event: 'report.new', payload: { id } });
     return id;
   });
-  // Before the block, which would end the call as an ordinary hang-up.
-  await context.switchboard.send({ kind: 'report', userId: reporterId, otherId: targetUserId });
   if (draft.block) await block(context, reporterId, targetUserId);
   return id;
 }
