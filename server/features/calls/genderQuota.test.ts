@@ -83,3 +83,15 @@ test.each([
     timeZone,
   });
 });
+
+test("the member's other devices hear of a gender search, and when it comes back", async () => {
+  const server = await serverForTest({ clock: createTestClock(Date.UTC(2027, 0, 1, 23)) });
+  const member = await server.member({ timeZone: 'UTC' });
+  const me = async () => (await member.request('GET /me')).body;
+  const laptop = await server.connect({ token: await issueToken(server.context, member.id) });
+  await search(await member.connect(), { gender: 'male' });
+  expect(await laptop.next('genderSearches.changed')).toEqual({ left: 4, resetsInMs: HOUR });
+  expect(await me()).toMatchObject({ genderSearchesLeft: 4, genderSearchesResetInMs: HOUR });
+  server.clock.advance(HOUR);
+  expect(await me()).toMatchObject({ genderSearchesLeft: 5, genderSearchesResetInMs: null });
+});

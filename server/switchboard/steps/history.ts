@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { CallTables } from '../../db/tables/calls';
 import { Pace } from './pace';
 
-export const START_BURST = 30;
+export const START_BURST = 60;
 export const SKIP_BURST = 3;
 
 interface Ring {
