@@ -106,12 +106,23 @@ function fill({ audience, now }: SwitchboardState, notice: Notice): void {
   if (hasRoom && !audience.unfilled.has(notice)) audience.unfilled.add(notice);
 }
 
+/** Fills the notices that a newly free listener fits. Others who are ahead of them go first. */
+function fillNoticesFor(state: SwitchboardState, listener: Listener): void {
+  const { unfilled } = state.audience;
+  const excluded = ({ member }: Notice): boolean => isKeptApart(member, listener.userId, state.now);
+  while (!listener.notice && unfilled.size > 0) {
+    const notice = unfilled.oldestFit(listener, excluded);
+    if (!notice) return;
+    fill(state, notice);
+  }
+}
+
 /**
  * Tells a few idle members of each waiting ticket, and withdraws what no longer holds. Only the
  * members whom the step touched are looked at, so the cost doesn't grow with how many are idle.
  */
 export function settleNotices(state: SwitchboardState): void {
-  const { audience, now } = state;
+  const { audience } = state;
   const toFill = new Set<Notice>();
   for (const member of state.unsettled) {
     audience.unsettled.add(member.id);
@@ -122,13 +133,7 @@ export function settleNotices(state: SwitchboardState): void {
     return reviewListener(state, userId, toFill);
   });
   for (const notice of toFill) fill(state, notice);
-  for (const listener of reviewed) {
-    if (!listener || listener.notice || audience.unfilled.size === 0) continue;
-    const notice = audience.unfilled.oldestFit(listener, ({ member }) =>
-      isKeptApart(member, listener.userId, now),
-    );
-    if (notice) audience.attach(listener, notice);
-  }
+  for (const listener of reviewed) if (listener) fillNoticesFor(state, listener);
   for (const userId of audience.unsettled) sendNotices(state, userId);
   audience.unsettled.clear();
 }
