@@ -25,6 +25,7 @@ const LAYERS = {
     'calls',
     'chat',
     'friends',
+    'missedCalls',
     'posts',
     'billing',
     'quiz',
