@@ -1,7 +1,8 @@
 export type PushPermission = 'unasked' | 'granted' | 'refused' | 'unsupported';
 
 /** What a notification is about. A newer one with the same topic replaces the older. */
-export type Topic = 'ring' | 'requests' | 'reports' | `chat/${string}`;
+export type Topic =
+  'match' | 'search' | 'waiting' | 'ring' | 'missed' | 'requests' | 'reports' | `chat/${string}`;
 
 export interface Alert {
   topic: Topic;

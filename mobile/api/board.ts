@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Post, PostKind, RouteInput } from '@voicematch/protocol';
+import { SECOND, type Post, type PostKind, type RouteInput } from '@voicematch/protocol';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -13,15 +13,19 @@ import { useRetryKey } from './useRetryKey';
 
 const meta = { persist: true };
 
+/** Nothing announces whether an invite's author can be rung, so invites on screen are fetched anew. */
+const INVITE_REFRESH_MS = 15 * SECOND;
+
 export function refreshBoard(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: queryKeys.board });
 }
 
-export function useThreads(kind: PostKind): PagedQuery<Post> {
+export function useThreads(kind: PostKind, onScreen: boolean): PagedQuery<Post> {
   return useInfiniteQuery({
     ...paging,
     meta,
     queryKey: queryKeys.threads(kind),
+    refetchInterval: onScreen && kind === 'invite' && INVITE_REFRESH_MS,
     queryFn: ({ pageParam }) => request('GET /posts', { query: { kind, cursor: pageParam } }),
   });
 }
@@ -30,6 +34,7 @@ export function usePost(id: string): UseQueryResult<Post> {
   return useQuery({
     meta,
     queryKey: queryKeys.post(id),
+    refetchInterval: ({ state }) => state.data?.kind === 'invite' && INVITE_REFRESH_MS,
     queryFn: () => request('GET /posts/:id', { params: { id } }),
   });
 }

@@ -16,6 +16,7 @@ export const queryKeys = {
 
   outlook: (ticketId: string, { types, gender }: Filters) => ['outlook', ticketId, types, gender],
   calls: ['calls'],
+  missedCalls: ['missedCalls'],
 
   board: ['board'],
   threads: (kind: PostKind) => ['board', kind],

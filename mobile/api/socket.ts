@@ -7,10 +7,11 @@ import {
   type PlatformName,
   type ServerEvent,
   type ServerEvents,
+  type Handshake,
 } from '@voicematch/protocol';
-import { AppState, Platform } from 'react-native';
-import { isAway } from '../platform/away';
+import { Platform } from 'react-native';
 import { watchNetwork } from '../platform/network';
+import { devicePresence, watchPresence } from '../platform/presence';
 import { clockNow } from '../utils/clock';
 import { createListeners } from '../utils/listeners';
 import { deviceTimeZone } from '../utils/timeZone';
@@ -24,6 +25,7 @@ import { connectToServer, type Connection } from './transport';
 const received = createListeners<{ event: ServerEvent; payload: unknown }>();
 const connected = createListeners();
 let socket: ReconnectingSocket | null = null;
+let describeDevice = (): Partial<Handshake> => ({});
 
 /** Each returns a function that unsubscribes. */
 export const onConnected = connected.add;
@@ -48,12 +50,10 @@ function connect(): void {
       token: currentToken() ?? '',
       timeZone: deviceTimeZone(),
       platform: Platform.OS as PlatformName,
-      away: isAway(),
+      ...describeDevice(),
     }),
     opened() {
       setOnline(true);
-      // The app may have left or returned since the handshake was written.
-      sendOnce('presence', { state: isAway() ? 'away' : 'active' });
       connected.emit();
     },
     closed(refusal) {
@@ -70,16 +70,13 @@ function connect(): void {
 /** Takes the sign-in back from the tab that took it. */
 export const reclaimSession = connect;
 
-/** Keeps a socket open, until the returned function is called. */
-export function openSocket(): () => void {
+/** Keeps a socket open, until the returned function is called. `describe` adds to each handshake. */
+export function openSocket(describe: typeof describeDevice): () => void {
+  describeDevice = describe;
   const reconnectIfClosed = (): void => void (socket?.openConnection || socket?.reconnect());
   const restart = (): void => socket?.reconnect();
-  const foreground = AppState.addEventListener('change', () => {
-    sendOnce('presence', { state: isAway() ? 'away' : 'active' });
-    if (!isAway()) reconnectIfClosed();
-  });
   const unsubscribes = [
-    () => foreground.remove(),
+    watchPresence(() => devicePresence() !== 'away' && reconnectIfClosed()),
     watchNetwork({ lost: restart, moved: restart, reachable: reconnectIfClosed }),
     onServerEvent('activity.changed', (activity) =>
       socket?.setBusy(activity.state !== 'idle' && !activity.elsewhere),

@@ -3,11 +3,12 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { space } from '../constants';
 import type { StackRoutes } from '../constants/routes';
 import { usePalette, useScheme } from '../hooks/usePalette';
+import { useTabAlert } from '../hooks/useTabAlert';
 import { IconButton } from './ui';
 
 // The same family as every other text; the navigators' default differs on the web.
@@ -50,24 +51,31 @@ const linking =
 /** Each group of screens has its own, so that no history leads from one group into another. */
 export function Navigation({ children }: { children: ReactNode }): ReactElement {
   const { primary, screen, text, hairline, danger } = usePalette();
-  const theme = {
-    dark: useScheme() === 'dark',
-    fonts,
-    colors: {
-      primary,
-      background: screen,
-      card: screen,
-      text,
-      border: hairline,
-      notification: danger,
-    },
-  };
+  const dark = useScheme() === 'dark';
+  const tabAlert = useTabAlert();
+  // A new theme would redraw every screen each time the tab's title changes.
+  const theme = useMemo(
+    () => ({
+      dark,
+      fonts,
+      colors: {
+        primary,
+        background: screen,
+        card: screen,
+        text,
+        border: hairline,
+        notification: danger,
+      },
+    }),
+    [dark, primary, screen, text, hairline, danger],
+  );
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
       documentTitle={{
-        formatter: (options) => [options?.title, 'Voice Match'].filter(Boolean).join(' · '),
+        formatter: (options) =>
+          [tabAlert ?? options?.title, 'Voice Match'].filter(Boolean).join(' · '),
       }}
     >
       {children}

@@ -25,9 +25,10 @@ export function useAlerts(): void {
   useEffect(
     () =>
       push.onNotification((topic) => {
-        // A ring needs no screen opened: it already covers them all.
+        // A ring, a match and a waiting member need no screen opened: they show over all of them.
         const [subject, userId] = topic.split('/');
         if (subject === 'requests') navigate('Tabs', { screen: 'Friends' }, { pop: true });
+        if (subject === 'missed') navigate('RecentCalls');
         if (subject === 'reports') navigate('Reports');
         if (subject === 'chat' && userId) navigate('Chat', { userId });
       }),

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { refreshBoard } from '../api/board';
 import { useConnection } from '../api/connection';
 import { ring } from '../stores/actions';
 import { showToast } from '../stores/toast';
@@ -8,7 +9,11 @@ export function useRing(toId: string, postId?: string): { onPress: () => void; d
   const online = useConnection((connection) => connection.online);
   const { mutate, isPending } = useMutation({
     mutationFn: () => ring(toId, postId),
-    onError: (error) => showToast(error.message),
+    onError(error) {
+      showToast(error.message);
+      // The invite may be gone, or its author no longer free.
+      if (postId) void refreshBoard();
+    },
   });
   return { onPress: () => mutate(), disabled: !online || isPending };
 }

@@ -27,6 +27,10 @@ export function useServerEvents(): void {
         addMessage(from.id === ownId ? toId : from.id, message);
         void refreshFriends();
       }),
+      onServerEvent('missedCalls.changed', () => {
+        void refreshFriends();
+        void queryClient.invalidateQueries({ queryKey: queryKeys.missedCalls });
+      }),
       onServerEvent('friend.request', refreshFriends),
       onServerEvent('report.new', () => {
         void refreshReports();

@@ -4,9 +4,10 @@ import type { Filters } from '@voicematch/protocol';
 import { useConnection } from '../api/connection';
 import type { ApiError } from '../api/http';
 import { refreshMe, useOwnProfile } from '../api/me';
-import { dismissLastCall, startSearch } from '../stores/actions';
+import { dismissLastCall, startSearch, minimiseSearch } from '../stores/actions';
 import { useActivity } from '../stores/activity';
 import { toFilters, useFilters } from '../stores/filters';
+import { NO_FILTERS } from '../utils/describeFilters';
 
 /** Why a search can't be started. */
 export type StartObstacle = 'offline' | 'elsewhere' | 'no_types';
@@ -19,19 +20,24 @@ interface SearchStarter {
   error: ApiError | null;
 }
 
-/**
- * Starts a search with the remembered filters, or with `only` in their place. Past the free limit
- * of gender searches, it opens Premium instead.
- */
-export function useStartSearch(only?: Filters): SearchStarter {
+interface Options {
+  /** Leaves the remembered filters out of this one search. */
+  forAnyone?: boolean;
+  /** Keeps the member on the screen that they are on. */
+  minimised?: boolean;
+}
+
+/** Starts a search with the remembered filters. Past the free limit, it opens Premium instead. */
+export function useStartSearch({ forAnyone, minimised }: Options = {}): SearchStarter {
   const navigation = useNavigation();
   const { type } = useOwnProfile();
   const choices = useFilters();
-  const filters = only ?? toFilters(choices, type);
+  const filters = forAnyone ? NO_FILTERS : toFilters(choices, type);
   const online = useConnection((connection) => connection.online);
   const elsewhere = useActivity(({ activity }) => activity.state !== 'idle' && activity.elsewhere);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => startSearch(filters),
+    onSuccess: () => minimised && minimiseSearch(),
     onError(refusal) {
       // The account may have changed, as with new terms.
       void refreshMe();
@@ -44,7 +50,7 @@ export function useStartSearch(only?: Filters): SearchStarter {
   function findObstacle(): StartObstacle | null {
     if (!online) return 'offline';
     if (elsewhere) return 'elsewhere';
-    const noTypes = !only && choices.typeMode === 'chosen' && choices.chosen.length === 0;
+    const noTypes = !forAnyone && choices.typeMode === 'chosen' && choices.chosen.length === 0;
     return noTypes ? 'no_types' : null;
   }
   return {

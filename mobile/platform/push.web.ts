@@ -1,35 +1,36 @@
 import { LOCAL_TOKEN, type PushService, type Topic } from '../alerts/types';
-import { createListeners } from '../utils/listeners';
 
 const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'refused' } as const;
 
-// Browsers on phones notify only through a service worker; Android's throw at the constructor.
-const supported = 'Notification' in window && !navigator.userAgent.includes('Android');
-
-const shown = new Map<Topic, Notification>();
-const tapped = createListeners<Topic>();
+// Browsers on phones notify only through a service worker, so every browser is given one.
+// Safari on an iPhone has `Notification` only once the app is on the Home Screen.
+const supported = 'Notification' in window && 'serviceWorker' in navigator;
 
 export const push: PushService = {
   permission: async () => (supported ? PERMISSIONS[Notification.permission] : 'unsupported'),
   requestPermission: async () => PERMISSIONS[await Notification.requestPermission()],
-  register: async () => ((await push.permission()) === 'granted' ? LOCAL_TOKEN : null),
-  onNotification: tapped.add,
+  async register() {
+    if ((await push.permission()) !== 'granted') return null;
+    await navigator.serviceWorker.register('/service-worker.js');
+    return LOCAL_TOKEN;
+  },
+  onNotification(handler) {
+    if (!supported) return () => {};
+    const onTap = ({ data }: MessageEvent<Topic>): void => handler(data);
+    navigator.serviceWorker.addEventListener('message', onTap);
+    return () => navigator.serviceWorker.removeEventListener('message', onTap);
+  },
   async show({ topic, title, body, silent }) {
     // One that only replaced its predecessor would arrive unannounced.
-    shown.get(topic)?.close();
-    const notification = new Notification(title, { body, silent });
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      tapped.emit(topic);
-    };
-    shown.set(topic, notification);
+    await push.dismiss(topic);
+    const worker = await navigator.serviceWorker.ready;
+    await worker.showNotification(title, { body, silent, tag: topic, icon: '/icon-192.png' });
   },
   async dismiss(topic) {
-    for (const each of topic ? [topic] : [...shown.keys()]) {
-      shown.get(each)?.close();
-      shown.delete(each);
-    }
+    if (!supported) return;
+    const worker = await navigator.serviceWorker.getRegistration();
+    const shown = await worker?.getNotifications({ tag: topic });
+    shown?.forEach((notification) => notification.close());
   },
   openSettings: null,
 };

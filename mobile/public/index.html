@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="Voice calls with people who suit your personality type." />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Voice Match</title>
     <style>
       html,

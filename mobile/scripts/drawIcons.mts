@@ -4,16 +4,19 @@ import sharp from 'sharp';
 import { callPalettes } from '../constants/colors.ts';
 
 const assets = join(import.meta.dirname, '../assets');
-const stage = callPalettes.light.screen;
+const purple = callPalettes.light.screen;
 
 const pictures = [
-  { name: 'icon', side: 1024, mark: 640, background: stage },
+  { name: 'icon', side: 1024, mark: 640, background: purple },
   // Android may crop to the middle 61%, in any shape.
   { name: 'adaptive-icon', side: 1024, mark: 500, background: 'transparent' },
   { name: 'splash', side: 512, mark: 360, background: 'transparent' },
   // Android's status bar keeps only a picture's outline, so the launcher's icon would be a blot.
   { name: 'notification-icon', side: 96, mark: 92, background: 'transparent' },
-  { name: 'favicon', side: 96, mark: 76, background: stage },
+  { name: 'favicon', side: 96, mark: 76, background: purple },
+  // For the installed web app, which may be cropped to a circle of 80% of the side.
+  { name: '../public/icon-192', side: 192, mark: 116, background: purple },
+  { name: '../public/icon-512', side: 512, mark: 308, background: purple },
 ];
 
 for (const { name, side, mark, background } of pictures) {

@@ -1,10 +1,9 @@
-import { isOwn, type Filters, type Outlook } from '@voicematch/protocol';
+import { isOwn, type Filters, type AckData } from '@voicematch/protocol';
 import { ApiError } from '../api/ApiError';
-import { refreshMe } from '../api/me';
 import { command } from '../api/socket';
 import { requestMicrophone } from '../platform/microphone';
 import { uuid } from '../platform/uuid';
-import { dispatch, useActivity } from './activity';
+import { dispatch, useActivity, ticketIdOf } from './activity';
 import { quit, skip } from './activitySync';
 import { openMicrophoneFor } from './call';
 
@@ -17,10 +16,7 @@ function ignoreIfOutdated(error: unknown): void {
   if (!outdated) throw error;
 }
 
-function ticketId(): string | undefined {
-  const { activity } = useActivity.getState();
-  return isOwn(activity) && activity.state === 'searching' ? activity.ticket.id : undefined;
-}
+const ticketId = (): string | undefined => ticketIdOf(useActivity.getState().activity);
 
 /** Asks for the microphone without opening it. On false, `useActivity` holds the problem. */
 export async function checkMicrophone(): Promise<boolean> {
@@ -32,23 +28,32 @@ export async function checkMicrophone(): Promise<boolean> {
 /** Resolves to false if the microphone stands in the way. So do `ring` and `decide`. */
 export async function startSearch({ types, gender }: Filters): Promise<boolean> {
   if (!(await checkMicrophone())) return false;
-  try {
-    await command('ticket.start', { id: uuid(), types: [...types], gender }).catch(
-      ignoreIfOutdated,
-    );
-  } finally {
-    if (gender) void refreshMe();
-  }
+  await command('ticket.start', { id: uuid(), types: [...types], gender }).catch(ignoreIfOutdated);
   return true;
 }
 
-export async function widenSearch(): Promise<void> {
+/** Drops both filters of the running search, or all but `keep`. */
+export async function widenSearch(keep?: 'types' | 'gender'): Promise<void> {
   const id = ticketId();
-  if (id) await command('ticket.widen', { id }).catch(ignoreIfOutdated);
+  if (id) await command('ticket.widen', { id, keep }).catch(ignoreIfOutdated);
 }
 
-export async function fetchOutlook(): Promise<Outlook> {
-  return (await command('ticket.outlook', { id: ticketId() ?? uuid() })).outlook;
+/** Answers "Still there?". */
+export async function resumeSearch(): Promise<void> {
+  const id = ticketId();
+  if (id) await command('ticket.resume', { id }).catch(ignoreIfOutdated);
+}
+
+export function minimiseSearch(): void {
+  dispatch({ type: 'searchMinimised', minimised: true });
+}
+
+export function expandSearch(): void {
+  dispatch({ type: 'searchMinimised', minimised: false });
+}
+
+export function fetchOutlook(id: string): Promise<AckData<'ticket.outlook'>> {
+  return command('ticket.outlook', { id });
 }
 
 export async function ring(toId: string, postId?: string): Promise<boolean> {
@@ -79,8 +84,9 @@ export function cancelSearch(): void {
 
 export const hangUp = cancelSearch;
 
-export async function endElsewhere(): Promise<void> {
-  await command('activity.end', {});
+/** Ends the search or call of another of the member's devices. */
+export async function endElsewhere(activityId: string): Promise<void> {
+  await command('activity.end', { activityId });
 }
 
 export function dismissMicrophone(): void {

@@ -1,14 +1,25 @@
-import { isOwn, RECONNECT_MS, type Activity, type OwnActivity } from '@voicematch/protocol';
+import {
+  isOwn,
+  RECONNECT_MS,
+  type Activity,
+  type OwnActivity,
+  SILENCE_MS,
+  PING_MS,
+} from '@voicematch/protocol';
 import { useConnection } from '../api/connection';
 import { command, onServerEvent } from '../api/socket';
-import { isAway } from '../platform/away';
+import { devicePresence, watchPresence } from '../platform/presence';
 import { awakeTimeout } from '../utils/awakeTimeout';
 import { clockNow } from '../utils/clock';
-import { dispatch, hasLeft, useActivity, type ActivityEvent, type Times } from './activity';
+import { dispatch, useActivity } from './activity';
+import { hasLeft, type ActivityEvent, type Times } from './activityReducer';
 import { receiveSignal, setVoiceOnline, stopVoice, syncVoice, useCall } from './call';
 
 /** The longest that the call screen waits for the call's sound. */
 const DRAW_WITHIN_MS = 120;
+
+/** By then the server, which may notice a drop later than the app, has ended a search. */
+export const GIVE_UP_MS = RECONNECT_MS + SILENCE_MS + PING_MS;
 
 const times = (): Times => ({ now: clockNow(), liveSince: useCall.getState().liveSince });
 
@@ -76,11 +87,13 @@ function reset(): void {
 /** Keeps the activity and the voice in step with the server, until the returned function is called. */
 export function startActivitySync(): () => void {
   let cancelTimeout = (): void => {};
-  /** The server drops a search whose socket stays closed this long, unless the app is away. */
-  function awaitReconnect(): void {
+  /** The server holds the search of a device in the background, so only time in front counts. */
+  function timeOutage(): void {
+    cancelTimeout();
+    if (useConnection.getState().online || devicePresence() !== 'active') return;
     cancelTimeout = awakeTimeout(
-      () => (isAway() ? awaitReconnect() : apply({ type: 'reconnectTimedOut', ...times() })),
-      RECONNECT_MS,
+      () => apply({ type: 'reconnectTimedOut', ...times() }),
+      GIVE_UP_MS,
     );
   }
   const unsubscribes = [
@@ -91,9 +104,9 @@ export function startActivitySync(): () => void {
       if (replaced) return reset();
       if (online === before.online) return;
       setVoiceOnline(online);
-      cancelTimeout();
-      if (!online) awaitReconnect();
+      timeOutage();
     }),
+    watchPresence(timeOutage),
   ];
   return () => {
     for (const unsubscribe of unsubscribes) unsubscribe();

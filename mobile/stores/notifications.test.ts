@@ -7,6 +7,7 @@ import { fakeSocket } from '../testing/fakeSocket';
 import { useActivity } from './activity';
 import { useAlertChoices } from './alertChoices';
 import { startNotifications } from './notifications';
+import { useWaiting } from './waiting';
 
 const ada: Card = { id: 'ada', nickname: 'Ada', avatarUrl: null, type: 'INTJ', bio: '' };
 const ringing = {
@@ -35,7 +36,7 @@ beforeEach(async () => {
   useActivity.setState({ activity: { state: 'idle' } });
   AppState.currentState = 'active';
   onScreen = undefined;
-  stops = [openSocket(), startNotifications('me', () => onScreen)];
+  stops = [openSocket(() => ({})), startNotifications('me', () => onScreen)];
   await settled();
 });
 afterEach(() => stops.forEach((stop) => stop()));
@@ -96,6 +97,38 @@ test('a ring is announced once, only in the background, and until it ends', asyn
   useActivity.setState({ activity: { state: 'idle' } });
   await settled();
   expect(system.dismissNotificationAsync.mock.calls).toEqual([['ring']]);
+});
+
+test('a locked phone says that its search is paused, until it goes on', async () => {
+  const searching = (hold: string | null) =>
+    useActivity.setState({
+      activity: {
+        state: 'searching',
+        elsewhere: false,
+        ticket: { hold, expiresInMs: 60_000 },
+      } as Activity,
+    });
+  searching(null);
+  AppState.currentState = 'background';
+  searching('away');
+  searching('away');
+  expect(await shown()).toMatchObject([
+    { content: { title: 'Your search is paused', sound: false } },
+  ]);
+  searching(null);
+  await settled();
+  expect(system.dismissNotificationAsync.mock.calls).toEqual([['search']]);
+});
+
+test('a waiting member is announced only when the server allows an interruption', async () => {
+  AppState.currentState = 'background';
+  useWaiting.setState({ waiting: true, interrupt: false });
+  expect(await shown()).toEqual([]);
+  useWaiting.setState({ waiting: true, interrupt: true });
+  expect(await shown()).toMatchObject([{ identifier: 'waiting', content: { sound: true } }]);
+  useWaiting.setState({ waiting: false, interrupt: false });
+  await settled();
+  expect(system.dismissNotificationAsync.mock.calls).toEqual([['waiting']]);
 });
 
 test("signing out takes down all of the account's notifications", async () => {

@@ -1,16 +1,12 @@
-import { isOwn, type Activity, type ProposalView } from '@voicematch/protocol';
 import pLimit from 'p-limit';
-import { AppState } from 'react-native';
 import type { Alert, Topic } from '../alerts/types';
 import { onServerEvent } from '../api/socket';
+import { isInFront, watchPresence } from '../platform/presence';
 import { push } from '../platform/push';
 import { useActivity } from './activity';
+import { activityAlert } from './activityAlert';
 import { useAlertChoices, type AlertKind } from './alertChoices';
-
-function ringIn(activity: Activity): ProposalView | undefined {
-  const previewing = isOwn(activity) && activity.state === 'previewing';
-  return previewing && activity.proposal.role === 'callee' ? activity.proposal : undefined;
-}
+import { SOMEONE_WAITING, useWaiting } from './waiting';
 
 /**
  * Turns the server's events into notifications, until the returned function is called.
@@ -23,14 +19,14 @@ export function startNotifications(ownId: string, onScreen: () => Topic | undefi
   const enqueue = (step: () => Promise<void>): void => void queue(step).catch(() => {});
   const dismiss = (topic?: Topic): void => enqueue(() => push.dismiss(topic));
 
-  function raise(kind: AlertKind, alert: Omit<Alert, 'silent'>): void {
-    // In front, the app itself announces a ring or a report on any screen.
-    const inView = kind === 'rings' || kind === 'reports' || alert.topic === onScreen();
-    if (!useAlertChoices.getState()[kind] || (inView && AppState.currentState === 'active')) return;
+  function raise(kind: AlertKind, alert: Omit<Alert, 'silent'> & Partial<Alert>): void {
+    // In front, the app itself shows every other kind on any screen.
+    const shownInApp = (kind !== 'messages' && kind !== 'requests') || alert.topic === onScreen();
+    if (!useAlertChoices.getState()[kind] || (shownInApp && isInFront())) return;
     enqueue(async () => {
       if (!(await push.register())) return;
       // Another sound can silence a call on iOS, and a search can become one at any moment.
-      await push.show({ ...alert, silent: useActivity.getState().activity.state !== 'idle' });
+      await push.show({ silent: useActivity.getState().activity.state !== 'idle', ...alert });
     });
   }
 
@@ -50,12 +46,33 @@ export function startNotifications(ownId: string, onScreen: () => Topic | undefi
         body: 'It is due within 24 hours.',
       }),
     ),
-    useActivity.subscribe(({ activity }, before) => {
-      const ring = ringIn(activity);
-      if (ring?.proposalId === ringIn(before.activity)?.proposalId) return;
-      if (!ring) return dismiss('ring');
-      raise('rings', { topic: 'ring', title: ring.partner.nickname, body: 'Is calling you' });
+    onServerEvent('missedCalls.changed', ({ from }) => {
+      if (from)
+        raise('rings', {
+          topic: 'missed',
+          title: from.nickname,
+          body: 'Missed call',
+          silent: true,
+        });
+      else dismiss('missed');
     }),
+    useActivity.subscribe((state, before) => {
+      const [alert, earlier] = [activityAlert(state), activityAlert(before)];
+      if (alert?.key === earlier?.key) return;
+      if (earlier) dismiss(earlier.topic);
+      if (alert) raise(alert.kind, alert);
+    }),
+    useWaiting.subscribe(({ interrupt }, before) => {
+      if (interrupt === before.interrupt) return;
+      if (!interrupt) return dismiss('waiting');
+      raise('waiting', {
+        topic: 'waiting',
+        title: SOMEONE_WAITING,
+        body: 'Start a search to meet them.',
+      });
+    }),
+    // The screen says what became of the search.
+    watchPresence(() => isInFront() && dismiss('search')),
   ];
   return () => {
     for (const unsubscribe of unsubscribes) unsubscribe();

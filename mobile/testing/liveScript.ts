@@ -8,9 +8,8 @@ import {
 } from '@voicematch/protocol';
 import { AppState, type AppStateStatus } from 'react-native';
 import { beginSession, endSession } from '../api/session';
-import { openSocket } from '../api/socket';
 import { decide } from '../stores/actions';
-import { startActivitySync } from '../stores/activitySync';
+import { startServerSync } from '../stores/serverSync';
 import { fakeSocket } from './fakeSocket';
 import { sdpFor } from './fakeWebrtc';
 import { stubServer } from './stubServer';
@@ -112,7 +111,7 @@ const closeApp = (): void => closers.splice(0).forEach((close) => close());
 /** Starts the live layer anew, keeping only what is on the device. */
 export async function reopenApp(): Promise<void> {
   closeApp();
-  closers = [startActivitySync(), openSocket()];
+  closers = [startServerSync()];
   await pass();
 }
 

@@ -1,22 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { type TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { FilterForm } from '../../components/match/FilterForm';
-import { TypeCircle } from '../../components/match/TypeCircle';
-import { Button, EmptyState, ErrorNotice, IconButton, Notice, Screen } from '../../components/ui';
+import { MatchHeader } from '../../components/match/MatchHeader';
+import { Button, EmptyState, ErrorNotice, Screen } from '../../components/ui';
 import { useStartSearch } from '../../hooks/useStartSearch';
-import { endElsewhere } from '../../stores/actions';
-import { useActivity } from '../../stores/activity';
+import { endElsewhere, expandSearch } from '../../stores/actions';
+import { useActivity, selectMinimisedTicket } from '../../stores/activity';
+import { describeFilters } from '../../utils/describeFilters';
 
-export function RecentCallsButton(): ReactElement {
-  const { navigate } = useNavigation();
-  return (
-    <IconButton icon="time-outline" label="Recent calls" onPress={() => navigate('RecentCalls')} />
-  );
-}
-
-function Elsewhere({ calling }: { calling: boolean }): ReactElement {
-  const end = useMutation({ mutationFn: endElsewhere });
+function Elsewhere({ calling, id }: { calling: boolean; id: string }): ReactElement {
+  const end = useMutation({ mutationFn: () => endElsewhere(id) });
   return (
     <Screen
       footer={
@@ -40,23 +34,30 @@ function Elsewhere({ calling }: { calling: boolean }): ReactElement {
   );
 }
 
+function SearchRunning({ ticket }: { ticket: TicketView }): ReactElement {
+  return (
+    <Screen footer={<Button label="Back to your search" onPress={expandSearch} />}>
+      <EmptyState
+        icon="search"
+        title={`Searching for ${describeFilters(ticket)}`}
+        message="Read the board or write to a friend. A match comes to the front by itself."
+      />
+    </Screen>
+  );
+}
+
 export function MatchTab(): ReactElement {
   const activity = useActivity((state) => state.activity);
+  const minimised = useActivity(selectMinimisedTicket);
   const { start, starting, obstacle, error } = useStartSearch();
   if (activity.state !== 'idle' && activity.elsewhere)
-    return <Elsewhere calling={activity.state === 'in_call'} />;
+    return <Elsewhere calling={activity.state === 'in_call'} id={activity.activityId} />;
+  if (minimised) return <SearchRunning ticket={minimised} />;
 
-  const cause = activity.state === 'idle' && activity.cause;
   return (
     <Screen
       footer={
         <>
-          {cause === 'no_match' && (
-            <Notice tone="accent" icon="search" message="No one found, try wider filters" />
-          )}
-          {cause === 'dropped' && (
-            <Notice tone="accent" message="Your search ended when the connection dropped." />
-          )}
           <ErrorNotice error={error} />
           <Button
             label="Start"
@@ -68,7 +69,7 @@ export function MatchTab(): ReactElement {
         </>
       }
     >
-      <TypeCircle />
+      <MatchHeader />
       <FilterForm />
     </Screen>
   );

@@ -1,21 +1,18 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { PushPermission } from '../../alerts/types';
 import { useMe } from '../../api/me';
-import { queryClient } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
-import { Card, Checkbox, ErrorNotice, Notice, QueryState, Screen, Text } from '../../components/ui';
+import { Card, Checkbox, Notice, QueryState, Screen, Text } from '../../components/ui';
+import { usePushPermission } from '../../hooks/usePushPermission';
 import { push } from '../../platform/push';
 import { useAlertChoices, type AlertKind } from '../../stores/alertChoices';
 
 const kinds: { kind: AlertKind; label: string }[] = [
+  { kind: 'matches', label: 'Matches and searches' },
   { kind: 'messages', label: 'Messages' },
   { kind: 'requests', label: 'Friend requests' },
   { kind: 'rings', label: 'Incoming calls' },
   { kind: 'reports', label: 'New reports' },
 ];
-
-const queryKey = queryKeys.pushPermission;
 
 function PermissionNotice({
   permission,
@@ -33,7 +30,7 @@ function PermissionNotice({
         <Notice
           icon="notifications-off"
           title="Notifications are off"
-          message="Turn them on to know when a friend writes or calls."
+          message="Turn them on to know when a friend writes or calls, or someone wants to talk."
           action={{ label: 'Turn on notifications', onPress: ask }}
         />
       );
@@ -51,7 +48,12 @@ function PermissionNotice({
         />
       );
     case 'unsupported':
-      return <Notice tone="accent" message="This browser can’t show notifications." />;
+      return (
+        <Notice
+          tone="accent"
+          message="This browser can’t show notifications. On an iPhone, add Voice Match to the Home Screen first."
+        />
+      );
   }
 }
 
@@ -59,20 +61,14 @@ export function Notifications(): ReactElement {
   const choices = useAlertChoices();
   const moderator = useMe().user.role === 'moderator';
   const offered = kinds.filter(({ kind }) => moderator || kind !== 'reports');
-  // As a query, it is read again when the member returns from the system's settings.
-  const permission = useQuery({ queryKey, queryFn: push.permission });
-  const ask = useMutation({
-    mutationFn: push.requestPermission,
-    onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
-  });
+  const { permission, ask } = usePushPermission();
 
   return (
     <Screen>
       <QueryState query={permission}>
         {(standing) => (
           <>
-            <PermissionNotice permission={standing} ask={ask.mutate} />
-            <ErrorNotice error={ask.error} />
+            <PermissionNotice permission={standing} ask={ask} />
             {standing === 'granted' && (
               <Card role="group" aria-label="Notify me of">
                 <Text strong>Notify me of</Text>
@@ -86,6 +82,16 @@ export function Notifications(): ReactElement {
                 ))}
               </Card>
             )}
+            <Card>
+              <Checkbox
+                label="Tell me when someone is waiting to talk"
+                checked={choices.waiting}
+                onChange={(waiting) => useAlertChoices.setState({ waiting })}
+              />
+              <Text variant="small" tone="quiet">
+                It shows on the Match tab, and interrupts you once in ten minutes at most.
+              </Text>
+            </Card>
             <Text variant="small" tone="quiet">
               Notifications arrive only while Voice Match is running. A closed app is not woken, and
               a phone pauses an app soon after you leave it. Messages and requests wait for you.

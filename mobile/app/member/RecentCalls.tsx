@@ -2,7 +2,9 @@ import type { RecentCall } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecentCalls } from '../../api/calls';
+import { useMissedCalls } from '../../api/missedCalls';
 import { FriendButton } from '../../components/friends/FriendButton';
+import { MissedCalls } from '../../components/friends/MissedCalls';
 import { NameLine } from '../../components/NameLine';
 import { openMemberSheet } from '../../components/safety/MemberSheets';
 import { Avatar, IconButton, PagedList, Screen, Text } from '../../components/ui';
@@ -40,11 +42,14 @@ function Row({
 }
 
 export function RecentCalls(): ReactElement {
+  const missed = useMissedCalls();
   return (
     <Screen scroll={false}>
       <PagedList
         query={useRecentCalls()}
         divided
+        ListHeaderComponent={<MissedCalls calls={missed} />}
+        {...(missed.length > 0 && { ListEmptyComponent: null })}
         renderItem={(call) => <Row call={call} />}
         empty={{
           icon: 'time-outline',

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInbox } from '../../api/friends';
 import { AdBanner } from '../../components/billing/AdBanner';
+import { RecentCallsButton } from '../../components/match/RecentCallsButton';
 import { guardScreen, Icon } from '../../components/ui';
 import { space, typeScale } from '../../constants';
 import type { TabRoutes } from '../../constants/routes';
@@ -14,7 +15,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { haptics } from '../../platform/haptics';
 import { BoardTab, ComposeButton } from './board/BoardTab';
 import { FriendsTab } from './friends/FriendsTab';
-import { MatchTab, RecentCallsButton } from './MatchTab';
+import { MatchTab } from './MatchTab';
 import { ProfileTab } from './ProfileTab';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -28,7 +28,12 @@ export function PostView({ post, reply, onOpen }: Props): ReactElement {
   return (
     <View role="article" style={styles.post}>
       <View style={styles.top}>
-        <Avatar nickname={author.nickname} url={author.avatarUrl} size={40} />
+        <Avatar
+          nickname={author.nickname}
+          url={author.avatarUrl}
+          size={40}
+          online={post.ringable}
+        />
         <View style={styles.grow}>
           <NameLine card={author} />
           <Text variant="caption" tone="quiet">
@@ -62,7 +67,12 @@ export function PostView({ post, reply, onOpen }: Props): ReactElement {
               style={styles.flush}
             />
           )}
-          {callable && (
+          {callable && !post.ringable && (
+            <Text variant="small" tone="quiet" style={styles.unavailable}>
+              Can’t be rung right now
+            </Text>
+          )}
+          {callable && post.ringable && (
             <Button
               compact
               icon="call"
@@ -96,4 +106,5 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   flush: { marginLeft: -space.md },
   call: { marginLeft: 'auto' },
+  unavailable: { flex: 1, alignSelf: 'center', textAlign: 'right' },
 });

@@ -6,12 +6,13 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { radius, space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { useRing } from '../../hooks/useRing';
+import { formatTimestamp } from '../../utils/formatTimestamp';
 import { NameLine } from '../NameLine';
 import { Avatar, Icon, IconButton, Text, Touchable } from '../ui';
 import { UnfriendSheet } from './UnfriendSheet';
 
 export function FriendRow({ friend }: { friend: Friend }): ReactElement {
-  const { id, nickname, lastMessage, unread } = friend;
+  const { id, nickname, lastMessage, unread, missedCallAt } = friend;
   const { navigate } = useNavigation();
   const palette = usePalette();
   const call = useRing(id);
@@ -55,6 +56,11 @@ export function FriendRow({ friend }: { friend: Friend }): ReactElement {
             <Avatar nickname={nickname} url={friend.avatarUrl} online={friend.online} />
             <View style={styles.words}>
               <NameLine card={friend} />
+              {missedCallAt ? (
+                <Text variant="small" tone="danger" strong numberOfLines={1}>
+                  {`Missed call · ${formatTimestamp(missedCallAt)}`}
+                </Text>
+              ) : null}
               <Text
                 variant="small"
                 tone={unread ? 'text' : 'quiet'}

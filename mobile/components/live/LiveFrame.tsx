@@ -1,8 +1,9 @@
 import type { Card } from '@voicematch/protocol';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRelation } from '../../api/friends';
 import { space } from '../../constants';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { channelOf, useActivity } from '../../stores/activity';
 import { leaveAndBlock } from '../safety/leaveAndBlock';
 import { openMemberSheet } from '../safety/MemberSheets';
@@ -75,7 +76,7 @@ export function LiveFrame({
   footer,
   children,
 }: Props): ReactElement {
-  const gap = useWindowDimensions().height < 700 ? space.sm : space.xl;
+  const gap = useIsShortScreen() ? space.sm : space.xl;
   const header = (
     <View style={styles.header}>
       {subject && (

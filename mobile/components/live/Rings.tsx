@@ -27,12 +27,14 @@ function Arc({ side, share }: { side: number; share: number }): ReactElement {
   return (
     <Svg width={side} height={side} style={styles.fromTop}>
       <Circle {...circle} stroke={palette.hairline} />
-      <Circle
-        {...circle}
-        stroke={palette.accent}
-        strokeLinecap="round"
-        strokeDasharray={[length * share, length]}
-      />
+      {share > 0 && (
+        <Circle
+          {...circle}
+          stroke={palette.accent}
+          strokeLinecap="round"
+          strokeDasharray={[length * share, length]}
+        />
+      )}
     </Svg>
   );
 }
@@ -55,26 +57,26 @@ export function CountdownRing({
   );
 }
 
-export function SearchRing({ size, children }: Props): ReactElement {
+export function SearchRing({ size, paused, children }: Props & { paused: boolean }): ReactElement {
   const [turn] = useState(() => new Animated.Value(0));
   const still = useReducedMotion();
   const { card } = usePalette();
   const side = Math.round(size * 1.75);
 
   useEffect(() => {
-    if (still) return;
+    if (still || paused) return;
     const spin = Animated.loop(
       Animated.timing(turn, { toValue: 1, duration: 2400, easing: Easing.linear, useNativeDriver }),
     );
     spin.start();
     return () => spin.stop();
-  }, [still, turn]);
+  }, [still, paused, turn]);
 
   const rotate = turn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '360deg'] });
   return (
     <View aria-hidden style={[styles.frame, styles.clipped, { width: side, height: side }]}>
       <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
-        <Arc side={side} share={0.25} />
+        <Arc side={side} share={paused ? 0 : 0.25} />
       </Animated.View>
       <View
         style={[styles.disc, { width: size * 1.35, height: size * 1.35, backgroundColor: card }]}

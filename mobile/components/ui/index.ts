@@ -22,6 +22,7 @@ export * from './Screen';
 export * from './Sheet';
 export * from './CallTheme';
 export * from './States';
+export * from './Strip';
 export * from './TapShield';
 export * from './Text';
 export * from './TextField';

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { useConnection } from '../../api/connection';
 import { renderScreen } from '../../testing/renderScreen';
-import { OfflineBanner } from '../OfflineBanner';
+import { TopBanners } from '../TopBanners';
 import { FieldError, Screen, Text } from '.';
 
 test('a live text and a field error are spoken once, as they appear or change', async () => {
@@ -23,9 +23,9 @@ test('a live text and a field error are spoken once, as they appear or change', 
 test('under the offline banner, a footer is kept above the keyboard by measuring', async () => {
   useConnection.setState({ online: false });
   await renderScreen(
-    <OfflineBanner>
+    <TopBanners>
       <Screen footer={<Text>Message box</Text>}>{null}</Screen>
-    </OfflineBanner>,
+    </TopBanners>,
   );
   const avoider = screen.getByText('Message box').parent?.parent;
   expect(avoider?.props).toMatchObject({ behavior: 'padding', automaticOffset: true });

@@ -1,10 +1,9 @@
 // The app without its screens, as a phone runs it. The browser tests steer it through `window.phone`.
 import { restoreSession } from '../../api/session';
-import { openSocket } from '../../api/socket';
 import { decide, hangUp, startSearch } from '../../stores/actions';
 import { useActivity } from '../../stores/activity';
-import { startActivitySync } from '../../stores/activitySync';
 import { setMuted, setSpeaker, useCall } from '../../stores/call';
+import { startServerSync } from '../../stores/serverSync';
 import { sendEvent } from './bridge';
 import { callService, phoneAudio } from './reactNative';
 import { heldNatively } from './webrtcModule';
@@ -26,7 +25,6 @@ const phone = {
 };
 
 void restoreSession().then(() => {
-  startActivitySync();
-  openSocket();
+  startServerSync();
   Object.assign(window, { phone });
 });

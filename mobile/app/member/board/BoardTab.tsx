@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, useIsFocused } from '@react-navigation/native';
 import type { PostKind } from '@voicematch/protocol';
 import { useCallback, type ReactElement } from 'react';
 import { refreshBoard, useThreads } from '../../../api/board';
@@ -41,7 +41,7 @@ export function BoardTab({
 }: BottomTabScreenProps<TabRoutes, 'Board'>): ReactElement {
   const { navigate } = useNavigation();
   const kind = route.params?.kind ?? 'invite';
-  const threads = useThreads(kind);
+  const threads = useThreads(kind, useIsFocused());
   useFocusEffect(useCallback(() => void refreshBoard(), []));
 
   return (

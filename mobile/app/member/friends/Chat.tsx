@@ -4,6 +4,7 @@ import { LENGTHS } from '@voicematch/protocol';
 import { use, useCallback, useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { markRead, messageKey, useChatSender, useMessages } from '../../../api/chat';
 import { useFriend } from '../../../api/friends';
+import { markMissedCallsSeen } from '../../../api/missedCalls';
 import { Bubble } from '../../../components/chat/Bubble';
 import { ChatHeader } from '../../../components/chat/ChatHeader';
 import { Composer } from '../../../components/Composer';
@@ -36,6 +37,11 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
   useEffect(() => {
     if (visible && newest) markRead(userId, newest);
   }, [visible, newest, userId]);
+
+  const missedCallAt = friend?.missedCallAt;
+  useEffect(() => {
+    if (visible && missedCallAt) markMissedCallsSeen(userId);
+  }, [visible, missedCallAt, userId]);
 
   if (error?.code === 'not_friends' || error?.code === 'not_found') {
     return (

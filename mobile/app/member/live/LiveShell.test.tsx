@@ -36,7 +36,12 @@ const press = (name: string, role = 'button') => fireEvent.press(screen.getByRol
 const become = (activity: Activity) =>
   act(async () => fakeSocket.emit('activity.changed', activity));
 const preview = (change?: Partial<ProposalView>) =>
-  become({ state: 'previewing', elsewhere: false, proposal: { ...proposal, ...change } });
+  become({
+    state: 'previewing',
+    elsewhere: false,
+    ticketId: 'ticket',
+    proposal: { ...proposal, ...change },
+  });
 const search = () =>
   become({
     state: 'searching',

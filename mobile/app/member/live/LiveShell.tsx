@@ -1,51 +1,47 @@
 import { isOwn, type Activity } from '@voicematch/protocol';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
 import { ProposalAnnouncer } from '../../../components/live/ProposalAnnouncer';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { MemberSheets } from '../../../components/safety/MemberSheets';
+import { TopBanners } from '../../../components/TopBanners';
 import { CallTheme, ErrorBoundary, Overlay } from '../../../components/ui';
 import { useAlerts } from '../../../hooks/useAlerts';
-import { useServerConnection } from '../../../hooks/useServerConnection';
+import { useGenderCounter } from '../../../hooks/useGenderCounter';
 import { useServerEvents } from '../../../hooks/useServerEvents';
-import { dismissCause, dismissLastCall, hangUp } from '../../../stores/actions';
+import { dismissCause, dismissLastCall, hangUp, minimiseSearch } from '../../../stores/actions';
 import { selectShown, useActivity } from '../../../stores/activity';
+import { startServerSync } from '../../../stores/serverSync';
 import { showToast } from '../../../stores/toast';
 import { Call } from './Call';
 import { Preview } from './Preview';
 import { Searching } from './Searching';
 import { Summary } from './Summary';
 
-function liveScreenFor(activity: Activity, resumed: boolean): ReactElement | null {
+function liveScreenFor(activity: Activity, minimised: boolean): ReactElement | null {
   if (!isOwn(activity)) return null;
   if (activity.state === 'searching')
-    return <Searching ticket={activity.ticket} resumed={resumed} />;
+    return minimised ? null : <Searching ticket={activity.ticket} />;
   if (activity.state === 'in_call') return <Call call={activity.call} />;
   return <Preview key={activity.proposal.proposalId} proposal={activity.proposal} />;
 }
 
-/** Whether the member came to their present state from a preview. */
-function useCameFromPreview({ state }: Activity): boolean {
-  const [states, setStates] = useState({ state, before: state });
-  if (states.state !== state) setStates({ state, before: states.state });
-  return states.before === 'previewing';
-}
-
 /** Connects to the server, and covers the member's screens with whatever is live. */
 export function LiveShell({ children }: { children: ReactNode }): ReactElement {
-  useServerConnection();
+  useEffect(startServerSync, []);
   useServerEvents();
   useAlerts();
+  useGenderCounter();
   const activity = useActivity(selectShown);
+  const minimised = useActivity((state) => state.minimised);
   const lastCall = useActivity((state) => state.lastCall);
-  const liveScreen = liveScreenFor(activity, useCameFromPreview(activity));
+  const liveScreen = liveScreenFor(activity, minimised);
   const cover = liveScreen ? (
     <CallTheme>{liveScreen}</CallTheme>
   ) : (
     lastCall && <Summary call={lastCall} />
   );
-  const covering = liveScreen ? 'live' : lastCall && 'summary';
+  const covering = liveScreen ? activity.state : lastCall && 'summary';
   const exit = liveScreen
     ? { label: activity.state === 'in_call' ? 'Hang up' : 'Cancel', onPress: hangUp }
     : { label: 'Close', onPress: dismissLastCall };
@@ -61,6 +57,7 @@ export function LiveShell({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     if (!covering || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (covering === 'searching') minimiseSearch();
       if (covering === 'summary') dismissLastCall();
       return true;
     });
@@ -80,7 +77,7 @@ export function LiveShell({ children }: { children: ReactNode }): ReactElement {
         }
       >
         <ErrorBoundary>
-          <OfflineBanner>{children}</OfflineBanner>
+          <TopBanners>{children}</TopBanners>
         </ErrorBoundary>
       </Overlay>
       <ErrorBoundary resetKey={activity} fallback={null}>

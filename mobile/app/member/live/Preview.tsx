@@ -10,6 +10,7 @@ import { SharedLetters } from '../../../components/live/SharedLetters';
 import { Identity } from '../../../components/profile/Identity';
 import { Avatar, Card, ErrorNotice, Text } from '../../../components/ui';
 import { space } from '../../../constants';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useNow } from '../../../hooks/useNow';
 import { useRinging } from '../../../hooks/useRinging';
 import { useStayAwake } from '../../../hooks/useStayAwake';
@@ -43,6 +44,8 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
   useRinging(saidCall || role === 'caller' ? 'outgoing' : yes.isIdle ? arrival : null);
 
   const firstLine = partner.bio.split('\n')[0];
+  // On a small phone, what the partner wrote comes before the letters that the two share.
+  const crowded = useIsShortScreen() && Boolean(firstLine);
 
   return (
     <LiveFrame
@@ -88,7 +91,9 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
         <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
       </CountdownRing>
       <Identity card={partner} />
-      {role === 'match' && own && partner.type && <SharedLetters own={own} other={partner.type} />}
+      {role === 'match' && !crowded && own && partner.type && (
+        <SharedLetters own={own} other={partner.type} />
+      )}
       {firstLine ? (
         <Card style={{ alignSelf: 'stretch', paddingVertical: space.md }}>
           <Text center numberOfLines={2}>

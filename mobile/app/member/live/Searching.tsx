@@ -1,97 +1,142 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { SECOND, type Outlook, type TicketView } from '@voicematch/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../../api/connection';
 import { useOwnProfile } from '../../../api/me';
-import { queryKeys } from '../../../api/queryKeys';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { SearchRing, usePortraitSize } from '../../../components/live/Rings';
+import { SearchOutlook } from '../../../components/match/SearchOutlook';
 import { Avatar, Button, Card, ErrorNotice, Text } from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
+import { space } from '../../../constants';
+import { useIsOnMatchTab } from '../../../hooks/useIsOnMatchTab';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { useSearchElapsed } from '../../../hooks/useSearchElapsed';
 import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useTapGuard } from '../../../hooks/useTapGuard';
-import { cancelSearch, fetchOutlook, widenSearch } from '../../../stores/actions';
+import { pausesInBackground } from '../../../platform/presence';
+import { cancelSearch, minimiseSearch, resumeSearch } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
 import { describeFilters } from '../../../utils/describeFilters';
-import { stopwatch } from '../../../utils/stopwatch';
+import { searchPhase, type SearchPhase } from '../../../utils/searchPhase';
 
-const outlooks: Record<Outlook, string> = {
-  alone: 'Nobody else is searching right now. We’ll ring as soon as someone does.',
-  wider_filters: 'Someone is searching now, outside your filters.',
-  met_everyone:
-    'You’ve already met everyone who is searching today. We’ll ring when someone new arrives.',
-  others_filters: 'Others are searching, but for someone else. We’ll ring when someone fits.',
+const phases: Record<SearchPhase, { status: string; explanation?: string }> = {
+  searching: { status: 'Looking for someone' },
+  offline: {
+    status: 'Reconnecting…',
+    explanation: 'Nobody can be found until the connection is back.',
+  },
+  away: { status: 'Search paused', explanation: 'It waits while you’re away or writing a report.' },
+  unanswered: {
+    status: 'Still there?',
+    explanation:
+      'You missed two previews in a row, so your search is paused. You’ve kept your place.',
+  },
+};
+
+const backgroundHints: Record<typeof pausesInBackground, string> = {
+  always: 'Locking your phone or leaving the app pauses the search.',
+  sometimes: 'Locking your phone or leaving this page can pause the search.',
+  rarely: 'Nobody hears you until you both press Call.',
+};
+
+const resumedHints = {
+  // Nobody is told why a preview closed, so the words fit every cause.
+  preview: 'No call this time. You’ve kept your place.',
+  hold: 'Your search was paused, and is running again.',
 };
 
 function Elapsed(): ReactElement {
-  const now = useNow();
-  return <ClockText>{stopwatch(now - (useActivity((state) => state.since) ?? now))}</ClockText>;
+  return <ClockText>{useSearchElapsed()}</ClockText>;
 }
 
-interface Props {
-  ticket: TicketView;
-  /** A preview has just closed. Nobody is told why, so the words fit every cause. */
-  resumed: boolean;
+function MainButton({ phase, disabled }: { phase: SearchPhase; disabled: boolean }): ReactElement {
+  const { navigate } = useNavigation();
+  const onMatchTab = useIsOnMatchTab();
+  const resume = useMutation({ mutationFn: resumeSearch });
+
+  function keepBrowsing(): void {
+    // The Match tab has nothing to offer during a search.
+    if (onMatchTab) navigate('Tabs', { screen: 'Board' });
+    minimiseSearch();
+  }
+
+  return (
+    <View style={styles.main}>
+      {phase === 'unanswered' ? (
+        <>
+          <ErrorNotice error={resume.error} />
+          <Button label="I’m here" loading={resume.isPending} onPress={resume.mutate} />
+        </>
+      ) : (
+        <Button label="Keep browsing" disabled={disabled} onPress={keepBrowsing} />
+      )}
+    </View>
+  );
 }
 
-export function Searching({ ticket, resumed }: Props): ReactElement {
+export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
   useStayAwake();
   const { nickname, avatarUrl } = useOwnProfile();
   const size = usePortraitSize();
   const online = useConnection((connection) => connection.online);
+  const resumedAfter = useActivity((state) => state.resumedAfter);
   const tapsBlocked = useTapGuard();
-  const filters = `Searching for ${describeFilters(ticket)}`;
-  const widen = useMutation({ mutationFn: widenSearch });
-  const { data: outlook } = useQuery({
-    queryKey: queryKeys.outlook(ticket.id, ticket),
-    queryFn: () => fetchOutlook(),
-    enabled: online,
-    refetchInterval: 4 * SECOND,
-    gcTime: 0,
-  });
+  const phase = searchPhase(ticket, online);
+  const { status, explanation } = phases[phase];
+  // Two ways to widen the search leave no room for the ring on a small phone.
+  const crowded =
+    useIsShortScreen() && !explanation && ticket.types.length > 0 && ticket.gender !== null;
 
   return (
     <LiveFrame
-      status={online ? 'Looking for someone' : 'Reconnecting…'}
+      status={status}
       clock={<Elapsed />}
       footer={
         <>
-          <ErrorNotice error={widen.error} />
-          <Text aria-live="polite" variant="small" tone="quiet" center>
-            {resumed
-              ? 'No call this time. You’ve kept your place.'
-              : 'Nobody hears you until you both press Call.'}
-          </Text>
-          <Button
-            label="Cancel"
-            variant="secondary"
-            disabled={tapsBlocked}
-            onPress={cancelSearch}
-          />
+          {phase === 'searching' && (
+            <Text aria-live="polite" variant="small" tone="quiet" center>
+              {resumedAfter ? resumedHints[resumedAfter] : backgroundHints[pausesInBackground]}
+            </Text>
+          )}
+          <View style={styles.buttons}>
+            <Button
+              label="Cancel"
+              variant="secondary"
+              disabled={tapsBlocked}
+              onPress={cancelSearch}
+            />
+            <MainButton phase={phase} disabled={tapsBlocked} />
+          </View>
         </>
       }
     >
-      <SearchRing size={size}>
-        <Avatar nickname={nickname} url={avatarUrl} size={size} />
-      </SearchRing>
-      <Text variant="subtitle" center>
-        {filters}
-      </Text>
-      <Card style={{ alignSelf: 'stretch' }}>
-        <Text aria-live="polite" variant="small" center>
-          {outlook && online
-            ? outlooks[outlook]
-            : 'You’ll see who it is first, and can call or skip.'}
-        </Text>
-        {outlook === 'wider_filters' && online && (
-          <Button
-            compact
-            label="Search for anyone"
-            loading={widen.isPending}
-            onPress={widen.mutate}
-          />
-        )}
-      </Card>
+      {!crowded && (
+        <SearchRing size={size} paused={phase !== 'searching'}>
+          <Avatar nickname={nickname} url={avatarUrl} size={size} />
+        </SearchRing>
+      )}
+      {explanation ? (
+        <Card style={styles.card}>
+          <Text aria-live="polite" center>
+            {explanation}
+          </Text>
+        </Card>
+      ) : (
+        <>
+          <Text variant="subtitle" center>
+            Searching for {describeFilters(ticket)}
+          </Text>
+          <SearchOutlook ticket={ticket} />
+        </>
+      )}
     </LiveFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'stretch' },
+  buttons: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  main: { flex: 1, gap: space.sm },
+});
