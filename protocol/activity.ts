@@ -71,7 +71,14 @@ export type Activity =
   | { state: 'idle'; cause?: IdleCause }
   | { state: 'searching'; elsewhere: false; ticket: TicketView }
   /** `ticketId` names the search that the preview has paused, if there is one. */
-  | { state: 'previewing'; elsewhere: false; proposal: ProposalView; ticketId?: string }
+  | {
+      state: 'previewing';
+      elsewhere: false;
+      proposal: ProposalView;
+      ticketId?: string;
+      /** That search as it stood then, so that a Skip can return to it without the server. */
+      pausedTicket?: Omit<TicketView, 'hold'>;
+    }
   | { state: 'in_call'; elsewhere: false; call: CallView }
   /** Another of the member's devices owns the ticket, proposal or call that `activityId` names. */
   | { state: 'searching' | 'previewing' | 'in_call'; elsewhere: true; activityId: string };

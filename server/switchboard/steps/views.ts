@@ -7,6 +7,7 @@ import {
   type IceSettings,
   type IdleCause,
   type ProposalView,
+  type TicketView,
 } from '@voicematch/protocol';
 import { iceSettings } from '../../relay/credentials';
 import {
@@ -18,6 +19,7 @@ import {
   type CallSession,
   type Member,
   type Participant,
+  type Ticket,
 } from './model';
 import type { SwitchboardState } from './state';
 
@@ -70,6 +72,11 @@ function callView(state: SwitchboardState, participant: Participant, call: CallR
   };
 }
 
+function ticketView({ id, wants, expiresAt }: Ticket, time: number): Omit<TicketView, 'hold'> {
+  const expiresInMs = expiresAt - time;
+  return { id, ...wants, expiresInMs, elapsedMs: TICKET_MS - expiresInMs };
+}
+
 /** A member's activity, as one of their devices sees it. */
 export function activityView(
   state: SwitchboardState,
@@ -89,13 +96,14 @@ export function activityView(
           elsewhere: false,
           proposal: proposalView(state, participant),
           ticketId: member.ticket?.id,
+          pausedTicket: member.ticket
+            ? ticketView(member.ticket, participant.session.createdAt)
+            : undefined,
         };
   }
   if (!member?.ticket) return cause ? { state: 'idle', cause } : { state: 'idle' };
-  const { id, wants, expiresAt } = member.ticket;
-  if (!owns(member, deviceId)) return { state: 'searching', elsewhere: true, activityId: id };
-  const hold = holdOf(member.ticket);
-  const expiresInMs = expiresAt - state.now;
-  const ticket = { id, ...wants, hold, expiresInMs, elapsedMs: TICKET_MS - expiresInMs };
+  if (!owns(member, deviceId))
+    return { state: 'searching', elsewhere: true, activityId: member.ticket.id };
+  const ticket = { ...ticketView(member.ticket, state.now), hold: holdOf(member.ticket) };
   return { state: 'searching', elsewhere: false, ticket };
 }
