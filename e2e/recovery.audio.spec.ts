@@ -4,6 +4,7 @@ import { CREDENTIAL_MS } from '../server/relay/credentials';
 import { built, spawnServer } from '../server/testing/commandLine';
 import { bothCall, button, expect, expectToHear, mediaSummary, meet } from './support';
 import { expectToHearEachOther, test } from './support/callers';
+import { announceNewNetwork } from './support/network';
 
 // These wait in real time, because the network's faults and WebRTC's timers are real.
 
@@ -122,15 +123,49 @@ test('a call that has outlasted its relay credentials still recovers', async ({
   await expectToHearEachOther(ada, ben);
 });
 
-test('the tone survives 20% packet loss, and the call says that it is weak', async ({
+test('loss turns protection on and off, and a new address keeps the call', async ({
   openCallers,
 }) => {
   const [ada, ben] = await openCallers();
   await talk(ada, ben);
-  ada.network.lossPercent = 20;
+  const protection = ({ page }) =>
+    page.evaluate(async () => {
+      const peer = window.media.peers.at(-1);
+      const [{ sender, receiver }] = peer.getTransceivers();
+      const sent = [...(await sender.getStats()).values()].find(
+        ({ type }) => type === 'outbound-rtp',
+      );
+      return {
+        codec: sender.getParameters().codecs[0].mimeType,
+        bufferMs: receiver.jitterBufferTarget,
+        hasResent: sent.retransmittedPacketsSent > 0,
+      };
+    });
+  const expectProtection = async (expected) => {
+    for (const caller of [ada, ben])
+      await expect.poll(() => protection(caller), { timeout: 30 * SECOND }).toEqual(expected);
+  };
+  await expectProtection({ codec: 'audio/opus', bufferMs: null, hasResent: false });
+
+  ada.network.degrade({ loss: { percent: 20, run: 2 } });
   await expectStatus([ada, ben], 'Weak connection');
-  for (let again = 0; again < 5; again++) await expectToHearEachOther(ada, ben);
+  await expectProtection({ codec: 'audio/red', bufferMs: 240, hasResent: true });
+  await expectToHearEachOther(ada, ben);
+
+  ada.network.degrade({});
+  for (const [moved, address] of [
+    [ada, '127.0.0.31'],
+    [ben, '127.0.0.32'],
+  ]) {
+    const before = moved.network.relayed.packets;
+    moved.network.moveTo(address);
+    await announceNewNetwork(moved.page);
+    await expect.poll(() => moved.network.relayed.packets).toBeGreaterThan(before + 150);
+    await expectToHearEachOther(ada, ben);
+  }
+  await expectProtection({ codec: 'audio/opus', bufferMs: null, hasResent: true });
   await expectStatus([ada, ben], 'In a call');
+  await expectToHearEachOther(ada, ben);
 });
 
 test('a microphone that gives nothing is pointed out, and the call stays up', async ({

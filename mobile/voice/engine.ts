@@ -3,6 +3,7 @@ import { SPEAKER_AT_FIRST } from '../platform/audioSession';
 import type { MicrophoneProblem } from '../platform/mediaTypes';
 import { clockNow } from '../utils/clock';
 import { LocalAudio } from './localAudio';
+import { LossController } from './lossProtection';
 import { Negotiator } from './negotiator';
 import type { PeerSession } from './peerSession';
 import { PhaseTracker } from './phaseTracker';
@@ -39,7 +40,9 @@ export class CallEngine {
   readonly sound: LocalAudio;
 
   private readonly negotiator: Negotiator;
+  private readonly lossController = new LossController();
   private previewed = false;
+  private repairOnUpdate = false;
   /** Null until the call is ready. */
   private tracker: PhaseTracker | null = null;
   private monitored: { session: PeerSession; monitor: StatsMonitor } | null = null;
@@ -65,20 +68,26 @@ export class CallEngine {
     });
   }
 
-  preview({ connectEarly, ice }: ChannelView): void {
+  preview({ connectEarly }: ChannelView): void {
     if (this.previewed) return;
     this.previewed = true;
-    if (connectEarly) this.negotiator.connect(ice);
+    if (connectEarly) this.negotiator.connect();
   }
 
-  /** Starts the call, once both have pressed Call. Resolves without waiting for the partner. */
+  /**
+   * Takes each view of the call that the server sends. The first starts the call, and resolves
+   * without waiting for the partner.
+   */
   async begin(call: CallView): Promise<void> {
+    this.negotiator.setIce(call.ice);
+    if (this.repairOnUpdate) this.repair();
+    this.repairOnUpdate = false;
     if (this.tracker) return;
     this.tracker = new PhaseTracker(clockNow(), this.previewed ? 0 : call.elapsedMs);
     const { session } = this.negotiator;
     // Queued first, so that a new connection is two-way from its first offer.
     const enabling = this.enableAudio();
-    if (this.previewed && !call.connectEarly) this.negotiator.connect(call.ice);
+    if (this.previewed && !call.connectEarly) this.negotiator.connect();
     else if (!this.previewed || session?.failed) this.negotiator.repair();
     else this.negotiator.startAudioWait();
     this.timer = setTimeout(() => void this.tick(), TICK_MS / 2);
@@ -94,7 +103,8 @@ export class CallEngine {
   setOnline(online: boolean): void {
     if (!this.tracker || this.tracker.online === online) return;
     this.tracker.online = online;
-    this.repair();
+    // The server's first message brings new relay credentials, which saves asking for them.
+    this.repairOnUpdate = online;
     this.publish();
   }
 
@@ -140,6 +150,7 @@ export class CallEngine {
       silentMicrophone: reading?.silentMicrophone ?? false,
     });
     if (giveUpAt !== null && clockNow() >= giveUpAt) return this.host.gaveUp();
+    if (reading) this.negotiator.protect(this.lossController.update(reading, clockNow()));
     if (tracker.needsRepair && this.canSignal) this.negotiator.repairIfOverdue();
     this.timer = setTimeout(() => void this.tick(), TICK_MS);
   }

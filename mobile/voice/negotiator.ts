@@ -2,6 +2,7 @@ import { SECOND, type Description, type IceSettings, type Signal } from '@voicem
 import pLimit from 'p-limit';
 import { uuid } from '../platform/uuid';
 import { clockNow } from '../utils/clock';
+import { NO_PROTECTION, type Protection } from './lossProtection';
 import { PeerSession } from './peerSession';
 import type { Signalling } from './types';
 
@@ -9,6 +10,7 @@ import type { Signalling } from './types';
 const REPLY_MS = 2.5 * SECOND;
 /** An answered offer that has brought no sound by now is taken as failed. */
 const ATTEMPT_MS = 4.5 * SECOND;
+/** Relay credentials are short-lived, so older ones are replaced before they are used. */
 const FRESH_ICE_MS = 30 * SECOND;
 const MAX_WAITING_CANDIDATES = 64;
 
@@ -30,7 +32,8 @@ export class Negotiator {
   session: PeerSession | null = null;
 
   private ice: IceSettings;
-  private iceRefreshedAt = -Infinity;
+  private iceRefreshedAt = clockNow();
+  private protection = NO_PROTECTION;
   private microphone: MediaStreamTrack | null = null;
   private candidates: Signal[] = [];
   private readonly queue = pLimit(1);
@@ -42,9 +45,14 @@ export class Negotiator {
     this.ice = options.ice;
   }
 
-  /** Starts over with a new connection. The answerer waits for the offer that is on its way. */
-  connect(ice: IceSettings): void {
+  /** Takes relay settings that the server has just made. */
+  setIce(ice: IceSettings): void {
     this.ice = ice;
+    this.iceRefreshedAt = clockNow();
+  }
+
+  /** Starts over with a new connection. The answerer waits for the offer that is on its way. */
+  connect(): void {
     this.noteAttempt();
     this.enqueue(async () =>
       this.options.offerer ? this.offer('fresh') : this.replaceSession(null),
@@ -57,6 +65,16 @@ export class Negotiator {
     return this.enqueue(async () => {});
   }
 
+  protect(protection: Protection): void {
+    const { redundantBitrate, retransmission } = this.protection;
+    this.protection = protection;
+    if (
+      protection.redundantBitrate !== redundantBitrate ||
+      protection.retransmission !== retransmission
+    )
+      void this.enqueue(async () => {});
+  }
+
   /** Restarts ICE, or replaces a connection that has failed or never got an answer. */
   repair(): void {
     this.noteAttempt();
@@ -64,7 +82,6 @@ export class Negotiator {
       const usable = this.session && !this.session.failed && this.session.settledRound >= 0;
       const repair = usable ? 'restart' : 'fresh';
       if (!this.options.offerer) return this.request(repair);
-      await this.refreshIce();
       await this.offer(repair);
     });
   }
@@ -115,6 +132,7 @@ export class Negotiator {
   }
 
   private async offer(repair: Repair): Promise<void> {
+    await this.refreshIce();
     if (this.closed) return;
     this.noteAttempt();
     const session = repair === 'restart' && this.session ? this.session : this.newSession(uuid());
@@ -125,7 +143,7 @@ export class Negotiator {
     const known = this.session && this.session.name === connection && !this.session.broken;
     // A restart of a connection that this device no longer has, as after a reload.
     if (!known && round) return this.request('fresh');
-    if (known) await this.refreshIce();
+    await this.refreshIce();
     if (this.closed) return;
 
     const session = known && this.session ? this.session : this.newSession(connection);
@@ -148,7 +166,7 @@ export class Negotiator {
     const { session, microphone } = this;
     if (!session || session.broken) return;
     if (microphone && session.settled) {
-      await session.enableAudio(microphone);
+      await session.enableAudio(microphone, this.protection);
       if (session.partnerTrack && !this.closed) this.options.onPartnerTrack(session.partnerTrack);
     }
 
@@ -162,10 +180,9 @@ export class Negotiator {
   private async refreshIce(): Promise<void> {
     if (clockNow() - this.iceRefreshedAt < FRESH_ICE_MS) return;
     try {
-      this.ice = await this.options.signalling.refreshIce();
-      this.iceRefreshedAt = clockNow();
+      this.setIce(await this.options.signalling.refreshIce());
     } catch {
-      // The credentials in hand are usually still good.
+      // The credentials in hand may still be good, and the next repair asks again.
     }
   }
 

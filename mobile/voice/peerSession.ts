@@ -1,7 +1,8 @@
 import type { Description, IceSettings, Signal } from '@voicematch/protocol';
 import type { Peer } from '../platform/mediaTypes';
 import { createPeer } from '../platform/webrtc';
-import { asTwoWay, isTwoWay, tuneOpus } from './sdp';
+import { NO_PROTECTION, RETRANSMISSION_BUFFER_MS, type Protection } from './lossProtection';
+import { asTwoWay, isTwoWay, tuneAudio, withSource } from './sdp';
 import type { Signalling } from './types';
 
 function configuration({ iceServers, iceTransportPolicy }: IceSettings): RTCConfiguration {
@@ -24,6 +25,8 @@ export class PeerSession {
 
   private readonly peer: Peer;
   private remote: Description | null = null;
+  private protection = NO_PROTECTION;
+  private partnerSsrc: number | undefined;
   private closed = false;
   private abandon: (() => void) | undefined;
 
@@ -87,7 +90,7 @@ export class PeerSession {
   }
 
   async accept({ type, sdp }: Description): Promise<void> {
-    this.remote = { type, sdp: tuneOpus(sdp) };
+    this.remote = { type, sdp: tuneAudio(sdp, this.protection) };
     await this.peer.setRemoteDescription(this.remote);
     this.settledRound = this.round;
   }
@@ -98,23 +101,29 @@ export class PeerSession {
   }
 
   /**
-   * Turns a settled connection two-way without a round trip: each side replays the last exchange
-   * by itself, as though the partner had said `sendrecv`.
+   * Makes a settled connection two-way, with the given protection, without a round trip: this side
+   * replays the last exchange by itself, as though the partner had asked for those.
    */
-  async enableAudio(microphone: MediaStreamTrack): Promise<void> {
+  async enableAudio(microphone: MediaStreamTrack, wanted: Protection): Promise<void> {
     const { peer, remote } = this;
     if (!remote) return;
     await this.setDirection(microphone);
-    if (isTwoWay(remote.sdp) && isTwoWay(peer.localDescription?.sdp ?? '')) return;
+    this.protection = this.setJitterBuffer(wanted);
+    const sdp = tuneAudio(asTwoWay(remote.sdp), this.protection);
+    if (sdp === remote.sdp && isTwoWay(peer.localDescription?.sdp ?? '')) return;
 
-    this.remote = { type: remote.type, sdp: asTwoWay(remote.sdp) };
+    this.remote = { type: remote.type, sdp: withSource(sdp, this.partnerSsrc) };
     if (remote.type === 'answer') await peer.setLocalDescription();
     await peer.setRemoteDescription(this.remote);
     if (remote.type === 'offer') await peer.setLocalDescription();
   }
 
-  stats(): Promise<RTCStatsReport | null> {
-    return this.unlessClosed(this.peer.getStats()).catch(() => null);
+  async stats(): Promise<RTCStatsReport | null> {
+    const report = await this.unlessClosed(this.peer.getStats()).catch(() => null);
+    report?.forEach((stat) => {
+      if (stat.type === 'inbound-rtp') this.partnerSsrc = stat.ssrc;
+    });
+    return report;
   }
 
   close(): void {
@@ -130,6 +139,17 @@ export class PeerSession {
       this.abandon = () => resolve(null);
       work.then(resolve, reject);
     });
+  }
+
+  /**
+   * Returns the protection that this device can give. react-native-webrtc can't deepen the buffer,
+   * so packets sent again would come too late, while hiding the loss from Opus's error correction.
+   */
+  private setJitterBuffer(wanted: Protection): Protection {
+    const receiver = this.peer.getTransceivers()[0]?.receiver;
+    if (receiver?.jitterBufferTarget === undefined) return { ...wanted, retransmission: false };
+    receiver.jitterBufferTarget = wanted.retransmission ? RETRANSMISSION_BUFFER_MS : null;
+    return wanted;
   }
 
   /** `sendrecv` without a track would start a phone's microphone and play what the partner sends. */
@@ -148,7 +168,7 @@ export class PeerSession {
   /** Sent at once: candidates follow as they are found. */
   private async sendDescription(type: Description['type']): Promise<void> {
     await this.peer.setLocalDescription();
-    this.send({ description: { type, sdp: tuneOpus(this.peer.localDescription?.sdp ?? '') } });
+    this.send({ description: { type, sdp: tuneAudio(this.peer.localDescription?.sdp ?? '') } });
   }
 
   private send(signal: Pick<Signal, 'description' | 'candidate'>): void {

@@ -26,6 +26,7 @@ const microphonesOn = () => [...webrtc.tracks].map(({ enabled }) => enabled);
 
 test('a 7 s cut restarts ICE with fresh credentials, and keeps mute and the timer', async () => {
   const { liveSince } = useCall.getState();
+  await pass(MINUTE);
   webrtc.flowing = false;
   fakeSocket.cut();
   setMuted(true);
@@ -33,7 +34,8 @@ test('a 7 s cut restarts ICE with fresh credentials, and keeps mute and the time
   expect(phase()).toBe('reconnecting');
 
   fakeSocket.restore();
-  await ready();
+  await ready({ ice: FRESH_ICE });
+  expect(fakeSocket.sentAs('call.refresh')).toEqual([]);
   await partnerDescribes('answer', 'sendrecv', { round: 1 });
   webrtc.flowing = true;
   await pass(RECONNECT_MS);
@@ -44,6 +46,12 @@ test('a 7 s cut restarts ICE with fresh credentials, and keeps mute and the time
     { callId: 'one', muted: false },
     { callId: 'one', muted: true },
   ]);
+});
+
+test('a connection that is replaced late in a call gets new credentials first', async () => {
+  await pass(MINUTE);
+  await partnerSends({ request: 'fresh' });
+  expect(webrtc.peers).toMatchObject([{ connectionState: 'closed' }, { configuration: FRESH_ICE }]);
 });
 
 test('one window covers trouble of every kind', async () => {

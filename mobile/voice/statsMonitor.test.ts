@@ -21,8 +21,23 @@ test.each([
   expect(readFor(5, statsAt)).toMatchObject({ weak, alive: true });
 });
 
+test('packets that arrive on a second try still count as lost, each way', () => {
+  const statsAt = (second: number) => [
+    { type: 'inbound-rtp', packetsReceived: 50 * second, packetsLost: 0, nackCount: 5 * second },
+    { type: 'outbound-rtp', packetsSent: 60 * second, retransmittedPacketsSent: 10 * second },
+  ];
+  expect(readFor(5, statsAt)).toMatchObject({ incomingLoss: 0.1, outgoingLoss: 0.2, weak: true });
+});
+
+test('counters that start again are neither silence nor loss', () => {
+  const statsAt = (second: number) => [
+    { type: 'inbound-rtp', packetsReceived: second < 5 ? 50 * second : 5, packetsLost: 0 },
+  ];
+  expect(readFor(5, statsAt)).toMatchObject({ alive: true, incomingLoss: null });
+});
+
 test('a slow route is weak, and alive without audio while it answers checks', () => {
-  const pair = { type: 'candidate-pair', nominated: true, currentRoundTripTime: 1 };
+  const pair = { id: '0', type: 'candidate-pair', nominated: true, currentRoundTripTime: 1 };
   expect(readFor(2, (second) => [{ ...pair, responsesReceived: second }])).toMatchObject({
     weak: true,
     alive: true,
