@@ -1,14 +1,9 @@
 import type { LaunchOptions } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findProgram } from './programs';
 
 /** `CHROMIUM_PATH`, or one on the `PATH`. Without either, Playwright uses its own download. */
 export function findChromium(): string | undefined {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
-  const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
-    folders.map((folder) => join(folder, name)),
-  );
-  return process.env.CHROMIUM_PATH || candidates.find((file) => existsSync(file));
+  return process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser');
 }
 
 /** Chromium heeds only the last such list, so this repeats what we need of Playwright's own. */

@@ -27,14 +27,23 @@ function answers(port: number): Promise<boolean> {
     .finally(() => socket.destroy());
 }
 
+export interface CoturnOptions {
+  port?: number;
+  secret?: string;
+  /** Further settings, such as `user-quota=2`. */
+  more?: string[];
+}
+
 /** The production relay, on loopback. */
-export async function startCoturn(): Promise<Coturn> {
-  const [port, secret] = [await freePort(), randomUUID()];
+export async function startCoturn(given: CoturnOptions = {}): Promise<Coturn> {
+  const { port = await freePort(), secret = randomUUID(), more = [] } = given;
   const folder = await mkdtemp(join(tmpdir(), 'coturn-'));
   const options = `listening-ip=127.0.0.1 relay-ip=127.0.0.1 listening-port=${port} realm=local
-    use-auth-secret static-auth-secret=${secret} allow-loopback-peers no-cli no-tls no-dtls
+    use-auth-secret allow-loopback-peers no-cli no-tls no-dtls
     log-file=stdout pidfile=pid db=db`;
-  const flags = options.split(/\s+/).map((option) => `--${option}`);
+  const flags = [...options.split(/\s+/), `static-auth-secret=${secret}`, ...more].map(
+    (option) => `--${option}`,
+  );
   const child = spawn('turnserver', ['-n', ...flags], { cwd: folder, stdio: 'ignore' });
   const exited = once(child, 'exit');
   while (!(await answers(port))) {

@@ -7,9 +7,29 @@ import { startTrialRelay } from './trialRelay';
 
 export interface OpenRelay {
   access: RelayAccess;
+  /** Where this machine reaches the relay, to test it. */
+  probeUrls: string[];
   /** The trial relay's port, if one runs. */
   port?: number;
   close(): Promise<void>;
+}
+
+/** Where the trial relay is reached: from the local network if `lanAddress` is given. */
+export function trialUrls(
+  host: string,
+  { port, tcpPort }: { port: number; tcpPort?: number },
+  lanAddress?: string,
+): string[] {
+  const address = host === '0.0.0.0' ? (lanAddress ?? '127.0.0.1') : host;
+  const udp = `turn:${address}:${port}?transport=udp`;
+  // Firefox reaches a relay on loopback only by name, and only over TCP.
+  return tcpPort && address === '127.0.0.1'
+    ? [udp, `turn:localhost:${tcpPort}?transport=tcp`]
+    : [udp];
+}
+
+export async function relaySecret(settings: Settings, db: Db): Promise<string> {
+  return settings.turnSecret ?? (await storedSecret(db, 'relay'));
 }
 
 /** The operator's relay if the settings name one, or else a trial relay in this process. */
@@ -22,16 +42,15 @@ export async function openRelay({
   db: Db;
   log: Logger;
 }): Promise<OpenRelay> {
-  const secret = settings.turnSecret ?? (await storedSecret(db, 'relay'));
-  if (settings.turnUrls)
-    return { access: { urls: settings.turnUrls, secret }, close: async () => {} };
-  const { port, close } = await startTrialRelay({
-    host: settings.host,
-    port: settings.turnPort,
-    secret,
-    log,
-  });
-  const address =
-    settings.host === '0.0.0.0' ? (settings.lanAddress ?? '127.0.0.1') : settings.host;
-  return { access: { urls: [`turn:${address}:${port}?transport=udp`], secret }, port, close };
+  const secret = await relaySecret(settings, db);
+  const { turnUrls, host, lanAddress } = settings;
+  if (turnUrls)
+    return { access: { urls: turnUrls, secret }, probeUrls: turnUrls, close: async () => {} };
+  const trial = await startTrialRelay({ host, port: settings.turnPort, secret, log });
+  return {
+    access: { urls: trialUrls(host, trial, lanAddress), secret, trial: true },
+    probeUrls: trialUrls(host, trial),
+    port: trial.port,
+    close: trial.close,
+  };
 }

@@ -32,8 +32,7 @@ export function mayGoDirect({ rules }: SwitchboardState, session: CallSession): 
 }
 
 export function iceFor(state: SwitchboardState, { member, session }: Participant): IceSettings {
-  const who = { userId: member.id, channelName: session.id };
-  return iceSettings(state.rules.relay, who, state.now, mayGoDirect(state, session));
+  return iceSettings(state.rules.relay, member.id, state.now, mayGoDirect(state, session));
 }
 
 function channelView(state: SwitchboardState, participant: Participant): ChannelView {
