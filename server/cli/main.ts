@@ -35,6 +35,13 @@ program
   .description('check the settings and print them, without their secrets')
   .action(async () => console.log((await import('./announce')).describeSettings(settings())));
 
+program
+  .command('doctor')
+  .description('test what the server depends on, and exit with 1 on a fault')
+  .action(async () => {
+    if (!(await (await import('./doctor')).runDoctor(settings()))) process.exitCode = 1;
+  });
+
 const onMember = (name: MemberCommandName) => async (username: string) =>
   console.log(await (await import('./members')).runOnMember(name, username, settings()));
 
