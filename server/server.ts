@@ -89,9 +89,9 @@ async function assemble(
     io.engine.close();
     await http.close();
   });
-  const parts = { ...basics, legal, relay: relay.access, localSockets, io, serverId };
-  const dispatcher = await (database.kind === 'postgres'
-    ? openClusterDispatcher({ ...parts, url: database.url })
+  const parts = { ...basics, legal, relay: relay.access, localSockets, serverId };
+  const dispatcher = await (database.kind === 'postgres' && storage.pool
+    ? openClusterDispatcher({ ...parts, pool: storage.pool, url: database.url })
     : openSoloDispatcher(parts));
   opened.defer(dispatcher.stop);
   const limitStore = storage.pool ? await openSharedLimits(storage.pool) : inMemory;

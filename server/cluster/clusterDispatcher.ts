@@ -1,119 +1,119 @@
-import { limitWaiting } from '../db/postgres';
+import { MINUTE } from '@voicematch/protocol';
+import { sql } from 'kysely';
+import type pg from 'pg';
+import { commitOn } from '../db/commits';
+import { limitWaiting, localAddressOf } from '../db/postgres';
+import { storedSecret } from '../db/secrets';
 import type { Db } from '../db/tables';
 import type { OutboundEvent } from '../members/outboundEvents';
-import type { SocketServer } from '../socket/memberSocket';
 import { FAILED } from '../switchboard/runner';
-import type { Command, Outcome } from '../switchboard/steps/commands';
-import { Bus } from './bus';
+import { connectToLeader, listenForFollowers, type LeaderSocket } from './channel';
 import { rulesFrom, sendVia, type Dispatcher, type DispatcherParts } from './dispatcher';
-import { runElection, type Leadership } from './election';
+import { runElection } from './election';
 import { Leader } from './leader';
 import { LeaderClient } from './leaderClient';
-import { HEARTBEAT_MS, type Message } from './messages';
 import { Resync } from './resync';
 
 interface ClusterParts extends DispatcherParts {
-  io: SocketServer;
+  pool: pg.Pool;
   url: string;
   serverId: string;
 }
 
 /** The dispatcher of one of any number of servers on one PostgreSQL database. */
 export async function openClusterDispatcher(parts: ClusterParts): Promise<Dispatcher> {
-  const { localSockets, url, serverId, log } = parts;
+  const { localSockets, pool, url, serverId, settings, log } = parts;
+  const secret = await storedSecret(parts.db, 'cluster');
+  const host = settings.cluster.host ?? (await localAddressOf(pool));
+  limitWaiting(pool);
+
+  // At most one of these two is set.
   let leader: Leader | null = null;
-  /** The latest leader heard of, which may be this server. */
-  let latest = { serverId: '', term: 0 };
+  let following: { address: string; socket: LeaderSocket } | null = null;
+  let started = false;
+  let quietUntil = 0;
+  const client = new LeaderClient();
   const resync = new Resync(parts);
-  if (parts.pool) limitWaiting(parts.pool);
+  const deliver = (events: OutboundEvent[]): void => localSockets.deliver(events);
 
-  const publish = (message: Message): void => bus.publish(message);
-  const leaderClient = new LeaderClient(publish, () => localSockets.connectionCommands(serverId));
-  const bus = new Bus<Message>(parts, {
-    received(message, from) {
-      if (message.type === 'leaving') {
-        bus.forget(from);
-        return forgetServer(from);
-      }
-      // A leader that was frozen may still publish before it learns that it was replaced.
-      if ('term' in message && message.term && message.term < latest.term) return;
-      leader?.receive(message, from);
-      if (message.type === 'lead') {
-        latest = { serverId: from, term: message.term };
-        if (!leader) leaderClient.follow(message.term, message.known.includes(serverId));
-      }
-      if (message.type === 'outcome' && message.to === serverId)
-        leaderClient.answer(message.id, message.outcome);
-      if (message.type === 'events') localSockets.deliver(message.events);
-    },
-    missed(from) {
-      leader?.missed(from);
-      if (from === latest.serverId) leaderClient.term = null;
-      resync.request();
-    },
-    silent(from) {
-      log.warn({ serverId: from }, 'another server has gone silent');
-      forgetServer(from);
-      // It may have stored a ban or a message, and died before publishing the event.
-      resync.request();
-    },
-  });
-
-  function forgetServer(other: string): void {
-    leader?.lose(other);
-    if (other !== latest.serverId) return;
-    leaderClient.term = null;
-    // A database that was restored counts its terms from lower down.
-    latest = { serverId: '', term: 0 };
+  function unfollow(): void {
+    const socket = following?.socket;
+    following = null;
+    socket?.disconnect();
+    client.sendTo(null);
   }
 
-  function emit(events: OutboundEvent[], term?: number): void {
-    const onward = events.filter(({ to }) => !localSockets.holdsSocket(to));
-    localSockets.deliver(events);
-    if (onward.length > 0) publish({ type: 'events', term, events: onward });
+  function follow(address: string): void {
+    if (following?.address === address) return;
+    unfollow();
+    const socket = connectToLeader(address, secret, { serverId, rejoining: started });
+    following = { address, socket };
+    const lost = (): void => void (following?.socket === socket && unfollow());
+    socket
+      .on('events', deliver)
+      .on('resync', () => resync.request())
+      .on('disconnect', lost);
+    socket.on('connect', () => {
+      socket.emit('commands', localSockets.connectionCommands(serverId), () => {});
+      client.sendTo((commands, answer) => socket.emit('commands', commands, answer));
+    });
+    socket.on('connect_error', () => {
+      lost();
+      if (performance.now() < quietUntil) return;
+      quietUntil = performance.now() + MINUTE;
+      log.warn(
+        { address },
+        "can't reach the leader; if this lasts, check its CLUSTER_HOST and CLUSTER_PORT",
+      );
+    });
   }
 
-  function lead(db: Db, term: number): Leadership {
-    latest = { serverId, term };
+  function lead(db: Db): () => Promise<void> {
+    unfollow();
     const own = (leader = new Leader({
       ...parts,
       db,
-      term,
+      commit: commitOn(db),
+      confirm: () => sql`select 1`.execute(db),
       rules: rulesFrom(parts),
-      emit,
-      publish,
+      deliver,
+      resync: () => resync.request(),
     }));
-    for (const command of localSockets.connectionCommands(serverId)) void own.run(command);
-    leaderClient.handOver((command) => own.run(command));
-    return {
-      confirmed: () => own.beat(),
-      end() {
-        leader = null;
-        if (latest.serverId === serverId) forgetServer(serverId);
-        return own.stop();
-      },
+    if (started) resync.request();
+    void own.runAll(localSockets.connectionCommands(serverId));
+    client.sendTo((commands, answer) => void own.runAll(commands).then(answer));
+    return () => {
+      leader = null;
+      client.sendTo(null);
+      return own.stop();
     };
   }
 
+  const listener = await listenForFollowers({ ...settings.cluster, host }, secret, (follower) =>
+    leader ? leader.accept(follower) : follower.disconnect(true),
+  );
   const stopping = new AbortController();
-  const election = runElection(url, log, lead, stopping.signal);
-  const heartbeat = setInterval(() => {
-    publish({ type: 'alive' });
-    bus.countSilence();
-  }, HEARTBEAT_MS);
-  const run = async (command: Command): Promise<Outcome> =>
-    stopping.signal.aborted ? FAILED : (leader ?? leaderClient).run(command);
-  await run({ kind: 'tick' });
+  const election = runElection(
+    url,
+    log,
+    { address: listener.address, follow, lead },
+    stopping.signal,
+  );
+  await client.run({ kind: 'tick' });
+  started = true;
   return {
-    send: sendVia(run),
-    emit,
+    send: sendVia((command) => client.run(command)),
+    emit(events) {
+      if (leader) return leader.emit(events);
+      deliver(events);
+      if (following?.socket.connected) following.socket.emit('events', events);
+    },
     async stop() {
       stopping.abort();
-      clearInterval(heartbeat);
       await election;
-      leaderClient.handOver(run);
-      publish({ type: 'leaving' });
-      await bus.close();
+      unfollow();
+      client.sendTo((commands, answer) => answer(commands.map(() => FAILED)));
+      await listener.close();
       await resync.stop();
     },
   };

@@ -1,5 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { BaseContext } from '../baseContext';
+import { commitOn, openCommitThread } from '../db/commits';
 import type { Emit } from '../members/outboundEvents';
 import type { RelayAccess } from '../relay/credentials';
 import type { LocalSockets } from '../socket/localSockets';
@@ -45,7 +46,18 @@ export function sendVia(run: (command: Command) => Promise<Outcome>): Switchboar
 /** The dispatcher of a server that has its database to itself, and so always runs the switchboard. */
 export async function openSoloDispatcher(parts: DispatcherParts): Promise<Dispatcher> {
   const emit: Dispatcher['emit'] = (events) => parts.localSockets.deliver(events);
-  const runner = new Runner({ ...parts, emit, rules: rulesFrom(parts) });
+  const { db, settings } = parts;
+  const { database } = settings;
+  const thread =
+    database.kind === 'sqlite' && database.file !== ':memory:'
+      ? await openCommitThread(db, database.file)
+      : undefined;
+  const commit = thread?.commit ?? commitOn(db);
+  const runner = new Runner({ ...parts, emit, commit, rules: rulesFrom(parts) });
   await runner.run({ kind: 'tick' });
-  return { send: sendVia((command) => runner.run(command)), emit, stop: () => runner.stop() };
+  return {
+    send: sendVia((command) => runner.run(command)),
+    emit,
+    stop: () => runner.stop().then(thread?.close),
+  };
 }

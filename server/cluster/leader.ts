@@ -1,61 +1,63 @@
-import { sql } from 'kysely';
 import type { OutboundEvent } from '../members/outboundEvents';
 import { Runner, type RunnerParts } from '../switchboard/runner';
 import type { Command, Outcome } from '../switchboard/steps/commands';
-import type { Message } from './messages';
+import type { FollowerSocket, Introduction } from './channel';
 
 export interface LeaderParts extends Omit<RunnerParts, 'emit'> {
-  term: number;
-  emit(events: OutboundEvent[], term: number): void;
-  publish(message: Message): void;
+  /** Sends events to the sockets that this server holds. */
+  deliver(events: OutboundEvent[]): void;
+  resync(): void;
 }
 
-/** One term of running the switchboard for every server. */
+/** Runs the switchboard for every server, and passes events between them, while the lock is held. */
 export class Leader {
   readonly #runner: Runner;
-  /** Servers that have said hello, and of whose messages none was lost since. */
-  readonly #synced = new Set<string>();
+  readonly #followers = new Map<string, FollowerSocket>();
 
   constructor(private readonly parts: LeaderParts) {
-    this.#runner = new Runner({
-      ...parts,
-      emit: (events) => parts.emit(events, parts.term),
-      confirm: () => sql`select 1`.execute(parts.db),
-    });
-    this.beat();
+    this.#runner = new Runner({ ...parts, emit: (events) => this.emit(events) });
   }
 
-  run(command: Command): Promise<Outcome> {
-    return this.#runner.run(command);
+  runAll(commands: Command[]): Promise<Outcome[]> {
+    return Promise.all(commands.map((command) => this.#runner.run(command)));
   }
 
-  beat(): void {
-    this.parts.publish({ type: 'lead', term: this.parts.term, known: [...this.#synced] });
-  }
-
-  receive(message: Message, from: string): void {
-    const { term, publish } = this.parts;
-    if (message.type === 'hello' && message.term === term) {
-      this.#synced.add(from);
-      for (const command of message.connectionCommands) void this.run(command);
+  /** An event goes to the server that it names, or else to all but the one that it came from. */
+  emit(events: OutboundEvent[], fromId?: string): void {
+    for (const [serverId, follower] of this.#followers) {
+      const theirs = events.filter(({ to }) => !('serverId' in to) || to.serverId === serverId);
+      if (theirs.length > 0 && serverId !== fromId) follower.emit('events', theirs);
     }
-    if (message.type !== 'command' || message.term !== term || !this.#synced.has(from)) return;
-    void this.run(message.command).then((outcome) =>
-      publish({ type: 'outcome', term, to: from, id: message.id, outcome }),
-    );
+    this.parts.deliver(events);
   }
 
-  /** A server's message was lost. Its later commands would overtake the lost ones, so it must say hello and send them all again. */
-  missed(serverId: string): void {
-    this.#synced.delete(serverId);
+  accept(follower: FollowerSocket): void {
+    const { serverId, rejoining } = follower.handshake.auth as Introduction;
+    this.#followers.get(serverId)?.disconnect(true);
+    this.#followers.set(serverId, follower);
+    if (rejoining) this.#resyncAll();
+    follower.on('commands', (commands, answer) => void this.runAll(commands).then(answer));
+    follower.on('events', (events) => this.emit(events, serverId));
+    follower.on('disconnect', (reason) => {
+      if (!this.#followers.delete(serverId)) return;
+      void this.#runner.run({ kind: 'serverLost', serverId });
+      if (reason === 'client namespace disconnect') return;
+      // It may have stored a ban or a message, and died before sending the event.
+      this.parts.log.warn({ serverId, reason }, 'another server was lost');
+      this.#resyncAll();
+    });
   }
 
-  lose(serverId: string): void {
-    this.#synced.delete(serverId);
-    void this.run({ kind: 'serverLost', serverId });
-  }
-
+  /** Followers are cut off first, so that they keep their unanswered commands for the next leader. */
   stop(): Promise<void> {
+    const followers = [...this.#followers.values()];
+    this.#followers.clear();
+    for (const follower of followers) follower.disconnect(true);
     return this.#runner.stop();
+  }
+
+  #resyncAll(): void {
+    this.parts.resync();
+    for (const follower of this.#followers.values()) follower.emit('resync');
   }
 }

@@ -1,14 +1,15 @@
 import { SECOND } from '@voicematch/protocol';
 import { FAILED } from '../switchboard/runner';
 import type { Command, CommandKind, Outcome } from '../switchboard/steps/commands';
-import type { Message } from './messages';
 
 /** Longer than it takes to replace a leader. */
 const TIMEOUT_MS = 6 * SECOND;
-const HELLO_AGAIN_MS = SECOND;
 
-/** A second signal would reach the partner, and a second `end` could end a later search. */
+/** A new leader can't tell that it is a repeat: a second `end` could end a later search. */
 const AT_MOST_ONCE = new Set<CommandKind>(['signal', 'end']);
+
+/** Sends commands to one leader. `answer` is never called if that leader is lost first. */
+export type SendCommands = (commands: Command[], answer: (outcomes: Outcome[]) => void) => void;
 
 interface Pending {
   command: Command;
@@ -18,62 +19,49 @@ interface Pending {
 
 /** Sends commands to the leader, and again to each new leader, until they are answered. */
 export class LeaderClient {
-  term: number | null = null;
-  #lastId = 0;
-  #greetedAt = -Infinity;
-  readonly #pending = new Map<number, Pending>();
-
-  constructor(
-    private readonly publish: (message: Message) => void,
-    private readonly connectionCommands: () => Command[],
-  ) {}
+  #send: SendCommands | null = null;
+  #flush: NodeJS.Immediate | null = null;
+  readonly #pending = new Set<Pending>();
 
   run(command: Command): Promise<Outcome> {
-    const id = ++this.#lastId;
     return new Promise((resolve) => {
-      // A block or a ban is stored by now, so it must take effect even if nobody waits any more.
-      const giveUp = (): void =>
-        command.kind === 'membersChanged' ? resolve(FAILED) : this.answer(id, FAILED);
-      const timer = setTimeout(giveUp, TIMEOUT_MS);
       const finish = (outcome: Outcome): void => {
         clearTimeout(timer);
+        this.#pending.delete(pending);
         resolve(outcome);
       };
-      this.#pending.set(id, { command, sent: this.term !== null, finish });
-      if (this.term) this.publish({ type: 'command', term: this.term, id, command });
+      // A block or a ban is stored by now, so it must take effect even if nobody waits any more.
+      const timer = setTimeout(
+        command.kind === 'membersChanged' ? resolve : finish,
+        TIMEOUT_MS,
+        FAILED,
+      );
+      const pending = { command, sent: false, finish };
+      this.#pending.add(pending);
+      // The commands of one turn of the event loop travel together.
+      this.#flush ??= setImmediate(() => this.#sendUnsent());
     });
   }
 
-  answer(id: number, outcome: Outcome): void {
-    this.#pending.get(id)?.finish(outcome);
-    this.#pending.delete(id);
-  }
-
-  /** On each of the leader's heartbeats. `known` is whether it counts this server in. */
-  follow(term: number, known: boolean): void {
-    const now = performance.now();
-    if (term === this.term && (known || now - this.#greetedAt < HELLO_AGAIN_MS)) return;
-    this.term = term;
-    this.#greetedAt = now;
-    this.publish({ type: 'hello', term, connectionCommands: this.connectionCommands() });
-    this.#refuseUnrepeatable();
-    for (const [id, pending] of this.#pending) {
-      pending.sent = true;
-      this.publish({ type: 'command', term, id, command: pending.command });
+  /** Sends whatever is unanswered to a new leader, in order. Null while there is no leader. */
+  sendTo(send: SendCommands | null): void {
+    this.#send = send;
+    for (const pending of this.#pending) {
+      if (pending.sent && AT_MOST_ONCE.has(pending.command.kind)) pending.finish(FAILED);
+      pending.sent = false;
     }
+    this.#sendUnsent();
   }
 
-  /** Stops following, and has `run` answer whatever is waiting. */
-  handOver(run: (command: Command) => Promise<Outcome>): void {
-    this.term = null;
-    this.#refuseUnrepeatable();
-    for (const { command, finish } of this.#pending.values()) void run(command).then(finish);
-    this.#pending.clear();
-  }
-
-  #refuseUnrepeatable(): void {
-    for (const [id, { command, sent }] of this.#pending) {
-      if (sent && AT_MOST_ONCE.has(command.kind)) this.answer(id, FAILED);
-    }
+  #sendUnsent(): void {
+    this.#flush = null;
+    if (!this.#send) return;
+    const batch = [...this.#pending].filter(({ sent }) => !sent);
+    if (batch.length === 0) return;
+    for (const pending of batch) pending.sent = true;
+    this.#send(
+      batch.map(({ command }) => command),
+      (outcomes) => batch.forEach(({ finish }, index) => finish(outcomes[index] as Outcome)),
+    );
   }
 }

@@ -5,35 +5,37 @@ import { LeaderClient } from './leaderClient';
 function following() {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
-  const sent = [];
-  const leaderClient = new LeaderClient(
-    (message) => sent.push(message),
-    () => [],
-  );
-  leaderClient.follow(1, true);
-  const sentIn = (term) =>
-    sent.filter((one) => one.term === term).map((one) => one.command?.kind ?? one.type);
-  return { leaderClient, sentIn };
+  const client = new LeaderClient();
+  /** A leader that answers `mute` and nothing else. Returns the kinds that it is sent. */
+  function newLeader() {
+    const kinds = [];
+    client.sendTo((commands, answer) => {
+      kinds.push(...commands.map(({ kind }) => kind));
+      if (commands[0].kind === 'mute') answer([{ answer: {} }]);
+    });
+    return kinds;
+  }
+  newLeader();
+  return { client, newLeader };
 }
 
 test('a new leader gets what is unanswered, in order, but no signal or end twice', async () => {
-  const { leaderClient, sentIn } = following();
-  const outcomes = ['mute', 'end', 'start', 'signal', 'decide'].map((kind) =>
-    leaderClient.run({ kind }),
-  );
-  leaderClient.answer(1, { answer: {} });
-  leaderClient.term = null;
-  void leaderClient.run({ kind: 'signal' });
-  leaderClient.follow(2, false);
-  expect(sentIn(2)).toEqual(['hello', 'start', 'decide', 'signal']);
+  const { client, newLeader } = following();
+  const outcomes = ['mute', 'end', 'start', 'signal', 'decide'].map((kind) => {
+    const outcome = client.run({ kind });
+    vi.advanceTimersByTime(1);
+    return outcome;
+  });
+  client.sendTo(null);
+  void client.run({ kind: 'signal' });
+  expect(newLeader()).toEqual(['start', 'decide', 'signal']);
   expect([await outcomes[1], await outcomes[3]]).toEqual([FAILED, FAILED]);
 });
 
 test('a command is refused after a few seconds, but a block still reaches the leader', async () => {
-  const { leaderClient, sentIn } = following();
-  const outcomes = ['start', 'membersChanged'].map((kind) => leaderClient.run({ kind }));
+  const { client, newLeader } = following();
+  const outcomes = ['start', 'membersChanged'].map((kind) => client.run({ kind }));
   vi.runAllTimers();
   expect(await Promise.all(outcomes)).toEqual([FAILED, FAILED]);
-  leaderClient.follow(2, false);
-  expect(sentIn(2)).toEqual(['hello', 'membersChanged']);
+  expect(newLeader()).toEqual(['membersChanged']);
 });

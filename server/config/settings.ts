@@ -12,6 +12,8 @@ export interface Settings {
   /** Where phones reach a trial server that listens on every interface. */
   lanAddress?: string;
   database: DatabaseAddress;
+  /** Where this server listens for the others on PostgreSQL. */
+  cluster: { host?: string; port: number };
   /** Set in production only. */
   publicUrl?: string;
   /** The built web app's folder. */
@@ -90,6 +92,7 @@ export function readSettings(raw: Environment): Settings {
       url && url !== ':memory:'
         ? { kind: 'postgres', url }
         : { kind: 'sqlite', file: url ?? join(env.DATA_DIR, 'voicematch.sqlite') },
+    cluster: { host: env.CLUSTER_HOST, port: env.CLUSTER_PORT },
     publicUrl: env.PUBLIC_URL,
     devOrigin: env.DEV_ORIGIN,
     operator: {

@@ -65,6 +65,13 @@ export const settingsSchema = z.object({
       'must be :memory: or an address such as postgres://user:password@host/database.',
     )
     .optional(),
+  CLUSTER_HOST: host
+    .refine(
+      (value) => !['0.0.0.0', '::'].includes(value),
+      'must be the one address at which the other servers reach this one.',
+    )
+    .optional(),
+  CLUSTER_PORT: port.default(0),
 
   TURN_PORT: port.default(3478),
   TURN_URLS: listOf(relayUrl).optional(),

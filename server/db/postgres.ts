@@ -26,6 +26,15 @@ export function openPool(url: string, log: Logger, options: pg.PoolConfig = {}):
   return pool;
 }
 
+/** The address from which this machine reaches the database. */
+export async function localAddressOf(pool: pg.Pool): Promise<string> {
+  const client = await pool.connect();
+  const { localAddress } = client.connection.stream as Socket;
+  client.release();
+  // A Unix socket has none.
+  return localAddress ?? '127.0.0.1';
+}
+
 /** A cut that no packet announces would otherwise go unnoticed for many minutes. Zero turns it off. */
 export function endWhenSilent(client: pg.Client, ms = SILENCE_MS): void {
   const socket = client.connection.stream as Socket;

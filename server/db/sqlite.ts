@@ -12,6 +12,14 @@ import { chmodSync } from 'node:fs';
 
 const BUSY_MS = 5000;
 
+/** For every connection that writes. */
+export const PRAGMAS = [
+  `busy_timeout = ${BUSY_MS}`,
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+];
+
 /** Takes the write lock up front: a later upgrade fails if an operator's command wrote meanwhile. */
 class EagerDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
@@ -27,12 +35,10 @@ class AtomicAdapter extends SqliteAdapter {
 }
 
 export function openSqlite(file: string): Sqlite.Database {
-  const sqlite = new Sqlite(file, { timeout: BUSY_MS });
+  const sqlite = new Sqlite(file);
   // Before the log files exist, since they copy this file's permissions.
   if (!sqlite.memory) chmodSync(file, 0o600);
-  sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('secure_delete = ON');
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   return sqlite;
 }
 

@@ -1,4 +1,4 @@
-import type { Address, OutboundEvent } from '../members/outboundEvents';
+import type { OutboundEvent } from '../members/outboundEvents';
 import type { Command } from '../switchboard/steps/commands';
 import { Heartbeat } from './heartbeat';
 import type { MemberSocket } from './memberSocket';
@@ -42,11 +42,6 @@ export class LocalSockets {
         this.#send(socket, outbound);
       }
     }
-  }
-
-  /** Whether the address is that of one socket, and it is here. */
-  holdsSocket({ userId, socketId }: Address): boolean {
-    return this.socketsOf(userId).some(({ id }) => id === socketId);
   }
 
   /** The commands that tell a switchboard exactly who is connected here. */

@@ -1,6 +1,7 @@
 import { SECOND } from '@voicematch/protocol';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { BaseContext } from '../baseContext';
+import type { Commit } from '../db/commits';
 import type { Emit } from '../members/outboundEvents';
 import { Refusal } from '../utils/refusal';
 import { readSnapshots } from './snapshots';
@@ -10,12 +11,13 @@ import { nextBatchAt, readsFor, type Reads } from './steps/reads';
 import { readsToRestore, restore, rowsOf } from './steps/rows';
 import { SwitchboardState, type Rules } from './steps/state';
 import { applySnapshots, flush, step } from './steps/step';
-import { commit, readLiveRows } from './store';
+import { createUpserts, readLiveRows } from './store';
 import type { DomainEvents } from './switchboard';
 
 export interface RunnerParts extends Pick<BaseContext, 'db' | 'clock' | 'log' | 'legal'> {
   domainEvents: DomainEvents;
   emit: Emit;
+  commit: Commit;
   rules: Rules;
   /** Rejects if another server has taken over. A commit shows that too, but not every batch writes. */
   confirm?(): Promise<unknown>;
@@ -35,6 +37,8 @@ export const FAILED: Outcome = { refused: new Refusal('try_again').body };
 
 /** No client retries these, so they are kept through a database failure instead of being refused. */
 const ABOUT_CONNECTIONS = new Set<CommandKind>(['connect', 'disconnect', 'serverLost', 'presence']);
+/** These change nothing, so they are answered even while nothing can be committed. */
+const QUESTIONS = new Set<CommandKind>(['whoIsOnline', 'whoCanBeRung', 'census']);
 
 /**
  * The one writer. It applies commands in order, commits each batch in one transaction, and only then
@@ -50,11 +54,15 @@ export class Runner {
   #stopped = false;
   #gatherUntil = 0;
 
-  constructor(private readonly parts: RunnerParts) {}
+  readonly #upserts;
+
+  constructor(private readonly parts: RunnerParts) {
+    this.#upserts = createUpserts(parts.db);
+  }
 
   run(command: Command): Promise<Outcome> {
-    const retrying = this.#retry !== undefined && !ABOUT_CONNECTIONS.has(command.kind);
-    if (this.#stopped || retrying) return Promise.resolve(FAILED);
+    const mayWait = ABOUT_CONNECTIONS.has(command.kind) || QUESTIONS.has(command.kind);
+    if (this.#stopped || (this.#retry && !mayWait)) return Promise.resolve(FAILED);
     return new Promise((finish) => {
       this.#queue.push({ command, finish });
       this.#working ??= this.#work();
@@ -77,9 +85,11 @@ export class Runner {
       await (gatherMs > 0 ? sleep(gatherMs) : nextTurn());
       if (this.#retry) break;
       const batch = this.#queue.splice(0, BATCH_SIZE);
+      const undoConnections = this.#saveConnections(batch);
       try {
         await this.#apply(batch);
       } catch (error) {
+        undoConnections();
         this.#fail(batch, error);
       }
       const busy = batch.length >= BUSY_BATCH && batch.length < BATCH_SIZE;
@@ -89,20 +99,43 @@ export class Runner {
   }
 
   async #apply(batch: Queued[]): Promise<void> {
-    const { db, clock, emit, domainEvents } = this.parts;
+    const { clock, emit, commit, confirm, domainEvents } = this.parts;
     const state = (this.#state ??= await this.#rebuild());
     const commands = batch.map(({ command }) => command);
     const reads = readsFor(state, commands);
     if (reads.userIds.length > 0) applySnapshots(state, await this.#read(reads), clock.now());
     const outcomes = commands.map((command) => step(state, command, clock.now()));
     const output = flush(state);
-    if (!(await commit(db, rowsOf(output)))) await this.parts.confirm?.();
+    batch.forEach(({ command, finish }, index) => {
+      if (QUESTIONS.has(command.kind)) finish(outcomes[index] as Outcome);
+    });
+    const statements = this.#upserts(rowsOf(output));
+    await (statements.length > 0 ? commit(statements) : confirm?.());
 
     if (output.events.length > 0) emit(output.events);
     batch.forEach(({ finish }, index) => finish(outcomes[index] as Outcome));
     for (const domainEvent of output.domainEvents)
       domainEvents.emit(domainEvent.kind, domainEvent as never);
     this.#setTimer(nextBatchAt(state));
+  }
+
+  /**
+   * Connections aren't in the tables, so a failed batch's changes to them are undone by hand. Its
+   * commands then give the same events when they are applied again.
+   */
+  #saveConnections(batch: Queued[]): () => void {
+    const connections = this.#connections;
+    const userIds = batch.flatMap(({ command }) => {
+      if (command.kind === 'serverLost') return [...connections.keys()];
+      return ABOUT_CONNECTIONS.has(command.kind) && 'userId' in command ? command.userId : [];
+    });
+    const saved = userIds.map((userId) => [userId, connections.get(userId)] as const);
+    return () => {
+      for (const [userId, before] of saved) {
+        if (before) connections.set(userId, before);
+        else connections.delete(userId);
+      }
+    };
   }
 
   #read(reads: Reads): Promise<Map<string, MemberSnapshot>> {
@@ -119,6 +152,9 @@ export class Runner {
   async #rebuild(): Promise<SwitchboardState> {
     const { db, clock, rules } = this.parts;
     const rows = await readLiveRows(db);
+    // The system's time may have been set back while no server ran.
+    for (const { createdAt } of [...rows.tickets, ...rows.proposals]) clock.notBefore(createdAt);
+    for (const { startedAt } of rows.calls) clock.notBefore(startedAt);
     const state = new SwitchboardState(rules, this.#connections);
     restore(state, rows, await this.#read(readsToRestore(rows)), clock.now());
     return state;

@@ -1,4 +1,5 @@
 import { REMATCH_MS } from '@voicematch/protocol';
+import { cachedQuery } from '../db/cachedQuery';
 import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { toCard } from '../members/cards';
@@ -14,6 +15,7 @@ export interface SnapshotQuery extends Reads {
   now: number;
 }
 
+type Members = { userIds: string[] };
 type Snapshots = Map<string, MemberSnapshot>;
 
 /** The snapshot of an account that is gone, or never was. */
@@ -40,12 +42,8 @@ const BARRED_BY_STATUS = {
   deleted: 'unauthorized',
 } as const;
 
-async function readAccounts(
-  db: Db,
-  snapshots: Snapshots,
-  { userIds, termsVersion, now }: SnapshotQuery,
-): Promise<void> {
-  const rows = await db
+const selectAccounts = cachedQuery((db, { userIds }: Members) =>
+  db
     .selectFrom('users')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .leftJoin('entitlements', 'entitlements.userId', 'users.id')
@@ -60,8 +58,15 @@ async function readAccounts(
     ])
     .select(['nickname', 'avatarId', 'type', 'bio', 'gender', 'premium', 'expiresAt'])
     .select(['count', 'resetsAt', 'genderSearches.timeZone as quotaZone'])
-    .where('users.id', 'in', userIds)
-    .execute();
+    .where('users.id', 'in', userIds),
+);
+
+async function readAccounts(
+  db: Db,
+  snapshots: Snapshots,
+  { userIds, termsVersion, now }: SnapshotQuery,
+): Promise<void> {
+  const rows = await selectAccounts(db, { userIds });
   for (const row of rows) {
     const { id, count, resetsAt, quotaZone } = row;
     Object.assign(snapshots.get(id) as MemberSnapshot, {
@@ -76,12 +81,15 @@ async function readAccounts(
   }
 }
 
-async function readBlocks(db: Db, snapshots: Snapshots, { userIds }: SnapshotQuery): Promise<void> {
-  const rows = await db
+const selectBlocks = cachedQuery((db, { userIds }: Members) =>
+  db
     .selectFrom('blocks')
     .select(['blockerId', 'blockedId'])
-    .where((is) => is.or([is('blockerId', 'in', userIds), is('blockedId', 'in', userIds)]))
-    .execute();
+    .where((is) => is.or([is('blockerId', 'in', userIds), is('blockedId', 'in', userIds)])),
+);
+
+async function readBlocks(db: Db, snapshots: Snapshots, { userIds }: SnapshotQuery): Promise<void> {
+  const rows = await selectBlocks(db, { userIds });
   for (const { blockerId, blockedId } of rows) {
     snapshots.get(blockerId)?.blocked.add(blockedId);
     snapshots.get(blockedId)?.blocked.add(blockerId);
@@ -105,6 +113,17 @@ async function readFriends(
   }
 }
 
+const selectProposals = cachedQuery((db, { userIds, since }: Members & { since: number }) => {
+  const recent = db
+    .selectFrom('proposals')
+    .select(['userA', 'userB', 'ringId', 'crossedRingId', 'state', 'createdAt'])
+    .where('createdAt', '>', since);
+  return recent
+    .where('userA', 'in', userIds)
+    .union(recent.where('userB', 'in', userIds))
+    .orderBy('createdAt');
+});
+
 async function readHistories(
   db: Db,
   snapshots: Snapshots,
@@ -112,20 +131,20 @@ async function readHistories(
 ): Promise<void> {
   const userIds = historyIds.filter((id) => snapshots.has(id));
   if (userIds.length === 0) return;
-  const recent = db
-    .selectFrom('proposals')
-    .select(['userA', 'userB', 'ringId', 'crossedRingId', 'state', 'createdAt'])
-    .where('createdAt', '>', now - REMATCH_MS);
-  const rows = await recent
-    .where('userA', 'in', userIds)
-    .union(recent.where('userB', 'in', userIds))
-    .orderBy('createdAt')
-    .execute();
+  const rows = await selectProposals(db, { userIds, since: now - REMATCH_MS });
   for (const id of userIds) (snapshots.get(id) as MemberSnapshot).history = new History();
   for (const row of rows) {
     for (const id of [row.userA, row.userB]) snapshots.get(id)?.history?.addProposal(id, row);
   }
 }
+
+const selectTickets = cachedQuery((db, { userIds, ticketIds }: Members & { ticketIds: string[] }) =>
+  db
+    .selectFrom('tickets')
+    .select(['userId', 'id', 'ending'])
+    .where('userId', 'in', userIds)
+    .where('id', 'in', ticketIds),
+);
 
 async function readNamedTickets(
   db: Db,
@@ -133,12 +152,7 @@ async function readNamedTickets(
   { userIds, ticketIds }: SnapshotQuery,
 ): Promise<void> {
   if (ticketIds.length === 0) return;
-  const rows = await db
-    .selectFrom('tickets')
-    .select(['userId', 'id', 'ending'])
-    .where('userId', 'in', userIds)
-    .where('id', 'in', ticketIds)
-    .execute();
+  const rows = await selectTickets(db, { userIds, ticketIds });
   for (const { userId, id, ending } of rows) snapshots.get(userId)?.namedTickets.set(id, ending);
 }
 

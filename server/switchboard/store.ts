@@ -1,5 +1,7 @@
 import { sql, type InsertObject } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { inChunks } from '../db/chunks';
+import type { Statement } from '../db/commits';
 import type { Db, Tables } from '../db/tables';
 import type { LiveRows, Rows } from './steps/rows';
 
@@ -19,26 +21,37 @@ const UPSERTS = {
   [Table in keyof Rows]: Record<'key' | 'changing', (keyof Tables[Table])[]>;
 };
 
-async function upsert(db: Db, table: keyof Rows, rows: Rows[keyof Rows][number][]): Promise<void> {
-  const { key, changing } = UPSERTS[table];
-  const fresh = Object.fromEntries(changing.map((name) => [name, sql.ref(`excluded.${name}`)]));
-  for (const chunk of inChunks(rows)) {
-    await db
-      .insertInto(table)
-      .values(chunk as InsertObject<Tables, keyof Rows>[])
-      .onConflict((conflict) => conflict.columns(key).doUpdateSet(fresh))
-      .execute();
-  }
+type Row = Rows[keyof Rows][number];
+
+interface Upsert {
+  text: string;
+  /** In the order of each row's parameters. */
+  columns: (keyof Row)[];
 }
 
-/** Writes a batch's rows, all or none. Resolves to whether there were any. */
-export async function commit(db: Db, rows: Rows): Promise<boolean> {
-  const tables = (Object.keys(rows) as (keyof Rows)[]).filter((table) => rows[table].length > 0);
-  if (tables.length === 0) return false;
-  await db.transaction().execute(async (transaction) => {
-    for (const table of tables) await upsert(transaction, table, rows[table]);
-  });
-  return true;
+function buildUpsert(db: Db, table: keyof Rows, rows: Row[]): Upsert {
+  const { key, changing } = UPSERTS[table];
+  const fresh = Object.fromEntries(changing.map((name) => [name, sql.ref(`excluded.${name}`)]));
+  const query = db
+    .insertInto(table)
+    .values(rows as InsertObject<Tables, keyof Rows>[])
+    .onConflict((conflict) => conflict.columns(key).doUpdateSet(fresh));
+  return { text: query.compile().sql, columns: Object.keys(rows[0] as Row) as (keyof Row)[] };
+}
+
+/** Makes the statements that write a batch's rows. Their SQL is built once for each number of rows. */
+export function createUpserts(db: Db): (rows: Rows) => Statement[] {
+  const built = new LRUCache<string, Upsert>({ max: 200 });
+  function upsert(table: keyof Rows, rows: Row[]): Statement {
+    const shape = `${table} ${rows.length}`;
+    const { text, columns } = built.get(shape) ?? buildUpsert(db, table, rows);
+    built.set(shape, { text, columns });
+    return { sql: text, parameters: rows.flatMap((row) => columns.map((name) => row[name])) };
+  }
+  return (rows) =>
+    (Object.keys(rows) as (keyof Rows)[]).flatMap((table) =>
+      [...inChunks<Row>(rows[table])].map((chunk) => upsert(table, chunk)),
+    );
 }
 
 export async function readLiveRows(db: Db): Promise<LiveRows> {

@@ -95,7 +95,7 @@ export class SwitchboardState {
     payload: ServerEvents[E],
   ): void {
     this.output.events.push({
-      to: { userId, socketId: connection.socketId },
+      to: { userId, socketId: connection.socketId, serverId: connection.serverId },
       event,
       payload,
     } as OutboundEvent);
