@@ -7,9 +7,11 @@ import { updateAccount } from '../members/accounts';
 import { findCaller } from '../members/sessions';
 import type { Connection } from '../switchboard/steps/commands';
 import type { Switchboard } from '../switchboard/switchboard';
-import { checked, toErrorBody } from '../utils/errors';
+import { checked, ignoreIfTransient, toErrorBody } from '../utils/errors';
 import { Refusal } from '../utils/refusal';
 import type { EventTable } from './events';
+import { guardAgainstFloods } from './floodGuard';
+import { joinWrites } from './joinWrites';
 import type { LocalSockets } from './localSockets';
 import type { MemberSocket, SocketServer } from './memberSocket';
 
@@ -23,6 +25,7 @@ export function createSocketServer(http: HttpServer): SocketServer {
     maxHttpBufferSize: FRAME_BYTES,
     connectTimeout: 10_000,
   });
+  io.engine.on('connection', guardAgainstFloods).on('connection', joinWrites);
   return io;
 }
 
@@ -55,7 +58,7 @@ export function guardSockets(
       throw new Refusal('rate_limited', 'This account is open on too many devices.');
     }
     if (timeZone && timeZone !== caller.timeZone) {
-      await updateAccount(db, userId, { timeZone });
+      await updateAccount(db, userId, { timeZone }).catch(ignoreIfTransient);
     }
     const connection: Connection = {
       deviceId,

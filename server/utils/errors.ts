@@ -31,6 +31,11 @@ function isTransient(error: unknown): boolean {
   );
 }
 
+/** For a write that a later request repeats anyway, so that reading goes on while the disk is full. */
+export function ignoreIfTransient(error: unknown): void {
+  if (!isTransient(error)) throw error;
+}
+
 /** What to tell a caller about anything thrown. A fault of ours is logged, and never described. */
 export function toErrorBody(error: unknown, log: Pick<Logger, 'error'>): ErrorBody {
   if (error instanceof Refusal) return error.body;
