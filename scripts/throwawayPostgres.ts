@@ -13,8 +13,11 @@ function unprivileged(): { uid: number; gid: number } | undefined {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** An empty PostgreSQL on a free loopback port, or undefined if none is installed. */
-export async function startThrowawayPostgres(): Promise<
+/**
+ * An empty PostgreSQL on a free loopback port, or undefined if none is installed. Unless it is
+ * `durable`, it doesn't wait for the disk.
+ */
+export async function startThrowawayPostgres({ durable = false } = {}): Promise<
   (AsyncDisposable & { url: string }) | undefined
 > {
   const initdb = findProgram(['initdb'], globSync('/usr/lib/postgresql/*/bin'));
@@ -32,7 +35,19 @@ export async function startThrowawayPostgres(): Promise<
   const port = await freePort();
   const server = spawn(
     join(dirname(realpathSync(initdb)), 'postgres'),
-    ['-D', folder, '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-F', '-N', '400'],
+    [
+      '-D',
+      folder,
+      '-h',
+      '127.0.0.1',
+      '-p',
+      `${port}`,
+      '-k',
+      '',
+      ...(durable ? [] : ['-F']),
+      '-N',
+      '400',
+    ],
     { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
   );
   const exited = once(server, 'exit');
