@@ -6,6 +6,7 @@ import {
   button,
   expect,
   expectToHear,
+  leaveFirstResult,
   meet,
   passAgeAndTerms,
   setUpProfile,
@@ -38,7 +39,7 @@ test('two strangers register and hear each other, and are still there after a re
       await passAgeAndTerms(page);
       await setUpProfile(page, nickname);
       await takeQuiz(page, 'ENFP');
-      await button(page, 'Start matching').click();
+      await leaveFirstResult(page);
       return { page, nickname };
     };
     const [ada, ben] = [await arrive('Ada', 440), await arrive('Ben', 880)];

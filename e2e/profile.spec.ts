@@ -39,7 +39,14 @@ test('Profile Setup names each fault, keeps the text and saves a photo', async (
   await expect(page.getByLabel('Bio')).toHaveValue('Just fuck off');
   await checkScreen(page, 'profile-setup-refused');
 
+  // The photo fails, and is still there for another try after the app has asked for the account.
   await page.getByLabel('Bio').fill('Night trains and tea.');
+  await page.route('**/me/avatar', (route) => route.abort(), { times: 1 });
+  await button(page, 'Continue').click();
+  await expect(alerts).toContainText('Everything but the photo is saved.');
+  const refetched = page.waitForResponse('**/me');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await refetched;
   await button(page, 'Continue').click();
   await expect(page.getByText('1 of 20')).toBeVisible();
   const { profile } = (await account.request('GET /me')).body;
@@ -90,6 +97,38 @@ test('an edit shows on Profile at once, and leaving unsaved asks first', async (
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(page.getByRole('heading', { name: '<i>June</i>' })).toBeVisible();
+});
+
+test('two devices edit one profile without undoing each other, and follow a purchase', async ({
+  openMember,
+}) => {
+  const { page, request } = await openMember({ nickname: 'Juniper', bio: 'Old maps' });
+  await openEditor(page);
+  await page.getByLabel('Bio').fill('Night trains');
+  await request('PATCH /me/profile', { nickname: 'June' });
+  await expect(page.getByLabel('Nickname')).toHaveValue('June');
+  await expect(page.getByLabel('Bio')).toHaveValue('Night trains');
+
+  await choosePhoto(page, 'image/png', photo);
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await page.route('**/me/avatar', (route) => route.abort(), { times: 1 });
+  const saving = page.waitForRequest('**/me/profile');
+  await button(page, 'Save').click();
+  expect((await saving).postDataJSON()).toEqual({ bio: 'Night trains' });
+  await expect(page.getByRole('alert')).toContainText('Everything but the photo is saved.');
+
+  await request('PATCH /me/profile', { bio: 'Written elsewhere' });
+  await expect(page.getByLabel('Bio')).toHaveValue('Written elsewhere');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  expect((await request('GET /me')).body.profile).toMatchObject({
+    nickname: 'June',
+    bio: 'Written elsewhere',
+    avatarUrl: expect.any(String),
+  });
+
+  await request('POST /me/entitlement/test');
+  await expect(page.getByText('Your plan')).toBeVisible();
 });
 
 test('on a small screen, a field and its error stay above the footer', async ({ openMember }) => {

@@ -1,5 +1,6 @@
 // "check N" is an acceptance check from the list in docs/development.md.
 import { DAY } from '@voicematch/protocol';
+import { signUp } from '../server/testing/signUp';
 import {
   agreeBox,
   bothCall,
@@ -8,6 +9,7 @@ import {
   enterBirthDate,
   expect,
   expectSearching,
+  leaveFirstResult,
   loseNextReply,
   meet,
   openTab,
@@ -24,6 +26,7 @@ const bornAged = (age) =>
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const terms = (page) => page.frameLocator('iframe[title="Terms of use"]');
 const fullScreenTerms = (page) => page.frameLocator('iframe[title$="full screen"]');
+const holdNotice = (page) => page.getByText('This device can’t start a new account until');
 const rows = (server, table) => server.context.db.selectFrom(table).selectAll().execute();
 
 test('check 1: a 17-year-old is refused, and no profile is created', async ({
@@ -43,9 +46,37 @@ test('check 1: a 17-year-old is refused, and no profile is created', async ({
   await signIn(page, 'Young-One');
   await expect(page.getByText("This name isn't available.")).toBeVisible();
 
-  // The device is not locked, but it tells of the refusal.
+  // Another name gets no further on this device.
   await page.reload();
-  await signIn(page, 'their-parent');
+  await signIn(page, 'young-one2');
+  await expect(page.getByText('No account has this username.')).toBeVisible();
+  await expect(holdNotice(page)).toBeVisible();
+  await checkScreen(page, 'held');
+  expect(await rows(server, 'users')).toEqual([]);
+
+  // A registered account still signs in.
+  await signUp(server, 'their-parent');
+  await page.getByLabel('Username').fill('their-parent');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('tab', { name: 'Match' })).toBeVisible();
+});
+
+test('a refusal whose reply is lost is still shown, and holds the device for 30 days', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp();
+  await signIn(page, 'young-one');
+  await loseNextReply(page, '**/me/registration');
+  await enterBirthDate(page, bornAged(17));
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Voice Match is for adults')).toBeVisible();
+  await expect(holdNotice(page)).toBeVisible();
+
+  // Afterwards it registers again, and tells of the refusal.
+  await page.clock.setFixedTime(Date.now() + 30 * DAY);
+  await page.reload();
+  await signIn(page, 'a-month-older');
   await passAgeAndTerms(page);
   await expect(heading(page, 'Set up your profile')).toBeVisible();
   expect(await rows(server, 'users')).toMatchObject([{ refusedBefore: 1 }]);
@@ -210,13 +241,11 @@ test('reloads, links and a lost answer return to the right step, with one record
   await page.goto(`${server.url}/Tabs/Match`);
   await loseNextReply(page, '**/me/registration');
   await passAgeAndTerms(page);
-  await expect(page.getByText('Can’t reach the server.')).toBeVisible();
-  await button(page, 'Continue').click();
   await expect(heading(page, 'Set up your profile')).toBeVisible();
   await page.reload();
   await setUpProfile(page, 'Wanderer');
   await takeQuiz(page, 'ISTP');
-  await button(page, 'Start matching').click();
+  await leaveFirstResult(page);
   expect(await rows(server, 'acceptances')).toHaveLength(1);
 
   await openTab(page, 'Profile');
@@ -242,9 +271,10 @@ test('new terms wait for a call to end, and come back before the next search', a
     .toMatchObject({ online: 2, calls: 1 });
   await button(page, 'Hang up').click();
   await button(page, 'Done').click();
-  await page.reload();
 
   await expect(terms(page).getByText('New Owners Ltd')).toBeVisible();
+  await expect(page.getByText(/^Before: .* this trial server/)).toBeVisible();
+  await expect(page.getByText(/^Now: .* New Owners Ltd/)).toBeVisible();
   await expect(page.getByLabel('Year')).toHaveCount(0);
   await checkScreen(page, 'new-terms');
   await button(page, 'I don’t agree').click();
@@ -256,4 +286,34 @@ test('new terms wait for a call to end, and come back before the next search', a
   await button(page, 'Continue').click();
   await button(page, 'Start').click();
   await expectSearching(ada.page);
+});
+
+test('an open app can agree only to the text on its screen, however often the terms change', async ({
+  server,
+  openMember,
+}) => {
+  const { page, request } = await openMember();
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Terms and privacy' }).click();
+  for (const owner of ['First Owners', 'Second Owners', 'Third Owners']) {
+    const text = Promise.withResolvers<undefined>();
+    await page.route(/\/terms\/\w+$/, (route) => text.promise.then(() => route.continue()), {
+      times: 1,
+    });
+    await server.restart({ OPERATOR_NAME: owner });
+    await expect(agreeBox(page)).toBeDisabled();
+    await expect(page.locator('iframe')).toHaveCount(0);
+    text.resolve(undefined);
+    await agreeBox(page).click();
+    // Read once, without waiting: the text must be there by the time the box can be ticked.
+    expect(
+      await page
+        .locator('iframe')
+        .evaluate((frame: HTMLIFrameElement) => frame.contentDocument?.body.innerText),
+    ).toContain(owner);
+    await button(page, 'Continue').click();
+    await expect(agreeBox(page)).toBeHidden();
+    expect((await request('GET /me')).body.user.termsCurrent).toBe(true);
+  }
+  await expect(page.getByRole('button', { name: /^Accepted/ })).toHaveCount(3);
 });

@@ -46,11 +46,11 @@ test('signing out revokes the token and leaves nothing of the account', async ({
   await expect(button(page, 'Sign in')).toBeVisible();
 });
 
-test('an expired token leads back to Welcome', async ({ server, openMember }) => {
+test('an expired token leads back to Welcome, which says why', async ({ server, openMember }) => {
   const { page } = await openMember({ nickname: 'Juniper' });
   await page.goto('about:blank');
   server.clock.advance(40 * DAY);
   await page.goto(server.url);
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('Your sign-in has expired.')).toBeVisible();
   await expect.poll(() => stored(page)).not.toContain('Juniper');
 });

@@ -33,6 +33,18 @@ export const ERRORS = {
 
 export type ErrorCode = keyof typeof ERRORS;
 
+/** Why a token no longer works, and what its 401 then says. */
+export const SIGN_OUT_MESSAGES = {
+  expired: 'Your sign-in has expired. Please sign in again.',
+  signed_out: 'You have signed out on this device.',
+  password_changed: 'You were signed out because your password was changed on another device.',
+  recovered: 'You were signed out because your recovery code was used to set a new password.',
+  reinstated: 'Your account is open again. Please sign in.',
+  deleted: 'Your account has been deleted.',
+  under_age: ERRORS.under_age[1],
+} as const;
+export type SignOutCause = keyof typeof SIGN_OUT_MESSAGES;
+
 export const sanctionNoticeSchema = z.object({
   reason: z.string(),
   /** When a suspension ends; null for a ban. */
@@ -58,5 +70,7 @@ export const errorBodySchema = z.object({
   notice: sanctionNoticeSchema.optional(),
   /** Given with a notice at sign-in; it can only delete the account. */
   token: z.string().optional(),
+  /** Given with `unauthorized` when the token once worked. */
+  signedOut: z.enum(Object.keys(SIGN_OUT_MESSAGES) as SignOutCause[]).optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,4 +1,5 @@
 import { credentialsFeature } from './features/accounts/credentials';
+import { downloadFeature } from './features/accounts/download';
 import { accountsFeature } from './features/accounts/feature';
 import { billingFeature } from './features/billing/feature';
 import { callsFeature } from './features/calls/feature';
@@ -29,5 +30,6 @@ export const allFeatures: Feature[] = [
   safetyFeature,
   moderationFeature,
   credentialsFeature,
+  downloadFeature,
   accountsFeature,
 ];

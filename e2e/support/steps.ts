@@ -18,9 +18,15 @@ export async function openTab(
   await page.getByRole('tab', { name }).click();
 }
 
-/** The next request to `url` reaches the server, and its reply never comes back. */
+/** The next write to `url` reaches the server, and its reply never comes back. */
 export async function loseNextReply(page: Page, url: string): Promise<void> {
-  await page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  let lost = false;
+  await page.route(url, async (route) => {
+    if (lost || route.request().method() === 'GET') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
 }
 
 /** From Welcome. */
@@ -45,6 +51,12 @@ export async function takeQuiz(page: Page, type: TypeCode): Promise<void> {
     await page.getByText(`${index + 1} of ${answers.length}`, { exact: true }).waitFor();
     await page.getByRole('radio', { name: SCALE[answer - 1], exact: true }).click();
   }
+}
+
+/** From a new member's result to the tabs, putting the recovery code off. */
+export async function leaveFirstResult(page: Page): Promise<void> {
+  await button(page, 'Continue').click();
+  await button(page, 'Not now').click();
 }
 
 export async function enterBirthDate(page: Page, date: string): Promise<void> {

@@ -32,6 +32,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Whether the server's answer is unknown, so that the request may have taken effect. */
+export function wasUnanswered({ code }: ApiError): boolean {
+  return code === 'offline' || code === 'timeout' || code === 'try_again';
+}
+
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;

@@ -1,10 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SIGN_OUT_MESSAGES, type SignOutCause } from '@voicematch/protocol';
 import { create } from 'zustand';
 import { leaveAddress, openedAt } from '../platform/address';
+import { rememberRefusal } from './deviceHold';
+import { endSession } from './session';
 
 interface AccountNotices {
-  /** Someone was just refused for their age. */
-  underAge: boolean;
+  /** Why the device was signed out, if its member didn't ask for that. Cleared by signing in. */
+  signedOut: { cause: SignOutCause; message: string } | null;
   /** Delete Account was asked for from outside Profile: by its web address, or from a sanction. */
   deleting: boolean;
   /** How many times the server has asked for the new terms to be accepted. */
@@ -13,7 +15,7 @@ interface AccountNotices {
 
 /** Account screens that must be shown, whether the member is signed out, registering or a member. */
 export const useAccountNotices = create<AccountNotices>(() => ({
-  underAge: false,
+  signedOut: null,
   deleting: openedAt('/delete-account'),
   termsReminders: 0,
 }));
@@ -27,14 +29,13 @@ export function remindOfTerms(): void {
   useAccountNotices.setState(({ termsReminders }) => ({ termsReminders: termsReminders + 1 }));
 }
 
-/** It outlives every account on this device, and says nothing about who was refused. */
-const REFUSED_KEY = 'voicematch.refused';
-
-export async function noteRefusal(): Promise<void> {
-  useAccountNotices.setState({ underAge: true });
-  await AsyncStorage.setItem(REFUSED_KEY, 'yes').catch(() => undefined);
+/** Ends a session that the server has ended, and keeps the reason for the next screen. */
+export async function endSessionBecause(cause: SignOutCause): Promise<void> {
+  if (cause === 'deleted') stopDeleting();
+  useAccountNotices.setState({ signedOut: { cause, message: SIGN_OUT_MESSAGES[cause] } });
+  await Promise.all([cause === 'under_age' && rememberRefusal(), endSession()]);
 }
 
-export async function wasRefusedBefore(): Promise<boolean> {
-  return (await AsyncStorage.getItem(REFUSED_KEY).catch(() => null)) !== null;
+export function clearSignOutNotice(): void {
+  useAccountNotices.setState({ signedOut: null });
 }

@@ -10,11 +10,12 @@ import {
   type RouteSpec,
 } from '@voicematch/protocol';
 import { serverUrl } from '../platform/serverUrl';
-import { remindOfTerms } from './accountNotices';
+import { endSessionBecause, remindOfTerms } from './accountNotices';
 import { ApiError, OFFLINE, TIMEOUT } from './ApiError';
+import { holdDevice } from './deviceHold';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { currentToken, endSession, showSanction } from './session';
+import { currentToken, showSanction } from './session';
 
 export { ApiError };
 
@@ -54,7 +55,8 @@ async function fetchText(
   if (token) headers.authorization = `Bearer ${token}`;
 
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS);
+  const { timeoutMs = REQUEST_TIMEOUT_MS }: RouteSpec = routes[route];
+  const timer = setTimeout(() => abort.abort(), timeoutMs);
   try {
     const response = await fetch(addressOf(path, input), {
       method,
@@ -84,8 +86,11 @@ function parse(text: string): unknown {
 /** Acts on what a refusal says about the account, whether it came over HTTP or the socket. */
 export function handleRefusal(refusal: ErrorBody): ApiError {
   const { code } = refusal;
-  if (code === 'unauthorized' && currentToken()) void endSession();
+  if (code === 'unauthorized' && currentToken()) {
+    void endSessionBecause(refusal.signedOut ?? 'expired');
+  }
   if (code === 'suspended' || code === 'banned') showSanction(refusal);
+  if (code === 'banned') void holdDevice();
   if (code === 'terms_required') {
     remindOfTerms();
     void queryClient.invalidateQueries({ queryKey: queryKeys.me });

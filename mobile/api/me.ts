@@ -6,9 +6,12 @@ import {
 } from '@tanstack/react-query';
 import type { Me, Profile, RouteInput } from '@voicematch/protocol';
 import { createContext, use } from 'react';
+import { clearSignOutNotice, useAccountNotices } from './accountNotices';
+import { isDeviceHeld } from './deviceHold';
 import { request, type ApiError } from './http';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { useRecoveryOffer } from './recoveryOffer';
 import { beginSession, endSession } from './session';
 
 const queryKey = queryKeys.me;
@@ -26,6 +29,10 @@ export function refreshMe(): Promise<void> {
 export async function updateMe(change: (me: Me) => Me): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<Me>(queryKey, (me) => me && change(me));
+}
+
+export function updateUser(change: Partial<Me['user']>): Promise<void> {
+  return updateMe((me) => ({ ...me, user: { ...me.user, ...change } }));
 }
 
 export const MeContext = createContext<Me | null>(null);
@@ -46,11 +53,19 @@ export function useOwnProfile(): Profile {
 
 type Credentials = RouteInput<'POST /auth/session'>['body'];
 
+export async function signIn(body: Credentials, { offerCode = false } = {}): Promise<void> {
+  const { token, user } = await request('POST /auth/session', { body });
+  clearSignOutNotice();
+  useRecoveryOffer.setState({ due: offerCode, password: body.password });
+  await beginSession({ token, userId: user.id });
+}
+
+/** An unknown name starts an account, unless the aim is to delete one or the device is held. */
 export function useSignIn(): UseMutationResult<void, ApiError, Credentials> {
   return useMutation({
-    mutationFn: async (body: Credentials) => {
-      const { token, user } = await request('POST /auth/session', { body });
-      await beginSession({ token, userId: user.id });
+    mutationFn: async (credentials: Credentials) => {
+      const existingOnly = useAccountNotices.getState().deleting || (await isDeviceHeld());
+      await signIn({ ...credentials, existingOnly });
     },
   });
 }

@@ -4,14 +4,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { RouteReply } from '@voicematch/protocol';
-import { deviceTimeZone } from '../utils/timeZone';
-import { noteRefusal, wasRefusedBefore } from './accountNotices';
+import type { RouteReply, TermsChange } from '@voicematch/protocol';
 import { ApiError, request } from './http';
-import { updateMe } from './me';
+import { updateUser } from './me';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { endSession } from './session';
 
 export type Terms = RouteReply<'GET /terms'> & { html: string };
 
@@ -46,6 +43,16 @@ export function useTermsText(version: string): UseQueryResult<string> {
   });
 }
 
+/** Since the terms that the member last accepted. */
+export function useTermsChanges(version: string): UseQueryResult<TermsChange[]> {
+  return useQuery({
+    queryKey: queryKeys.termsChanges(version),
+    gcTime: 0,
+    queryFn: async () =>
+      (await request('GET /terms/:version/changes', { params: { version } })).changes,
+  });
+}
+
 export function useAcceptances(): UseQueryResult<RouteReply<'GET /me/acceptances'>> {
   return useQuery({
     queryKey: queryKeys.acceptances,
@@ -53,37 +60,18 @@ export function useAcceptances(): UseQueryResult<RouteReply<'GET /me/acceptances
   });
 }
 
-async function applyAcceptance(acceptance: Promise<void>): Promise<void> {
+/** Follows up a request that accepts the terms. */
+export async function applyAcceptance(acceptance: Promise<void>): Promise<void> {
   try {
     await acceptance;
   } catch (error) {
     const code = error instanceof ApiError ? error.code : undefined;
     if (code === 'terms_outdated') await queryClient.invalidateQueries({ queryKey });
-    if (code === 'under_age') await Promise.all([noteRefusal(), endSession()]);
     // An earlier try got through, and only its answer was lost.
     if (code !== 'already_registered') throw error;
   }
-  await updateMe((me) => ({ ...me, user: { ...me.user, registered: true, termsCurrent: true } }));
+  await updateUser({ registered: true, termsCurrent: true });
   void queryClient.invalidateQueries({ queryKey: queryKeys.acceptances });
-}
-
-interface Registration {
-  birthDate: string;
-  /** Empty if the box is not ticked, which can lead only to a refusal. */
-  termsVersion: string;
-}
-
-export function useRegister(): UseMutationResult<void, ApiError, Registration> {
-  return useMutation({
-    mutationFn: async (registration: Registration) => {
-      const body = {
-        ...registration,
-        timeZone: deviceTimeZone(),
-        refusedBefore: await wasRefusedBefore(),
-      };
-      await applyAcceptance(request('POST /me/registration', { body }));
-    },
-  });
 }
 
 export function useAcceptTerms(): UseMutationResult<void, ApiError, string> {

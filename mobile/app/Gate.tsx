@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useAccountNotices } from '../api/accountNotices';
 import { MeContext, signOut, useMeQuery } from '../api/me';
+import { closeRecoveryOffer, useRecoveryOffer } from '../api/recoveryOffer';
 import { restoreSession, useSession } from '../api/session';
 import { Button, ErrorState, LoadingState, QueryState, Screen } from '../components/ui';
+import { useAccountEvents } from '../hooks/useAccountEvents';
 import { useOnboarding } from '../stores/onboarding';
 import { DeleteAccount } from './account/DeleteAccount';
+import { RecoveryOffer } from './account/RecoveryCode';
 import { Sanction } from './account/Sanction';
 import { UnderAge } from './account/UnderAge';
 import { MemberNavigator } from './member/MemberNavigator';
@@ -20,7 +23,7 @@ const signOutButton = <Button variant="quiet" label="Sign out" onPress={signOut}
 /** The one place that decides which group of screens is shown. */
 export function Gate(): ReactElement {
   const { phase, session, sanction } = useSession();
-  const { underAge, deleting } = useAccountNotices();
+  const { signedOut, deleting } = useAccountNotices();
   if (phase === 'restoring') return <LoadingState />;
   if (phase === 'unreadable') {
     return (
@@ -29,7 +32,7 @@ export function Gate(): ReactElement {
       </Screen>
     );
   }
-  if (underAge) return <UnderAge />;
+  if (signedOut?.cause === 'under_age') return <UnderAge />;
   if (sanction) return deleting ? <DeleteAccount /> : <Sanction sanction={sanction} />;
   return session ? <AccountGate key={session.userId} /> : <SignedOutNavigator />;
 }
@@ -47,6 +50,16 @@ function AccountGate(): ReactElement {
     );
   }
   const member = me.user.registered && me.profile?.type && !resultUnread;
-  const screens = member ? <MemberNavigator /> : <RegisteringNavigator />;
+  const screens = member ? <MemberGate /> : <RegisteringNavigator />;
   return <MeContext value={me}>{deleting ? <DeleteAccount /> : screens}</MeContext>;
+}
+
+function MemberGate(): ReactElement {
+  useAccountEvents();
+  const offering = useRecoveryOffer((offer) => offer.due);
+  // With no offer to make, the password from the sign-in has no more use.
+  useEffect(() => {
+    if (!offering) closeRecoveryOffer();
+  }, [offering]);
+  return offering ? <RecoveryOffer /> : <MemberNavigator />;
 }

@@ -3,6 +3,8 @@ import { Button, ErrorNotice, Screen, Text } from './ui';
 
 interface Props {
   intro: string;
+  /** Stands above the intro. */
+  notice?: ReactNode;
   action: string;
   error: { message?: string } | undefined;
   busy: boolean;
@@ -13,6 +15,7 @@ interface Props {
 /** A few fields under a line of explanation, with their one button pinned below. */
 export function FormScreen({
   intro,
+  notice,
   action,
   error,
   busy,
@@ -28,6 +31,7 @@ export function FormScreen({
         </>
       }
     >
+      {notice}
       <Text tone="quiet">{intro}</Text>
       {children}
     </Screen>

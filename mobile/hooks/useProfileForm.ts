@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileDraftSchema, type Profile } from '@voicematch/protocol';
 import { useState } from 'react';
-import { useForm, type Control, type GlobalError } from 'react-hook-form';
+import { useForm, useWatch, type Control, type GlobalError } from 'react-hook-form';
 import { useSaveProfile, type ProfileDraft } from '../api/profile';
 import { showRefusal } from './useSubmit';
 
@@ -11,6 +11,7 @@ export interface ProfileEditor {
   avatarUrl: string | null;
   /** Takes a chosen photo's address, or null for no photo. Nothing is sent until `save`. */
   setAvatar: (avatar: string | null) => void;
+  photoUnsaved: boolean;
   unsaved: boolean;
   saving: boolean;
   saved: boolean;
@@ -19,29 +20,43 @@ export interface ProfileEditor {
   save: () => void;
 }
 
+const FIELDS = ['nickname', 'gender', 'bio'] as const;
+
+/** Fields that the member hasn't touched follow `profile`, which another device may change. */
 export function useProfileForm(profile: Profile | null): ProfileEditor {
   const saveProfile = useSaveProfile();
   const [avatar, setAvatar] = useState<string | null>();
   const form = useForm<ProfileDraft, unknown, ProfileDraft>({
     resolver: zodResolver(profileDraftSchema),
-    defaultValues: {
-      nickname: profile?.nickname ?? '',
-      gender: profile?.gender,
-      bio: profile?.bio ?? '',
-    },
+    defaultValues: { nickname: '', bio: '' },
+    values: profile
+      ? { nickname: profile.nickname, gender: profile.gender, bio: profile.bio }
+      : undefined,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const { isDirty, errors } = form.formState;
+  const { dirtyFields, errors } = form.formState;
+  const editedIn = (draft: Partial<ProfileDraft>): (typeof FIELDS)[number][] =>
+    FIELDS.filter((name) => dirtyFields[name] && draft[name] !== profile?.[name]);
+  const photoUnsaved = avatar !== undefined && !saveProfile.isSuccess;
+  const typed = useWatch({ control: form.control });
+
+  function save(draft: ProfileDraft): void {
+    const edits = editedIn(draft).map((name) => [name, draft[name]] as const);
+    const edited = edits.length > 0 ? Object.fromEntries(edits) : undefined;
+    saveProfile.mutate(profile ? { edited, avatar } : { created: draft, avatar }, {
+      onError: (error) => showRefusal(form, error),
+    });
+  }
 
   return {
     control: form.control,
     avatarUrl: avatar === undefined ? (profile?.avatarUrl ?? null) : avatar,
     setAvatar,
-    unsaved: (isDirty || avatar !== undefined) && !saveProfile.isSuccess,
+    photoUnsaved,
+    unsaved: photoUnsaved || (editedIn(typed).length > 0 && !saveProfile.isSuccess),
     saving: saveProfile.isPending,
     saved: saveProfile.isSuccess,
     error: errors.root,
-    save: form.handleSubmit((draft) =>
-      saveProfile.mutate({ draft, avatar }, { onError: (error) => showRefusal(form, error) }),
-    ),
+    save: form.handleSubmit(save),
   };
 }

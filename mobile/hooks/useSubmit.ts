@@ -1,4 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { FieldValues, GlobalError, Path, UseFormReturn } from 'react-hook-form';
 import type { ApiError, ApiErrorCode } from '../api/ApiError';
 
@@ -36,15 +37,19 @@ export function useSubmit<Values extends FieldValues, Output>(
   mutation: Pick<UseMutationResult<unknown, ApiError, NoInfer<Output>>, 'mutate' | 'isPending'>,
   { onSuccess, fieldForCode }: Options<Values> = {},
 ): Submission {
-  const submit = form.handleSubmit((values) => {
-    if (mutation.isPending) return;
+  // `isPending` comes a render too late for a second press of Enter.
+  const sending = useRef(false);
+  function send(values: Output): void {
+    if (sending.current) return;
+    sending.current = true;
     mutation.mutate(values, {
       onSuccess,
       onError: (error) => showRefusal(form, error, fieldForCode?.[error.code]),
+      onSettled: () => (sending.current = false),
     });
-  });
+  }
   return {
-    onSubmit: () => void submit(),
+    onSubmit: () => void form.handleSubmit(send)(),
     busy: mutation.isPending,
     error: form.formState.errors.root,
   };

@@ -57,6 +57,7 @@ export const someMember = {
     username: 'river',
     registered: true,
     termsCurrent: true,
+    hasRecoveryCode: true,
     underReview: false,
   },
   profile: {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LENGTHS } from '../limits';
+import { LENGTHS, MINUTE } from '../limits';
 import { roleSchema, statusSchema } from '../people';
 import { textField, tidyLine } from '../text';
 import { profileSchema } from './profiles';
@@ -37,6 +37,7 @@ export const meSchema = z.object({
     /** Whether the age check is passed and some version of the terms accepted. */
     registered: z.boolean(),
     termsCurrent: z.boolean(),
+    hasRecoveryCode: z.boolean(),
     /** Searches and rings are paused until a moderator has looked at the account. */
     underReview: z.boolean(),
   }),
@@ -53,7 +54,10 @@ export const accountRoutes = {
   'POST /auth/session': {
     summary: 'Sign in, or start a new account under an unknown name',
     access: 'public',
-    body: credentialsSchema,
+    body: credentialsSchema.extend({
+      /** If true, an unknown name is refused and starts no account. */
+      existingOnly: z.boolean().default(false),
+    }),
     reply: z.object({ token: z.string(), user: userSchema }),
   },
   'DELETE /auth/session': { summary: 'Sign out', access: 'token' },
@@ -71,6 +75,11 @@ export const accountRoutes = {
     summary: 'Set a new password with a recovery code, and sign out every device',
     access: 'public',
     body: recoverySchema,
+  },
+  'GET /me/data': {
+    summary: 'What the server keeps about the member, as one JSON file',
+    reply: z.looseObject({ madeAt: z.string() }),
+    timeoutMs: 5 * MINUTE,
   },
   'DELETE /me': { summary: 'Delete the account', access: 'token' },
 } as const satisfies RouteSpecs;

@@ -34,6 +34,11 @@ export const profileRoutes = {
     body: profileDraftSchema,
     reply: profileSchema,
   },
+  'PATCH /me/profile': {
+    summary: 'Change only the fields that are given',
+    body: profileDraftSchema.extend({ bio: profileDraftSchema.shape.bio.unwrap() }).partial(),
+    reply: profileSchema,
+  },
   'PUT /me/avatar': {
     summary: 'Replace the avatar with a JPEG or PNG file, sent as the body',
     body: z

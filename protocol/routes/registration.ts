@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { birthDateSchema, timeZoneSchema } from '../age';
+import { DAY } from '../limits';
 import { textField, tidyLine } from '../text';
 import type { RouteSpecs } from './route';
 
@@ -11,6 +12,17 @@ export const versionParams = z.object({ version: termsVersion });
 export const LEGAL_PAGES = ['terms', 'privacy', 'child-safety'] as const;
 export type LegalPage = (typeof LEGAL_PAGES)[number];
 
+/** Neighbouring sentences that differ, and the heading that they stand under. */
+const termsChangeSchema = z.object({
+  section: z.string(),
+  removed: z.array(z.string()),
+  added: z.array(z.string()),
+});
+export type TermsChange = z.infer<typeof termsChangeSchema>;
+
+/** How long a refusal for age holds the username, and a refusal or a ban holds the device. */
+export const REFUSAL_HOLD_MS = 30 * DAY;
+
 export const registrationRoutes = {
   'GET /terms': {
     summary: "The current terms' version, address and summary, and the operator's contact",
@@ -21,6 +33,8 @@ export const registrationRoutes = {
       url: z.string(),
       summary: z.array(z.string()),
       operator: z.object({ name: z.string(), contact: z.string() }),
+      /** True on a trial server, false in production. */
+      trial: z.boolean(),
     }),
   },
   'GET /terms/:version': {
@@ -28,6 +42,11 @@ export const registrationRoutes = {
     access: 'public',
     params: versionParams,
     reply: z.object({ html: z.string() }),
+  },
+  'GET /terms/:version/changes': {
+    summary: 'How one version of the terms differs from the one that the member last accepted',
+    params: versionParams,
+    reply: z.object({ changes: z.array(termsChangeSchema) }),
   },
   'POST /me/registration': {
     summary: 'Record the birth date and the acceptance of the terms',

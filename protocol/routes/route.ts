@@ -22,10 +22,15 @@ export interface RouteSpec {
   file?: { types: readonly string[]; maxBytes: number; tooLarge: string };
   /** Fields that it doesn't name are never sent. Without it, success is an empty 204. */
   reply?: z.ZodType;
+  /** How long the app waits for the whole reply, where `REQUEST_TIMEOUT_MS` is too short. */
+  timeoutMs?: number;
 }
 
 /** Routes by `METHOD /path`. Times in replies are milliseconds since 1970. */
-export type RouteSpecs = Record<`${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`, RouteSpec>;
+export type RouteSpecs = Record<
+  `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`,
+  RouteSpec
+>;
 
 export const idParams = z.object({ id: idSchema });
 export const userParams = z.object({ userId: idSchema });

@@ -1,5 +1,6 @@
 import { PAGE_SIZE, type Page } from '@voicematch/protocol';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '../utils/refusal';
 
 interface Order<Row> {
@@ -34,4 +35,26 @@ export async function readPage<Tables, From extends keyof Tables, Row>(
   const items = rows.slice(0, PAGE_SIZE);
   const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
   return { items, next: last ? keyOf(last).join('_') : null };
+}
+
+const ROWS_AT_ONCE = 500;
+
+/**
+ * Every row of a query, a few hundred at a time, letting other work run in between. `columns` must
+ * be selected, must tell its rows apart, and should follow an index.
+ */
+export async function* readAll<Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  columns: (keyof Row & string)[],
+): AsyncGenerator<Row[]> {
+  const key = sql.join(columns.map((column) => sql.ref(column)));
+  const ordered = query.orderBy(sql`${key}`).limit(ROWS_AT_ONCE);
+  let rows: Row[] = await ordered.execute();
+  for (let last = rows.at(-1); last; last = rows.at(-1)) {
+    yield rows;
+    if (rows.length < ROWS_AT_ONCE) return;
+    await setImmediate();
+    const after = sql.join(columns.map((column) => last?.[column]));
+    rows = await ordered.where(sql<boolean>`(${key}) > (${after})`).execute();
+  }
 }

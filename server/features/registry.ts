@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { Db } from '../db/tables';
 import type { AddRoute } from '../http/routes';
 import type { Job } from '../operations/jobs';
 import type { AddEvent } from '../socket/events';
@@ -11,8 +12,12 @@ export interface Eraser {
   prepare?(userId: string, change: MemberChange): Promise<void>;
   /** Runs in the deletion's transaction. */
   erase?(userId: string, change: MemberChange): Promise<void>;
-  /** Runs afterwards, once the switchboard has ended the member's search or call. */
-  finish?(userId: string): Promise<void>;
+  /**
+   * Runs afterwards in `db`, a transaction, once the switchboard has ended the member's search or
+   * call. It must be safe to repeat: it runs again hourly for a week, and after a crash. What can be
+   * large is erased here, `limit` rows at a time; resolve to the count, to be called until it falls short.
+   */
+  finish?(userId: string, batch: { db: Db; limit: number }): Promise<number> | Promise<void>;
 }
 
 /** Where a feature plugs in. All of it is closed to anyone but members unless it says otherwise. */

@@ -1,6 +1,6 @@
 import type { Access, SanctionNotice } from '@voicematch/protocol';
 import type { BaseContext } from '../baseContext';
-import { Refusal } from '../utils/refusal';
+import { Refusal, signedOut } from '../utils/refusal';
 import type { Caller } from './sessions';
 
 export function sanctionNotice(
@@ -26,7 +26,7 @@ export function requireAccess(
   if (caller.status !== 'active') {
     throw new Refusal(caller.status, undefined, { notice: sanctionNotice(context, caller) });
   }
-  if (caller.deletionOnly) throw new Refusal('unauthorized');
+  if (caller.deletionOnly) throw signedOut('reinstated');
   if (access === 'account') return caller;
   if (caller.termsVersion === null) throw new Refusal('registration_required');
   if (access === 'current_terms' && caller.termsVersion !== context.legal.termsVersion) {

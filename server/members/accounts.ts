@@ -2,7 +2,7 @@
 import type { Status } from '@voicematch/protocol';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Db, Tables } from '../db/tables';
-import { Refusal } from '../utils/refusal';
+import { Refusal, signedOut } from '../utils/refusal';
 
 export type User = Selectable<Tables['users']>;
 
@@ -75,7 +75,8 @@ export async function lockMembers(db: Db, ...userIds: string[]): Promise<Map<str
 
 /** Refuses a member who has been deleted, given the status that `lockMembers` found. */
 export function requireAccount(status: Status | undefined): void {
-  if (!status || status === 'deleted') throw new Refusal('unauthorized');
+  if (status === 'deleted') throw signedOut('deleted');
+  if (!status) throw new Refusal('unauthorized');
 }
 
 /**

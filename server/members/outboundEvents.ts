@@ -14,3 +14,8 @@ export type OutboundEvent = {
 
 /** Sends events to members' sockets, on whichever server. `session.ended` also closes them. */
 export type Emit = (events: OutboundEvent[]) => void;
+
+/** Has all of a member's devices fetch the account again. */
+export function accountChanged(userId: string): OutboundEvent {
+  return { to: { userId }, event: 'account.changed', payload: {} };
+}

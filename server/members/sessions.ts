@@ -1,7 +1,10 @@
-import { DAY, HOUR, type Role, type Status } from '@voicematch/protocol';
+import { DAY, HOUR, type Role, type SignOutCause, type Status } from '@voicematch/protocol';
+import { sql, type RawBuilder } from 'kysely';
 import { hash, randomBytes } from 'node:crypto';
 import type { BaseContext } from '../baseContext';
+import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
+import { signedOut } from '../utils/refusal';
 import type { OutboundEvent } from './outboundEvents';
 import { statusAt } from './standing';
 
@@ -43,7 +46,8 @@ export async function issueToken(
   return token;
 }
 
-export async function findCaller({ db, clock }: Needs, token: string): Promise<Caller | undefined> {
+/** Refuses a token that doesn't work, and says why. */
+export async function findCaller({ db, clock }: Needs, token: string): Promise<Caller> {
   const now = clock.now();
   const deviceId = deviceIdOf(token);
   const row = await db
@@ -54,7 +58,14 @@ export async function findCaller({ db, clock }: Needs, token: string): Promise<C
     .where('sessions.id', '=', deviceId)
     .where('lastUsedAt', '>', now - SESSION_IDLE_MS)
     .executeTakeFirst();
-  if (!row) return undefined;
+  if (!row) {
+    const revoked = await db
+      .selectFrom('revokedTokens')
+      .select('cause')
+      .where('id', '=', deviceId)
+      .executeTakeFirst();
+    throw signedOut(revoked?.cause ?? 'expired');
+  }
   const { lastUsedAt, ...user } = row;
   if (now - lastUsedAt > HOUR) {
     await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', deviceId).execute();
@@ -62,26 +73,38 @@ export async function findCaller({ db, clock }: Needs, token: string): Promise<C
   return { ...user, deviceId, deletionOnly: user.deletionOnly === 1, status: statusAt(user, now) };
 }
 
-/** Revokes a member's tokens, but for one device's if given. Resolves to the devices signed out. */
-export async function revokeTokens(db: Db, userId: string, keptDeviceId = ''): Promise<string[]> {
-  const revoked = await db
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('id', '!=', keptDeviceId)
-    .returning('id')
-    .execute();
+async function revoke(
+  { db, clock }: Needs,
+  which: RawBuilder<boolean>,
+  cause: SignOutCause,
+): Promise<string[]> {
+  const revoked = await db.deleteFrom('sessions').where(which).returning('id').execute();
+  const rows = revoked.map(({ id }) => ({ id, cause, revokedAt: clock.now() }));
+  for (const chunk of inChunks(rows)) await db.insertInto('revokedTokens').values(chunk).execute();
   return revoked.map(({ id }) => id);
 }
 
-export async function revokeToken(db: Db, deviceId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('id', '=', deviceId).execute();
+/** Revokes a member's tokens, but for one device's if given. Resolves to the devices signed out. */
+export function revokeTokens(
+  needs: Needs,
+  userId: string,
+  cause: SignOutCause,
+  keptDeviceId = '',
+): Promise<string[]> {
+  return revoke(needs, sql`"userId" = ${userId} and id != ${keptDeviceId}`, cause);
 }
 
-export async function revokeIdleTokens({ db, clock }: Needs): Promise<void> {
+export async function signOutDevice({ db, clock }: Needs, deviceId: string): Promise<void> {
   await db
-    .deleteFrom('sessions')
-    .where('lastUsedAt', '<=', clock.now() - SESSION_IDLE_MS)
-    .execute();
+    .transaction()
+    .execute((db) => revoke({ db, clock }, sql`id = ${deviceId}`, 'signed_out'));
+}
+
+/** A revoked token is forgotten when it would have expired anyway. */
+export async function forgetIdleTokens({ db, clock }: Needs): Promise<void> {
+  const idleSince = clock.now() - SESSION_IDLE_MS;
+  await db.deleteFrom('sessions').where('lastUsedAt', '<=', idleSince).execute();
+  await db.deleteFrom('revokedTokens').where('revokedAt', '<=', idleSince).execute();
 }
 
 /** All that the member's tokens can then do is fetch the notice and delete the account. */

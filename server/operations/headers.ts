@@ -42,7 +42,7 @@ export async function addSecurityHeaders(
   if (devOrigin) {
     await http.register(cors, {
       origin: devOrigin,
-      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       exposedHeaders: ['retry-after'],
     });
   }

@@ -1,4 +1,10 @@
-import { ERRORS, type ErrorBody, type ErrorCode } from '@voicematch/protocol';
+import {
+  ERRORS,
+  SIGN_OUT_MESSAGES,
+  type ErrorBody,
+  type ErrorCode,
+  type SignOutCause,
+} from '@voicematch/protocol';
 
 /** Throw one to answer a request or a socket event with an error that the caller may read. */
 export class Refusal extends Error {
@@ -8,4 +14,8 @@ export class Refusal extends Error {
     super(message ?? ERRORS[code][1]);
     this.body = { code, message: this.message, ...extras };
   }
+}
+
+export function signedOut(cause: SignOutCause): Refusal {
+  return new Refusal('unauthorized', SIGN_OUT_MESSAGES[cause], { signedOut: cause });
 }

@@ -6,7 +6,6 @@ import { useDeleteAccount } from '../../api/account';
 import { stopDeleting, useAccountNotices } from '../../api/accountNotices';
 import { MeContext } from '../../api/me';
 import { Button, Card, ErrorNotice, FormField, Notice, Screen, Text } from '../../components/ui';
-import { showToast } from '../../stores/toast';
 
 const confirmation = z.object({
   word: z.string().regex(/^\s*delete\s*$/i, 'Type DELETE to confirm.'),
@@ -16,7 +15,7 @@ const confirmation = z.object({
 export function DeleteAccount(): ReactElement {
   const alone = useAccountNotices((notices) => notices.deleting);
   const user = use(MeContext)?.user;
-  const deletion = useDeleteAccount(() => showToast('Your account has been deleted.'));
+  const deletion = useDeleteAccount();
   const form = useForm({
     defaultValues: { word: '' },
     resolver: zodResolver(confirmation),
@@ -57,7 +56,10 @@ export function DeleteAccount(): ReactElement {
           We erase your profile, photo, quiz results, posts, messages and friendships, and sign you
           out everywhere.
         </Text>
-        <Text>Anything that was reported is kept until 90 days after the report is resolved.</Text>
+        <Text>
+          For up to 7 days, the people you met can still report your card and the messages you sent
+          them. Anything reported is kept until 90 days after the report is resolved.
+        </Text>
       </Card>
       <Notice
         tone="accent"

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useAccountNotices } from '../../api/accountNotices';
 import { signOut, useMe } from '../../api/me';
 import { useAcceptTerms } from '../../api/terms';
+import { TermsChanges } from '../../components/terms/TermsChanges';
 import { AgreeBox, TermsView } from '../../components/terms/TermsView';
 import { Button, Screen, Sheet, Text } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
@@ -46,7 +47,7 @@ export function NewTerms({ navigation }: ScreenProps<'NewTerms'>): ReactElement 
       <Text tone="quiet">
         Our terms have changed. Please agree to them before your next search, call, post or message.
       </Text>
-      <TermsView agreement={agreement} />
+      <TermsView agreement={agreement} Intro={TermsChanges} />
       <Sheet visible={declining} title="If you don’t agree" onClose={() => setDeclining(false)}>
         <Text tone="quiet">You can still read, but you can’t search, call, post or message.</Text>
         <Button variant="secondary" label="Decide later" onPress={navigation.goBack} />

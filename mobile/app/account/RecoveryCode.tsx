@@ -1,64 +1,71 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { passwordOnlySchema } from '@voicematch/protocol';
-import { setStringAsync } from 'expo-clipboard';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { useNewRecoveryCode } from '../../api/account';
+import { useState, type ReactElement } from 'react';
 import { useMe } from '../../api/me';
+import { closeRecoveryOffer, useRecoveryOffer } from '../../api/recoveryOffer';
+import { NewRecoveryCode } from '../../components/account/NewRecoveryCode';
 import { FormScreen } from '../../components/FormScreen';
-import { LabelledValue } from '../../components/LabelledValue';
-import { Button, Card, PasswordField, Screen, Text } from '../../components/ui';
+import { Button, EmptyState, ErrorNotice, PasswordField, Screen, Text } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
-import { useSubmit } from '../../hooks/useSubmit';
-import { showToast } from '../../stores/toast';
+import { useRecoveryCodeForm } from '../../hooks/useRecoveryCodeForm';
 
-async function copy(code: string): Promise<void> {
-  const copied = await setStringAsync(code).catch(() => false);
-  showToast(copied ? 'Copied.' : 'That couldn’t be copied. Please write it down.');
+const WHY =
+  'We have no e-mail address for you, so a recovery code is your only way back in if you forget your password.';
+
+function Password({ form }: { form: ReturnType<typeof useRecoveryCodeForm> }): ReactElement {
+  return (
+    <PasswordField
+      control={form.control}
+      name="password"
+      label="Password"
+      autoComplete="current-password"
+      onSubmitEditing={form.submission.onSubmit}
+    />
+  );
 }
 
 export function RecoveryCode({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
-  const { username } = useMe().user;
-  const made = useNewRecoveryCode();
-  const form = useForm({
-    resolver: zodResolver(passwordOnlySchema),
-    defaultValues: { password: '' },
-  });
-  const submission = useSubmit(form, made);
-
-  if (made.data) {
-    const { code } = made.data;
-    return (
-      <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
-        <Text tone="quiet">
-          Keep this somewhere safe. It works once, and we can’t show it again.
-        </Text>
-        <Card>
-          <LabelledValue name="Username" value={username} />
-          <LabelledValue name="Your code" value={code} />
-        </Card>
-        <Button
-          variant="secondary"
-          icon="copy-outline"
-          label="Copy code"
-          onPress={() => copy(code)}
-        />
-      </Screen>
-    );
-  }
+  const { hasRecoveryCode } = useMe().user;
+  const form = useRecoveryCodeForm();
+  if (form.code) return <NewRecoveryCode code={form.code} onDone={navigation.goBack} />;
   return (
     <FormScreen
-      intro="We have no e-mail address for you, so a code is your only way back in if you forget your password. A new code replaces the last one."
+      intro={`${WHY} ${hasRecoveryCode ? 'A new code cancels the one that you have.' : 'You don’t have one yet.'}`}
       action="Make a code"
-      {...submission}
+      {...form.submission}
     >
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
-        onSubmitEditing={submission.onSubmit}
-      />
+      <Password form={form} />
     </FormScreen>
+  );
+}
+
+/** Shown before the tabs, after registering and after a recovery. */
+export function RecoveryOffer(): ReactElement {
+  const [password] = useState(() => useRecoveryOffer.getState().password);
+  const form = useRecoveryCodeForm(password);
+  if (form.code) {
+    const heading = (
+      <Text role="heading" variant="title">
+        Your recovery code
+      </Text>
+    );
+    return <NewRecoveryCode code={form.code} heading={heading} onDone={closeRecoveryOffer} />;
+  }
+  const { error, busy, onSubmit } = form.submission;
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label="Make a code" loading={busy} onPress={onSubmit} />
+          <Button variant="quiet" label="Not now" disabled={busy} onPress={closeRecoveryOffer} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="help-buoy-outline"
+        title="Keep a way back in"
+        message={`${WHY} You can also make one later, in Profile.`}
+      />
+      {password === '' && <Password form={form} />}
+    </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { Navigation, Stack, stackOptions } from '../../components/Navigation';
 import { guardScreen } from '../../components/ui';
 import { ChangePassword } from '../account/ChangePassword';
 import { DeleteAccount } from '../account/DeleteAccount';
+import { DownloadData } from '../account/DownloadData';
 import { NewTerms, TermsReminder } from '../account/NewTerms';
 import { RecoveryCode } from '../account/RecoveryCode';
 import { TermsReceipt } from '../account/TermsReceipt';
@@ -91,6 +92,11 @@ export function MemberNavigator(): ReactElement {
             name="RecoveryCode"
             component={RecoveryCode}
             options={{ title: 'Recovery code' }}
+          />
+          <Stack.Screen
+            name="DownloadData"
+            component={DownloadData}
+            options={{ title: 'Download my data' }}
           />
           <Stack.Screen
             name="DeleteAccount"

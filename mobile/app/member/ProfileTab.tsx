@@ -74,7 +74,12 @@ export function ProfileTab(): ReactElement {
         <MenuRow
           icon="help-buoy-outline"
           title="Recovery code"
-          hint="In case you forget your password"
+          tone={me.user.hasRecoveryCode ? undefined : 'accent'}
+          hint={
+            me.user.hasRecoveryCode
+              ? 'In case you forget your password'
+              : 'Not set. Without one, a forgotten password locks you out.'
+          }
           onPress={() => navigate('RecoveryCode')}
         />
         <MenuRow
@@ -82,6 +87,12 @@ export function ProfileTab(): ReactElement {
           title="Terms and privacy"
           hint="What you agreed to, and how to contact us"
           onPress={() => navigate('TermsReceipt')}
+        />
+        <MenuRow
+          icon="download-outline"
+          title="Download my data"
+          hint="A copy of what we keep about you"
+          onPress={() => navigate('DownloadData')}
         />
         <MenuRow
           icon="trash-outline"

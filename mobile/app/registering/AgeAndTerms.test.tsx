@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY } from '@voicematch/protocol';
 import { Linking } from 'react-native';
-import { useAccountNotices, wasRefusedBefore } from '../../api/accountNotices';
+import { useAccountNotices } from '../../api/accountNotices';
+import { isDeviceHeld, liftHold, wasRefusedBefore } from '../../api/deviceHold';
 import { queryClient } from '../../api/queryClient';
 import { beginSession, useSession } from '../../api/session';
 import { serverUrl } from '../../platform/serverUrl';
@@ -17,6 +19,7 @@ async function open(answer?: ReturnType<typeof refusal>) {
       url: '/legal/terms/v1',
       summary: ['Be kind.'],
       operator,
+      trial: false,
     }),
     'GET /terms/:version': () => ({ html: '<h1>Terms</h1>' }),
     'POST /me/registration': () => answer,
@@ -28,7 +31,10 @@ async function open(answer?: ReturnType<typeof refusal>) {
 }
 
 async function pick(year: number) {
-  await fireEvent.press(screen.getByRole('button', { name: /Date of birth/ }));
+  // On iOS the wheels stay open after a choice.
+  if (!screen.queryByTestId('date-picker')) {
+    await fireEvent.press(screen.getByRole('button', { name: /Date of birth/ }));
+  }
   await fireEvent(
     screen.getByTestId('date-picker'),
     'valueChange',
@@ -39,6 +45,8 @@ async function pick(year: number) {
 
 const termsView = () => screen.getByLabelText('Terms of use');
 const proceed = () => screen.getByRole('button', { name: 'Continue' });
+
+beforeEach(liftHold);
 
 test('an adult needs the tick, and sends the picked day with the version that was shown', async () => {
   const sent = await open();
@@ -64,8 +72,35 @@ test('a child is signed out without ticking, and the device remembers', async ()
   await pick(new Date().getFullYear() - 12);
   await fireEvent.press(proceed());
   await waitFor(() => expect(useSession.getState().session).toBeNull());
-  expect(useAccountNotices.getState().underAge).toBe(true);
+  expect(useAccountNotices.getState().signedOut?.cause).toBe('under_age');
+  expect(await isDeviceHeld()).toBe(true);
   expect(await wasRefusedBefore()).toBe(true);
+});
+
+test("a child's date holds the device even if it never arrives, and production offers no way out", async () => {
+  await open();
+  stubServer({});
+  await pick(new Date().getFullYear() - 12);
+  await fireEvent.press(proceed());
+  await screen.findByText(/can’t start a new account until/);
+
+  await pick(1965);
+  await fireEvent(termsView(), 'load');
+  await fireEvent.press(screen.getByRole('checkbox'));
+  expect(proceed()).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /lift this hold/ })).toBeNull();
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY);
+  expect(await isDeviceHeld()).toBe(false);
+  later.mockRestore();
+});
+
+test('a device whose calendar runs behind is not held once the server admits its member', async () => {
+  const sent = await open();
+  await pick(new Date().getFullYear() - 12);
+  await fireEvent.press(proceed());
+  await waitFor(() => expect(sent()).toBeDefined());
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(await isDeviceHeld()).toBe(false);
 });
 
 test('the terms run no scripts, and their links open outside', async () => {

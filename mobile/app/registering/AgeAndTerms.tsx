@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardUsername } from '../../api/account';
 import { useMe } from '../../api/me';
-import { useRegister } from '../../api/terms';
+import { useRegister } from '../../api/registration';
+import { HoldNotice } from '../../components/account/HoldNotice';
 import { StepHeader } from '../../components/StepHeader';
 import { ConfirmBirthDate } from '../../components/terms/ConfirmBirthDate';
 import { DateField } from '../../components/terms/DateField';
@@ -11,6 +12,7 @@ import { AgreeBox, TermsView } from '../../components/terms/TermsView';
 import { Button, ErrorNotice, FieldError, Screen, Sheet, Text } from '../../components/ui';
 import { space } from '../../constants';
 import { useAgreement } from '../../hooks/useAgreement';
+import { useHeldUntil } from '../../hooks/useHeldUntil';
 import { formatDate, readBirthDate } from '../../utils/calendar';
 
 /** Below this age, a date is more likely an adult's slip, such as this year, than a child's truth. */
@@ -18,6 +20,7 @@ const LIKELY_SLIP_AGE = 10;
 
 export function AgeAndTerms(): ReactElement {
   const { username } = useMe().user;
+  const held = useHeldUntil() !== null;
   const agreement = useAgreement();
   const register = useRegister();
   const discard = useDiscardUsername();
@@ -25,7 +28,7 @@ export function AgeAndTerms(): ReactElement {
   const [confirming, setConfirming] = useState(false);
   const { age, fault } = readBirthDate(birthDate);
   // Someone who is too young is never asked to agree to anything.
-  const ready = age !== undefined && (age < ADULT_AGE || agreement.version !== '');
+  const ready = age !== undefined && (age < ADULT_AGE || (agreement.version !== '' && !held));
 
   function send(): void {
     setConfirming(false);
@@ -67,6 +70,7 @@ export function AgeAndTerms(): ReactElement {
         </View>
         <ErrorNotice error={discard.error} />
       </View>
+      <HoldNotice />
       <View style={styles.date}>
         <DateField label="Date of birth" value={birthDate} onChange={setBirthDate} />
         <FieldError message={fault} />

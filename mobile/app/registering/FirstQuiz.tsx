@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useRecoveryOffer } from '../../api/recoveryOffer';
 import { Questionnaire } from '../../components/quiz/Questionnaire';
 import { ResultView } from '../../components/quiz/ResultView';
 import { StepHeader } from '../../components/StepHeader';
@@ -17,8 +18,13 @@ export function FirstQuiz(): ReactElement {
 
 export function FirstResult(): ReactElement {
   const result = useOnboarding((onboarding) => onboarding.result);
+  const offering = useRecoveryOffer((offer) => offer.due);
   return (
-    <Screen footer={<Button label="Start matching" onPress={finishOnboarding} />}>
+    <Screen
+      footer={
+        <Button label={offering ? 'Continue' : 'Start matching'} onPress={finishOnboarding} />
+      }
+    >
       {result && <ResultView result={result} />}
     </Screen>
   );

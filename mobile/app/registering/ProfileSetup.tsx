@@ -1,13 +1,17 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useMe } from '../../api/me';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { StepHeader } from '../../components/StepHeader';
 import { Button, ErrorNotice, Screen, Text } from '../../components/ui';
 import { space } from '../../constants';
 import { useProfileForm } from '../../hooks/useProfileForm';
+import { useOnboarding } from '../../stores/onboarding';
 
 export function ProfileSetup(): ReactElement {
-  const editor = useProfileForm(null);
+  const editor = useProfileForm(useMe().profile);
+  const { photoUnsaved } = editor;
+  useEffect(() => void useOnboarding.setState({ photoUnsaved }), [photoUnsaved]);
   return (
     <Screen
       header={<StepHeader step={2} />}

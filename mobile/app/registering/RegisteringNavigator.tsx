@@ -10,12 +10,13 @@ import { ProfileSetup } from './ProfileSetup';
 /** Only the step that is due exists, so no gesture or link can skip one. */
 export function RegisteringNavigator(): ReactElement {
   const { user, profile } = useMe();
-  const scored = useOnboarding((onboarding) => onboarding.result !== null);
+  const { photoUnsaved, result } = useOnboarding();
 
   function dueStep(): ReactElement {
     if (!user.registered) return <Stack.Screen name="AgeAndTerms" component={AgeAndTerms} />;
-    if (!profile) return <Stack.Screen name="ProfileSetup" component={ProfileSetup} />;
-    if (!scored) return <Stack.Screen name="FirstQuiz" component={FirstQuiz} />;
+    if (!profile || photoUnsaved)
+      return <Stack.Screen name="ProfileSetup" component={ProfileSetup} />;
+    if (!result) return <Stack.Screen name="FirstQuiz" component={FirstQuiz} />;
     return <Stack.Screen name="FirstResult" component={FirstResult} />;
   }
 

@@ -9,22 +9,17 @@ import type { ScreenProps } from '../../constants/routes';
 import { useSubmit } from '../../hooks/useSubmit';
 import { showToast } from '../../stores/toast';
 
-export function Recover({ navigation, route }: ScreenProps<'Recover'>): ReactElement {
-  const recover = useRecover();
+export function Recover({ route }: ScreenProps<'Recover'>): ReactElement {
+  const recover = useRecover(() => showToast('Your new password is set.'));
   const form = useForm({
     resolver: zodResolver(recoverySchema),
     defaultValues: { username: route.params.username, code: '', password: '' },
   });
-  const submission = useSubmit(form, recover, {
-    onSuccess() {
-      showToast('Now sign in with your new password.');
-      navigation.goBack();
-    },
-  });
+  const submission = useSubmit(form, recover);
 
   return (
     <FormScreen
-      intro="Enter the recovery code that you made in Profile. Without one, an account can’t be recovered."
+      intro="Enter your recovery code, and choose a new password. Without a code, an account can’t be recovered."
       action="Set password"
       {...submission}
     >

@@ -3,14 +3,24 @@ import { useNavigation } from '@react-navigation/native';
 import { credentialsSchema, LENGTHS } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useAccountNotices } from '../../api/accountNotices';
+import { clearSignOutNotice, stopDeleting, useAccountNotices } from '../../api/accountNotices';
 import { useSignIn } from '../../api/me';
+import { HoldNotice } from '../../components/account/HoldNotice';
+import { SignOutNotice } from '../../components/account/SignOutNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Button, FormField, PasswordField } from '../../components/ui';
+import { useHeldUntil } from '../../hooks/useHeldUntil';
 import { useSubmit } from '../../hooks/useSubmit';
+
+function introFor(deleting: boolean, held: boolean): string {
+  if (deleting) return 'Sign in to the account that you want to delete.';
+  if (held) return 'Enter your username and password.';
+  return 'Enter your username and password. If you’re new, make them up now and we’ll start your account.';
+}
 
 export function SignIn(): ReactElement {
   const { navigate } = useNavigation();
+  const held = useHeldUntil() !== null;
   const deleting = useAccountNotices((notices) => notices.deleting);
   const signIn = useSignIn();
   const form = useForm({
@@ -21,13 +31,15 @@ export function SignIn(): ReactElement {
     fieldForCode: { unauthorized: 'password', name_unavailable: 'username' },
   });
 
+  function keepAccount(): void {
+    stopDeleting();
+    clearSignOutNotice();
+  }
+
   return (
     <FormScreen
-      intro={
-        deleting
-          ? 'Sign in to the account that you want to delete.'
-          : 'Enter your username and password. If you’re new, make them up now and we’ll start your account.'
-      }
+      intro={introFor(deleting, held)}
+      notice={deleting ? <SignOutNotice /> : <HoldNotice />}
       action="Continue"
       {...submission}
     >
@@ -55,8 +67,12 @@ export function SignIn(): ReactElement {
       <Button
         variant="quiet"
         label="Forgot your password?"
-        onPress={() => navigate('Recover', { username: form.getValues('username') })}
+        onPress={() => {
+          form.clearErrors();
+          navigate('Recover', { username: form.getValues('username') });
+        }}
       />
+      {deleting && <Button variant="quiet" label="Keep my account" onPress={keepAccount} />}
     </FormScreen>
   );
 }

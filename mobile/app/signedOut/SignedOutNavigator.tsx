@@ -8,7 +8,8 @@ import { Welcome } from './Welcome';
 export function SignedOutNavigator(): ReactElement {
   const deleting = useAccountNotices((notices) => notices.deleting);
   return (
-    <Navigation>
+    // Starts over when a deletion is asked for, or called off.
+    <Navigation key={String(deleting)}>
       <Stack.Navigator
         initialRouteName={deleting ? 'SignIn' : 'Welcome'}
         screenOptions={stackOptions}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SignOutNotice } from '../../components/account/SignOutNotice';
 import { Button, Screen, Text } from '../../components/ui';
 import { Slides, type Slide } from '../../components/welcome/Slides';
 import type { ScreenProps } from '../../constants/routes';
@@ -27,6 +28,7 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>): ReactElement {
       contentStyle={{ padding: 0 }}
       footer={
         <>
+          <SignOutNotice />
           <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
           <Text variant="small" tone="quiet" center>
             {'New here? This creates your account too.\nFor adults, 18 and over.'}

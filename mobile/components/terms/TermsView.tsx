@@ -28,7 +28,7 @@ export function TermsView({ agreement, Intro = TermsSummary }: Props): ReactElem
   );
 }
 
-export function TermsSummary({ terms }: { terms: Terms }): ReactElement {
+function TermsSummary({ terms }: { terms: Terms }): ReactElement {
   return (
     <Card style={styles.summary}>
       <Text role="heading" aria-level={2} variant="small" strong>

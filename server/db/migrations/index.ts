@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely/migration';
+import { addAccountRecords } from './accounts';
 import { createAccountTables } from './first/accounts';
 import { createCallTables } from './first/calls';
 import { createProfileTables } from './first/profiles';
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '002-holds-and-missed-calls': holdsAndMissedCalls,
   '003-moderation': { up: addModeration },
   '004-time-with-sound': timeWithSound,
+  '005-accounts': { up: addAccountRecords },
 };

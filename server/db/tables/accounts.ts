@@ -1,4 +1,4 @@
-import type { Role, Status } from '@voicematch/protocol';
+import type { Role, SignOutCause, Status } from '@voicematch/protocol';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {
@@ -9,6 +9,8 @@ export interface AccountTables {
     username: string | null;
     passwordHash: string | null;
     recoveryHash: string | null;
+    /** The code that set the present password, so that a repeat of that request is recognised. */
+    spentRecoveryHash: string | null;
     /** `YYYY-MM-DD`. Set once, together with the first acceptance of the terms. */
     birthDate: string | null;
     /** The newest terms that the member has accepted; null until registration. */
@@ -25,6 +27,8 @@ export interface AccountTables {
     /** 1 if the device had been refused for age before this registration. */
     refusedBefore: Generated<number>;
     createdAt: number;
+    /** When the account was deleted, for as long as it may have data left to erase. */
+    erasingSince: number | null;
   };
   /** Every version of the terms that was ever in force, as Markdown. */
   termsTexts: { version: string; text: string; publishedAt: number };
@@ -36,6 +40,8 @@ export interface AccountTables {
     cause: 'age' | 'sanction';
     heldUntil: number;
   };
+  /** Tokens that no longer work, by hash, kept to tell their devices why. They name no account. */
+  revokedTokens: { id: string; cause: SignOutCause; revokedAt: number };
   sessions: {
     /** The token's hash. A token is a device, so this is also the device's id. */
     id: string;

@@ -1,5 +1,5 @@
-import { HOUR } from '@voicematch/protocol';
-import { hash, randomInt, randomUUID } from 'node:crypto';
+import { HOUR, type CheckedInput } from '@voicematch/protocol';
+import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/tables';
 import { sanctionNotice } from '../../members/access';
 import {
@@ -9,6 +9,7 @@ import {
   updateAccount,
   type User,
 } from '../../members/accounts';
+import { accountChanged } from '../../members/outboundEvents';
 import { issueToken, revokeTokens, sessionEnded } from '../../members/sessions';
 import { statusAt } from '../../members/standing';
 import { findUser, foldUsername, isHeld } from '../../members/usernames';
@@ -17,23 +18,9 @@ import type { Feature } from '../registry';
 import { linkSuccessor } from '../safety/deletedAccounts';
 import { networkOf, throttleGuesses } from './guesses';
 import { hashPassword, passwordMatches, refuseWeakPassword } from './passwords';
+import { hashOfCode, newRecoveryCode, recover } from './recovery';
 
-/** Without the letters and digits that look alike. */
-const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTVWXYZ23456789';
-
-function newRecoveryCode(): string {
-  const letter = (): string => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
-  return Array.from({ length: 5 }, () => Array.from({ length: 4 }, letter).join('')).join('-');
-}
-
-const hashOfCode = (typed: string): string =>
-  hash(
-    'sha256',
-    typed
-      .normalize('NFKC')
-      .toUpperCase()
-      .replace(/[^A-Z\d]/g, ''),
-  );
+type Credentials = CheckedInput<'POST /auth/session'>['body'];
 
 const wrongPassword = (): Refusal =>
   new Refusal('unauthorized', "That password isn't right for this username.", {
@@ -44,7 +31,7 @@ const wrongPassword = (): Refusal =>
 async function setSecrets(
   db: Db,
   user: User,
-  secrets: Partial<Pick<User, 'passwordHash' | 'recoveryHash'>>,
+  secrets: Partial<Pick<User, 'passwordHash' | 'recoveryHash' | 'spentRecoveryHash'>>,
   field: string,
 ): Promise<void> {
   const saved = await updateAccount(db, user.id, secrets, { passwordHash: user.passwordHash });
@@ -63,17 +50,31 @@ export const credentialsFeature: Feature = ({ route }, context) => {
   });
 
   // Counting by the hash gives a new password fresh tries, so that a recovery ends a lock-out.
-  const knowsPassword = (ip: string, { passwordHash }: User, password: string): Promise<boolean> =>
-    guess(ip, `password ${passwordHash}`, () => passwordMatches(password, passwordHash));
+  const knowsPassword = (
+    ip: string,
+    { passwordHash }: User,
+    passwords: string[],
+  ): Promise<boolean> =>
+    guess(ip, `password ${passwordHash}`, async () => {
+      for (const password of passwords)
+        if (await passwordMatches(password, passwordHash)) return true;
+      return false;
+    });
 
   /** Undefined if another request has just taken the name. */
   async function createUser(
     ip: string,
-    username: string,
-    password: string,
+    { username, password, existingOnly }: Credentials,
   ): Promise<User | undefined> {
     if (await isHeld(db, username, clock.now())) {
       throw new Refusal('name_unavailable', undefined, { field: 'username' });
+    }
+    if (existingOnly) {
+      // Counted as a wrong guess, or this would be a free way to list the usernames.
+      await guess(ip, `name ${username}`, async () => false);
+      throw new Refusal('unauthorized', 'No account has this username. Check the spelling.', {
+        field: 'username',
+      });
     }
     refuseWeakPassword(password, username);
     await signups.take(networkOf(ip));
@@ -88,28 +89,30 @@ export const credentialsFeature: Feature = ({ route }, context) => {
     return user;
   }
 
-  async function identify(ip: string, username: string, password: string): Promise<User> {
-    const user = await findUser(db, username);
-    if (!user)
-      return (await createUser(ip, username, password)) ?? identify(ip, username, password);
-    if (await knowsPassword(ip, user, password)) return user;
+  async function identify(ip: string, credentials: Credentials): Promise<User> {
+    const user = await findUser(db, credentials.username);
+    if (!user) return (await createUser(ip, credentials)) ?? identify(ip, credentials);
+    if (await knowsPassword(ip, user, [credentials.password])) return user;
     throw wrongPassword();
   }
 
-  /** The signed-in account, if `password` is its own. */
+  /** The signed-in account, if one of `passwords` is its own. */
   async function confirm(
     ip: string,
     userId: string,
-    password: string,
+    passwords: string[],
     field: string,
   ): Promise<User> {
     const user = await readAccount(db, userId);
-    if (await knowsPassword(ip, user, password)) return user;
+    if (await knowsPassword(ip, user, passwords)) return user;
     throw new Refusal('wrong_password', undefined, { field });
   }
 
   route('POST /auth/session', async ({ ip, body }) => {
-    const { id, passwordHash } = await identify(ip, foldUsername(body.username), body.password);
+    const { id, passwordHash } = await identify(ip, {
+      ...body,
+      username: foldUsername(body.username),
+    });
     // Read again under the lock: a ban or a new password may have come during the slow check.
     const { user, token } = await changeAccount(db, id, async (db) => {
       const row = await readAccount(db, id);
@@ -127,46 +130,32 @@ export const credentialsFeature: Feature = ({ route }, context) => {
   });
 
   route('PUT /me/password', async ({ ip, caller: { userId, deviceId }, body }) => {
-    const user = await confirm(ip, userId, body.current, 'current');
+    // If the new password is already the account's, this repeats a change whose reply was lost.
+    const user = await confirm(ip, userId, [body.current, body.password], 'current');
     refuseWeakPassword(body.password, user.username ?? '');
     const passwordHash = await hashPassword(body.password);
     const others = await changeAccount(db, userId, async (db) => {
       // Whoever knew the old password could have made the recovery code.
-      await setSecrets(db, user, { passwordHash, recoveryHash: null }, 'current');
-      return revokeTokens(db, userId, deviceId);
+      await setSecrets(
+        db,
+        user,
+        { passwordHash, recoveryHash: null, spentRecoveryHash: null },
+        'current',
+      );
+      return revokeTokens({ db, clock }, userId, 'password_changed', deviceId);
     });
     emit(others.map((otherId) => sessionEnded(userId, otherId)));
   });
 
   route('POST /me/recovery-code', async ({ ip, caller: { userId }, body }) => {
-    const user = await confirm(ip, userId, body.password, 'password');
+    const user = await confirm(ip, userId, [body.password], 'password');
     const code = newRecoveryCode();
     await setSecrets(db, user, { recoveryHash: hashOfCode(code) }, 'password');
+    emit([accountChanged(userId)]);
     return { code };
   });
 
-  route('POST /auth/recovery', async ({ ip, body }) => {
-    const username = foldUsername(body.username);
-    const recoveryHash = hashOfCode(body.code);
-    const wrong = new Refusal(
-      'wrong_password',
-      "That code doesn't fit this username, or was already used.",
-      { field: 'code' },
-    );
-    const user = await findUser(db, username);
-    const right = await guess(
-      ip,
-      `code ${username}`,
-      async () => user?.recoveryHash === recoveryHash,
-    );
-    if (!user || !right) throw wrong;
-    refuseWeakPassword(body.password, username);
-    const passwordHash = await hashPassword(body.password);
-    await db.transaction().execute(async (db) => {
-      const secrets = { passwordHash, recoveryHash: null };
-      if (!(await updateAccount(db, user.id, secrets, { recoveryHash }))) throw wrong;
-      await revokeTokens(db, user.id);
-    });
-    emit([sessionEnded(user.id)]);
-  });
+  route('POST /auth/recovery', ({ ip, body }) =>
+    recover(context, body, (target, isRight) => guess(ip, target, isRight)),
+  );
 };

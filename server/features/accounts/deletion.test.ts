@@ -67,15 +67,15 @@ test.skipIf(onPostgres)(
       .executeTakeFirst();
     const laterAvatar = await setAvatar('maroon');
     const { answers } = await db.selectFrom('quizResults').selectAll().executeTakeFirst();
-    const own = [
-      'quiet-leaver',
-      passwordHash,
-      '1990-05-04',
-      answers,
-      'An ordinary post',
+    const own = ['quiet-leaver', passwordHash, '1990-05-04', answers, 'An ordinary post'];
+    const evidence = [
       'A private word',
+      'A reported post',
+      'Marigold',
+      'I keep bees',
+      reportedAvatar,
+      laterAvatar,
     ];
-    const evidence = ['A reported post', 'Marigold', 'I keep bees', reportedAvatar, laterAvatar];
     expect(tracesOnDisk(server, [...own, ...evidence])).toEqual([...own, ...evidence]);
 
     await leaver.request('DELETE /me');

@@ -1,3 +1,5 @@
+import { SECOND } from '@voicematch/protocol';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Db } from '../../db/tables';
 import { readAccount, requireAccount, updateAccount } from '../../members/accounts';
 import { revokeTokens, sessionEnded } from '../../members/sessions';
@@ -5,7 +7,7 @@ import { statusAt } from '../../members/standing';
 import { holdName } from '../../members/usernames';
 import { changeMembers } from '../changeMembers';
 import type { Context } from '../context';
-import type { Eraser } from '../registry';
+import type { Erasure } from './erasure';
 
 /** A blank account stays, for the calls and reports that name it. */
 async function blankAccount(db: Db, userId: string, now: number): Promise<void> {
@@ -21,6 +23,7 @@ async function blankAccount(db: Db, userId: string, now: number): Promise<void> 
     username: null,
     passwordHash: null,
     recoveryHash: null,
+    spentRecoveryHash: null,
     birthDate: null,
     termsVersion: null,
     timeZone: 'UTC',
@@ -29,26 +32,28 @@ async function blankAccount(db: Db, userId: string, now: number): Promise<void> 
     sanctionCase: null,
     underReview: 0,
     refusedBefore: 0,
+    erasingSince: now,
   });
-  await revokeTokens(db, userId);
 }
+
+/** Past this, the reply goes out and a long history is erased behind it. */
+const PATIENCE_MS = 2 * SECOND;
 
 /** Erases a member's account, and has each feature erase what it keeps of them. */
 export async function deleteAccount(
   context: Context,
-  erasers: readonly Eraser[],
+  erasure: Erasure,
   userId: string,
 ): Promise<void> {
-  try {
-    await changeMembers(context, [userId], async (change) => {
-      requireAccount(change.statuses.get(userId));
-      for (const eraser of erasers) await eraser.prepare?.(userId, change);
-      await blankAccount(change.db, userId, context.clock.now());
-      change.events.push(sessionEnded(userId));
-      for (const eraser of erasers) await eraser.erase?.(userId, change);
-    });
-    for (const eraser of erasers) await eraser.finish?.(userId);
-  } finally {
-    await context.scrub();
-  }
+  const { clock } = context;
+  await changeMembers(context, [userId], async (change) => {
+    const { db } = change;
+    requireAccount(change.statuses.get(userId));
+    for (const eraser of erasure.erasers) await eraser.prepare?.(userId, change);
+    await blankAccount(db, userId, clock.now());
+    await revokeTokens({ db, clock }, userId, 'deleted');
+    change.events.push(sessionEnded(userId));
+    for (const eraser of erasure.erasers) await eraser.erase?.(userId, change);
+  });
+  await Promise.race([erasure.finish(userId), sleep(PATIENCE_MS, undefined, { ref: false })]);
 }

@@ -1,20 +1,23 @@
 import { isPremium } from '../../members/premium';
-import { revokeIdleTokens, revokeToken, sessionEnded } from '../../members/sessions';
+import { forgetIdleTokens, sessionEnded, signOutDevice } from '../../members/sessions';
 import { releaseExpiredNames } from '../../members/usernames';
 import { genderSearchesLeft, quotaResetsInMs } from '../../switchboard/steps/genderQuota';
 import { toProfile } from '../profiles/queries';
 import type { Feature } from '../registry';
 import { deleteAccount } from './deletion';
+import { Erasure } from './erasure';
 
-export const accountsFeature: Feature = ({ route, job, erasers }, context) => {
+export const accountsFeature: Feature = ({ route, job, http, erasers }, context) => {
   const { db, clock, legal } = context;
+  const erasure = new Erasure(context, erasers);
+  http.addHook('onClose', () => erasure.stop());
 
   route('GET /me', async ({ caller }) => {
     const { userId, role, status, termsVersion } = caller;
     const [user, profile, entitlement, quota] = await Promise.all([
       db
         .selectFrom('users')
-        .select(['username', 'underReview'])
+        .select(['username', 'recoveryHash', 'underReview'])
         .where('id', '=', userId)
         .executeTakeFirst(),
       db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst(),
@@ -30,6 +33,7 @@ export const accountsFeature: Feature = ({ route, job, erasers }, context) => {
         username: user?.username ?? '',
         registered: termsVersion !== null,
         termsCurrent: termsVersion === legal.termsVersion,
+        hasRecoveryCode: Boolean(user?.recoveryHash),
         underReview: user?.underReview === 1,
       },
       profile: profile ? toProfile(profile) : null,
@@ -40,12 +44,14 @@ export const accountsFeature: Feature = ({ route, job, erasers }, context) => {
   });
 
   route('DELETE /auth/session', async ({ caller: { userId, deviceId } }) => {
-    await revokeToken(db, deviceId);
+    await signOutDevice(context, deviceId);
     context.emit([sessionEnded(userId, deviceId)]);
   });
 
-  route('DELETE /me', ({ caller }) => deleteAccount(context, erasers, caller.userId));
+  route('DELETE /me', ({ caller }) => deleteAccount(context, erasure, caller.userId));
 
-  job(() => revokeIdleTokens(context));
+  // Not awaited, so that neither other jobs nor a shutdown wait for a long history.
+  job(async () => void erasure.resume());
+  job(() => forgetIdleTokens(context));
   job(() => releaseExpiredNames(db, clock.now()));
 };

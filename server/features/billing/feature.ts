@@ -1,12 +1,13 @@
 import { DAY } from '@voicematch/protocol';
 import { changeAccount } from '../../members/accounts';
+import { accountChanged } from '../../members/outboundEvents';
 import { Refusal } from '../../utils/refusal';
 import type { Feature } from '../registry';
 import { grantPremium, readEntitlement } from './entitlements';
 
 const TEST_PURCHASE_MS = 30 * DAY;
 
-export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, settings }) => {
+export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, settings, emit }) => {
   route('GET /me/entitlement', async ({ caller }) => ({
     ...(await readEntitlement(db, caller.userId, clock.now())),
     testPurchases: settings.testPurchases,
@@ -14,13 +15,15 @@ export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, sett
 
   route('POST /me/entitlement/test', async ({ caller: { userId } }) => {
     if (!settings.testPurchases) throw new Refusal('forbidden', 'Purchases are unavailable.');
-    return changeAccount(db, userId, async (db) => {
+    const entitlement = await changeAccount(db, userId, async (db) => {
       const current = await readEntitlement(db, userId, clock.now());
       if (current.premium) return current;
       const expiresAt = clock.now() + TEST_PURCHASE_MS;
       await grantPremium(db, userId, expiresAt, 'test');
       return { premium: true, expiresAt };
     });
+    emit([accountChanged(userId)]);
+    return entitlement;
   });
 
   onDeletion({

@@ -63,5 +63,5 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
   route('GET /calls', ({ caller, query }) => recentCalls(context, caller.userId, query.cursor));
   job(() => forgetOldSearches(context));
 
-  onDeletion({ finish: (userId) => eraseSearches(context.db, userId) });
+  onDeletion({ finish: (userId, { db }) => eraseSearches(db, userId) });
 };

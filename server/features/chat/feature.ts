@@ -4,6 +4,7 @@ import { Refusal } from '../../utils/refusal';
 import { markRead } from '../friends/chatMarks';
 import { areFriends } from '../friends/friendships';
 import type { Feature } from '../registry';
+import { eraseMessages } from './erase';
 import { listMessages } from './messages';
 import { deliverMessage, earlierSend } from './sending';
 
@@ -44,8 +45,7 @@ export const chatFeature: Feature = ({ route, event, onDeletion }, context) => {
 
   // Friendships are erased first. That waits for a message under way, which then goes with the rest.
   onDeletion({
-    async erase(userId, { db }) {
-      await db.deleteFrom('messages').where('senderId', '=', userId).execute();
-    },
+    finish: (userId, { db, limit }) =>
+      eraseMessages(db, userId, { now: context.clock.now(), limit }),
   });
 };

@@ -21,5 +21,5 @@ export const missedCallsFeature: Feature = ({ route, job, onDeletion }, context)
   );
 
   job(() => forgetOldMissedCalls(context));
-  onDeletion({ finish: (userId) => eraseMissedCalls(db, userId) });
+  onDeletion({ finish: (userId, { db }) => eraseMissedCalls(db, userId) });
 };

@@ -2,7 +2,7 @@ import { MINUTE } from '@voicematch/protocol';
 import type { Feature } from '../registry';
 import { markRingable } from './invites';
 import { findThread, listReplies, listThreads } from './reading';
-import { removePostsBy } from './removal';
+import { erasePostsBy } from './removal';
 import { addPost, deleteOwnPost } from './writing';
 
 /** Threads and replies together, counting those that the filter refuses. */
@@ -41,5 +41,5 @@ export const postsFeature: Feature = ({ route, onDeletion }, context) => {
     deleteOwnPost(context, caller.userId, params.id),
   );
 
-  onDeletion({ erase: (userId, { db }) => removePostsBy(db, userId) });
+  onDeletion({ finish: (userId, { db, limit }) => erasePostsBy(db, userId, limit) });
 };

@@ -1,14 +1,25 @@
 import { sql, type RawBuilder } from 'kysely';
+import { inChunks } from '../../db/chunks';
 import type { Db } from '../../db/tables';
+
+const ERASED = { state: 'removed', text: '' } as const;
 
 async function removeWhere(db: Db, which: RawBuilder<boolean>): Promise<void> {
   const removed = await db
     .updateTable('posts')
-    .set({ state: 'removed', text: '' })
+    .set(ERASED)
     .where(which)
     .where('state', '=', 'visible')
-    .returning('parentId')
+    .returning(['id', 'parentId'])
     .execute();
+  for (const ids of inChunks(removed.flatMap(({ id, parentId }) => (parentId ? [] : id)))) {
+    await db
+      .updateTable('posts')
+      .set(ERASED)
+      .where('parentId', 'in', ids)
+      .where('state', '=', 'visible')
+      .execute();
+  }
   const threads = Map.groupBy(removed.flatMap(({ parentId }) => parentId ?? []).sort(), String);
   for (const [threadId, { length }] of threads) {
     await db
@@ -26,4 +37,37 @@ export function removePost(db: Db, id: string): Promise<void> {
 
 export function removePostsBy(db: Db, userId: string): Promise<void> {
   return removeWhere(db, sql`"authorId" = ${userId}`);
+}
+
+/** Erases at most `limit` replies of threads that are about to go. Resolves to how many. */
+export async function eraseReplies(db: Db, threadIds: string[], limit: number): Promise<number> {
+  const some = db
+    .selectFrom('posts')
+    .select('id')
+    .where('parentId', 'in', threadIds)
+    .where('state', '=', 'visible')
+    .limit(limit);
+  const { numUpdatedRows } = await db
+    .updateTable('posts')
+    .set(ERASED)
+    .where('id', 'in', some)
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}
+
+/** Erases some of a deleted member's posts, or first the replies to them. Resolves to how many. */
+export async function erasePostsBy(db: Db, userId: string, limit: number): Promise<number> {
+  const posts = await db
+    .selectFrom('posts')
+    .select('id')
+    .where('authorId', '=', userId)
+    .where('state', '=', 'visible')
+    .limit(limit)
+    .execute();
+  if (posts.length === 0) return 0;
+  const ids = posts.map(({ id }) => id);
+  const replies = await eraseReplies(db, ids, limit);
+  if (replies >= limit) return replies;
+  await removeWhere(db, sql`id in (${sql.join(ids)})`);
+  return replies + ids.length;
 }

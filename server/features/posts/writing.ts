@@ -1,11 +1,12 @@
 import type { CheckedInput } from '@voicematch/protocol';
 import { createHash, randomUUID } from 'node:crypto';
+import { BATCH_ROWS, inBatches } from '../../db/batches';
 import { lockMembers } from '../../members/accounts';
 import { ownCard } from '../../members/cards';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { findThread } from './reading';
-import { removePost } from './removal';
+import { eraseReplies, removePost } from './removal';
 
 type Draft = CheckedInput<'POST /posts'>['body'];
 
@@ -24,7 +25,7 @@ export async function addPost(
   createdAt: number,
 ): Promise<string> {
   const { text, parentId } = draft;
-  if (!filter.allows(text)) throw new Refusal('filtered', undefined, { field: 'text' });
+  filter.require(text, 'text');
   const id = idFor(authorId, draft);
   await db.transaction().execute(async (db) => {
     const status = (await lockMembers(db, authorId)).get(authorId);
@@ -38,24 +39,34 @@ export async function addPost(
       .returning('id')
       .executeTakeFirst();
     if (!added || !parentId) return;
-    await db
+    const { numUpdatedRows } = await db
       .updateTable('posts')
       .set((eb) => ({ replyCount: eb('replyCount', '+', 1) }))
       .where('id', '=', parentId)
-      .execute();
+      .where('state', '=', 'visible')
+      .executeTakeFirstOrThrow();
+    // The thread has just been deleted, and nothing would erase this reply any more.
+    if (numUpdatedRows === 0n) throw new Refusal('not_found');
   });
   return id;
 }
 
-export async function deleteOwnPost({ db }: Context, userId: string, id: string): Promise<void> {
+export async function deleteOwnPost(
+  { db, scrub }: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
   const post = await db
     .selectFrom('posts')
-    .select('authorId')
+    .select(['authorId', 'state', 'replyCount'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!post) throw new Refusal('not_found');
   if (post.authorId !== userId) {
     throw new Refusal('forbidden', 'You can only delete your own posts.');
   }
+  if (post.state === 'removed') return;
+  if (post.replyCount > BATCH_ROWS) await inBatches((limit) => eraseReplies(db, [id], limit));
   await db.transaction().execute((db) => removePost(db, id));
+  await scrub();
 }

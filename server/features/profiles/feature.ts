@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/tables';
 import { requireAccount } from '../../members/accounts';
 import { editCard } from '../../members/cardHistory';
+import { accountChanged } from '../../members/outboundEvents';
 import { Refusal } from '../../utils/refusal';
 import { changeMembers } from '../changeMembers';
 import type { Feature } from '../registry';
@@ -20,8 +21,9 @@ export const profilesFeature: Feature = ({ route, http, onDeletion }, context) =
 
   /** A search under way shows the new card too. */
   function changeCard(userId: string, change: (db: Db) => Promise<Profile>): Promise<Profile> {
-    return changeMembers(context, [userId], ({ db, statuses }) => {
+    return changeMembers(context, [userId], ({ db, statuses, events }) => {
       requireAccount(statuses.get(userId));
+      events.push(accountChanged(userId));
       return editCard(db, { userId, at: clock.now() }, () => change(db));
     });
   }
@@ -35,10 +37,14 @@ export const profilesFeature: Feature = ({ route, http, onDeletion }, context) =
     });
   }
 
-  route('PUT /me/profile', async ({ caller: { userId }, body }) => {
+  function checkText(fields: Partial<Pick<Profile, 'nickname' | 'bio'>>): void {
     for (const field of ['nickname', 'bio'] as const) {
-      if (!filter.allows(body[field])) throw new Refusal('filtered', undefined, { field });
+      filter.require(fields[field] ?? '', field);
     }
+  }
+
+  route('PUT /me/profile', async ({ caller: { userId }, body }) => {
+    checkText(body);
     return changeCard(userId, (db) =>
       db
         .insertInto('profiles')
@@ -48,6 +54,12 @@ export const profilesFeature: Feature = ({ route, http, onDeletion }, context) =
         .executeTakeFirstOrThrow()
         .then(toProfile),
     );
+  });
+
+  route('PATCH /me/profile', async ({ caller: { userId }, body }) => {
+    checkText(body);
+    // Setting the id to itself keeps the statement valid when no field is given.
+    return changeCard(userId, (db) => updateProfile(db, userId, { userId, ...body }));
   });
 
   route(

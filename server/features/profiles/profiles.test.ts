@@ -155,3 +155,16 @@ describe('an avatar', () => {
     expect((await save({})).body.avatarUrl).toBe(avatarUrl);
   });
 });
+
+test('PATCH changes only the fields that it names, and filters them', async () => {
+  const member = await (await serverForTest()).member({ nickname: 'Robin', bio: 'I keep bees' });
+  const patch = async (body) => (await member.request('PATCH /me/profile', body)).body;
+  expect(await patch({ nickname: ' Wren ' })).toMatchObject({
+    nickname: 'Wren',
+    bio: 'I keep bees',
+  });
+  expect(await patch({ bio: 'Just fuck off' })).toMatchObject({ code: 'filtered', field: 'bio' });
+  expect(await patch({ nickname: 'W' })).toMatchObject({ code: 'invalid', field: 'nickname' });
+  await patch({ bio: '' });
+  expect(await patch({})).toMatchObject({ nickname: 'Wren', gender: 'other', bio: '' });
+});

@@ -3,6 +3,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { readPage } from '../../db/paging';
 import { requireAccount } from '../../members/accounts';
 import { editCard } from '../../members/cardHistory';
+import { accountChanged } from '../../members/outboundEvents';
 import { changeMembers } from '../changeMembers';
 import { updateProfile } from '../profiles/queries';
 import type { Feature } from '../registry';
@@ -25,9 +26,10 @@ export const quizFeature: Feature = ({ route, onDeletion }, context) => {
       answers: JSON.stringify(body.answers),
       scores: JSON.stringify(scores),
     };
-    await changeMembers(context, [userId], async ({ db, statuses }) => {
+    await changeMembers(context, [userId], async ({ db, statuses, events }) => {
       requireAccount(statuses.get(userId));
       await editCard(db, { userId, at: row.takenAt }, () => updateProfile(db, userId, { type }));
+      events.push(accountChanged(userId));
       await db
         .insertInto('quizResults')
         .values({ id, userId, ...row })

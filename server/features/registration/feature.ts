@@ -1,4 +1,11 @@
-import { ADULT_AGE, ageOn, dateIn, DAY, FUTURE_BIRTH_DATE } from '@voicematch/protocol';
+import {
+  ADULT_AGE,
+  ageOn,
+  dateIn,
+  DAY,
+  FUTURE_BIRTH_DATE,
+  REFUSAL_HOLD_MS,
+} from '@voicematch/protocol';
 import {
   changeAccount,
   readAccount,
@@ -7,6 +14,7 @@ import {
   requireAccount,
   updateAccount,
 } from '../../members/accounts';
+import { accountChanged } from '../../members/outboundEvents';
 import { revokeTokens } from '../../members/sessions';
 import { holdName } from '../../members/usernames';
 import { Refusal } from '../../utils/refusal';
@@ -14,7 +22,6 @@ import { changeMembers } from '../changeMembers';
 import type { Feature } from '../registry';
 import { acceptancesOf, acceptTerms } from './acceptances';
 
-const REFUSED_NAME_MS = 30 * DAY;
 const UNFINISHED_MS = 7 * DAY;
 
 export const registrationFeature: Feature = ({ route, job, onDeletion }, context) => {
@@ -33,9 +40,9 @@ export const registrationFeature: Feature = ({ route, job, onDeletion }, context
         // The date is never written, and the account has nothing yet but these rows.
         await holdName(db, user.username ?? '', {
           cause: 'age',
-          heldUntil: clock.now() + REFUSED_NAME_MS,
+          heldUntil: clock.now() + REFUSAL_HOLD_MS,
         });
-        await revokeTokens(db, userId);
+        await revokeTokens({ db, clock }, userId, 'under_age');
         await removeAccount(db, userId);
         return false;
       }
@@ -53,8 +60,9 @@ export const registrationFeature: Feature = ({ route, job, onDeletion }, context
   });
 
   route('POST /me/acceptances', ({ caller: { userId }, body }) =>
-    changeMembers(context, [userId], ({ db, statuses }) => {
+    changeMembers(context, [userId], ({ db, statuses, events }) => {
       requireAccount(statuses.get(userId));
+      events.push(accountChanged(userId));
       return acceptTerms({ ...context, db }, userId, body.termsVersion);
     }),
   );

@@ -128,6 +128,14 @@ test('new terms block searching and writing, but not a call under way, until the
   expect((await post()).body.code).toBe('terms_required');
   expect((await a.request('GET /posts?kind=post')).status).toBe(200);
 
+  expect((await a.request(`GET /terms/${termsVersion}/changes`)).body.changes).toEqual([
+    {
+      section: 'Terms of use',
+      removed: [expect.stringContaining('this trial server')],
+      added: [expect.stringContaining('New Owners Ltd')],
+    },
+  ]);
+
   const accept = (version) => a.request('POST /me/acceptances', { termsVersion: version });
   expect((await accept(first)).body.code).toBe('terms_outdated');
   await accept(termsVersion);

@@ -3,6 +3,7 @@ import type { ReportReason } from '@voicematch/protocol';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import { readAccount, updateAccount } from '../../members/accounts';
+import { accountChanged } from '../../members/outboundEvents';
 import type { MemberChange } from '../changeMembers';
 
 export const PAUSING_REASONS: ReportReason[] = ['underage', 'sexual'];
@@ -35,5 +36,5 @@ export async function updateReview(
     user.status !== 'deleted' && (await deservesPause(db, userId, user.refusedBefore === 1));
   if (paused === (user.underReview === 1)) return;
   await updateAccount(db, userId, { underReview: Number(paused) });
-  events.push({ to: { userId }, event: 'account.changed', payload: {} });
+  events.push(accountChanged(userId));
 }
