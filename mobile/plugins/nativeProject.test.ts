@@ -8,6 +8,23 @@ const app = join(__dirname, '..');
 let project: string;
 const read = (path: string) => readFileSync(join(project, Platform.OS, path), 'utf8');
 
+function expo(cwd: string, ...words: string[]) {
+  const env = {
+    PATH: process.env.PATH,
+    HOME: process.env.HOME,
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DOTENV: '1',
+    BUILD_NUMBER: '7',
+  };
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...words], {
+    cwd,
+    env,
+    stdio: 'pipe',
+  });
+}
+
 beforeAll(() => {
   mkdirSync(join(app, '.expo'), { recursive: true });
   project = mkdtempSync(join(app, '.expo/native-'));
@@ -17,23 +34,21 @@ beforeAll(() => {
       filter: (path) => !path.includes('.test.'),
     });
   }
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'prebuild', '--no-install', '--platform', Platform.OS],
-    {
-      cwd: project,
-      env: {
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        BUILD_NUMBER: '7',
-      },
-      stdio: 'pipe',
-    },
-  );
+  expo(project, 'prebuild', '--no-install', '--platform', Platform.OS);
 });
 afterAll(() => rmSync(project, { recursive: true }));
+
+test('a release is not bundled without the address of its server', () => {
+  const options = [
+    '--platform',
+    Platform.OS,
+    '--dev',
+    'false',
+    '--bundle-output',
+    join(project, 'out'),
+  ];
+  expect(() => expo(app, 'export:embed', ...options)).toThrow(/needs EXPO_PUBLIC_SERVER_URL/);
+});
 
 const SOUNDS = ['ring.wav', 'incallmanager_ringtone.mp3', 'incallmanager_ringback.mp3'];
 
