@@ -99,7 +99,7 @@ test('a call that is ready in mid-negotiation still connects, and survives a rel
   }
 });
 
-test('a second tab takes a muted call over, and the first can take it back', async ({
+test('a second tab takes a muted call over when asked to, and the first can take it back', async ({
   openCallers,
 }) => {
   const [ada, ben] = await openCallers();
@@ -109,6 +109,7 @@ test('a second tab takes a muted call over, and the first can take it back', asy
 
   const second = await ada.page.context().newPage();
   await second.goto(ada.page.url());
+  await button(second, 'Use here').click();
   await expect(second.getByRole('switch', { name: 'Mute' })).toBeChecked();
   await second.getByRole('timer').click();
   await expectToHear(second, ben.tone);

@@ -1,7 +1,8 @@
 import type { Filters } from './matching';
 import type { Card } from './people';
 
-export type Origin = 'match' | 'friend' | 'invite';
+/** `redial` is a ring to the stranger from a call that dropped or never connected. */
+export type Origin = 'match' | 'friend' | 'invite' | 'redial';
 export type EndReason = 'hangup' | 'network' | 'report';
 
 /** An `RTCConfiguration`. */

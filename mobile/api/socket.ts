@@ -11,6 +11,7 @@ import {
 } from '@voicematch/protocol';
 import { Platform } from 'react-native';
 import { watchNetwork } from '../platform/network';
+import { overruleOtherTab } from '../platform/tabLock';
 import { devicePresence, watchPresence } from '../platform/presence';
 import { clockNow } from '../utils/clock';
 import { createListeners } from '../utils/listeners';
@@ -68,7 +69,10 @@ function connect(): void {
 }
 
 /** Takes the sign-in back from the tab that took it. */
-export const reclaimSession = connect;
+export function reclaimSession(): void {
+  overruleOtherTab();
+  connect();
+}
 
 /** Keeps a socket open, until the returned function is called. `describe` adds to each handshake. */
 export function openSocket(describe: typeof describeDevice): () => void {

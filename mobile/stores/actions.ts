@@ -1,7 +1,7 @@
-import { isOwn, type Filters, type AckData } from '@voicematch/protocol';
+import { isOwn, type Filters, type AckData, type ClientPayload } from '@voicematch/protocol';
 import { ApiError } from '../api/ApiError';
 import { command } from '../api/socket';
-import { requestMicrophone } from '../platform/microphone';
+import { openMicrophone, requestMicrophone } from '../platform/microphone';
 import { uuid } from '../platform/uuid';
 import { dispatch, useActivity, ticketIdOf } from './activity';
 import { quit, skip } from './activitySync';
@@ -23,6 +23,16 @@ export async function checkMicrophone(): Promise<boolean> {
   const microphone = await requestMicrophone();
   dispatch({ type: 'microphoneChecked', microphone });
   return microphone === 'granted';
+}
+
+/** Only opening a microphone shows whether it is still busy, so this opens it for an instant. */
+export async function retryMicrophone(): Promise<boolean> {
+  const permission = await requestMicrophone();
+  const opened = permission === 'granted' ? await openMicrophone() : permission;
+  const works = typeof opened !== 'string';
+  if (works) opened.release();
+  dispatch({ type: 'microphoneChecked', microphone: works ? 'granted' : opened });
+  return works;
 }
 
 /** Resolves to false if the microphone stands in the way. So do `ring` and `decide`. */
@@ -56,9 +66,12 @@ export function fetchOutlook(id: string): Promise<AckData<'ticket.outlook'>> {
   return command('ticket.outlook', { id });
 }
 
-export async function ring(toId: string, postId?: string): Promise<boolean> {
+/** The invite, or the dropped call, that lets a member ring someone who isn't their friend. */
+export type RingGround = Pick<ClientPayload<'call.ring'>, 'postId' | 'callId'>;
+
+export async function ring(toId: string, ground?: RingGround): Promise<boolean> {
   if (!(await checkMicrophone())) return false;
-  await command('call.ring', { id: uuid(), toId, postId }).catch(ignoreIfOutdated);
+  await command('call.ring', { id: uuid(), toId, ...ground }).catch(ignoreIfOutdated);
   return true;
 }
 
@@ -71,9 +84,10 @@ export async function decide(decision: 'call' | 'skip'): Promise<boolean> {
   }
   const { proposalId, role } = activity.proposal;
   // Everyone else was asked when they pressed Start, or rang.
-  if (role === 'callee' && !(await checkMicrophone())) return false;
+  if (role === 'callee' && !((await checkMicrophone()) && (await openMicrophoneFor(proposalId))))
+    return false;
   const said = command('proposal.decide', { proposalId, decision });
-  openMicrophoneFor(proposalId);
+  void openMicrophoneFor(proposalId);
   await said.catch(ignoreIfOutdated);
   return true;
 }

@@ -1,5 +1,6 @@
 import { isOwn, type Activity, type TicketView } from '@voicematch/protocol';
 import { create } from 'zustand';
+import type { MicrophoneProblem } from '../platform/mediaTypes';
 import {
   INITIAL_ACTIVITY,
   reduceActivity,
@@ -23,3 +24,6 @@ export const selectShown = (state: ActivityState): Activity =>
 /** The ticket to show in the search bar, if the member has put a search away. */
 export const selectMinimisedTicket = ({ activity, minimised }: ActivityState): TicketView | null =>
   minimised && isOwn(activity) && activity.state === 'searching' ? activity.ticket : null;
+
+export const selectMicrophoneProblem = ({ microphone }: ActivityState): MicrophoneProblem | null =>
+  microphone === 'unknown' || microphone === 'granted' ? null : microphone;

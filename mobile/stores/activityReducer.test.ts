@@ -2,7 +2,7 @@ import type { Activity, ProposalView, TicketView } from '@voicematch/protocol';
 import { INITIAL_ACTIVITY, reduceActivity, type ActivityEvent } from './activityReducer';
 import { selectEndingMessage } from './searchEnding';
 
-const times = { now: 1000, liveSince: null };
+const times = { now: 1000, talkedMs: 0 };
 const server = (activity: Activity): ActivityEvent => ({
   type: 'serverUpdated',
   activity,

@@ -14,8 +14,8 @@ export interface EndedCall {
   partner: Card;
   origin: Origin;
   reason: EndReason;
-  /** Zero if no sound ever arrived. */
-  durationMs: number;
+  /** The time with sound, by this device's count. Zero if none ever arrived. */
+  talkedMs: number;
 }
 
 export interface ActivityState {
@@ -47,15 +47,19 @@ export interface ActivityState {
 /** What the reducer needs to know of the outside world. */
 export interface Times {
   now: number;
-  /** When the current call's sound first arrived. */
-  liveSince: number | null;
+  /** The current call's time with sound. */
+  talkedMs: number;
 }
+
+/** What the member has left, as far as the server may not know it yet. */
+export type Departure = Pick<ActivityState, 'leaving' | 'skippedChannel'>;
 
 export type ActivityEvent =
   | ({ type: 'serverUpdated'; activity: Activity } & Times)
   | ({ type: 'memberLeft'; reason?: 'network' } & Times)
   | ({ type: 'reconnectTimedOut' } & Times)
-  | { type: 'memberSkipped' }
+  | ({ type: 'memberSkipped' } & Times)
+  | { type: 'departureRestored'; departure: Departure }
   | { type: 'searchMinimised'; minimised: boolean }
   | { type: 'soundStarted' }
   | { type: 'callClosed'; reason: EndReason }
@@ -106,14 +110,14 @@ export function hasLeft({ leaving, skippedChannel }: ActivityState, activity: Ac
 }
 
 function lastCallAfter(state: ActivityState, next: Activity, times: Times): EndedCall | null {
+  if (next.state === 'searching') return null;
   const before = state.outgoingPreview ?? state.activity;
   const call = isOwn(before) && before.state === 'in_call' ? before.call : null;
   if (call && call.channelName !== channelOf(next)?.channelName) {
     const { callId, partner, origin } = call;
-    const durationMs = times.liveSince === null ? 0 : times.now - times.liveSince;
-    return { callId, partner, origin, reason: state.endReason, durationMs };
+    return { callId, partner, origin, reason: state.endReason, talkedMs: times.talkedMs };
   }
-  return next.state === 'searching' || next.state === 'in_call' ? null : state.lastCall;
+  return next.state === 'in_call' ? null : state.lastCall;
 }
 
 type SearchDetails = Pick<ActivityState, 'lastTicket' | 'minimised' | 'resumedAfter'>;
@@ -158,6 +162,15 @@ function enter(state: ActivityState, activity: Activity, times: Times): Activity
   };
 }
 
+/** What the server will say once it has the Skip. */
+function afterSkip({ outgoingPreview, activity }: ActivityState): Activity {
+  const preview = outgoingPreview ?? activity;
+  const paused = isOwn(preview) && preview.state === 'previewing' && preview.pausedTicket;
+  return paused
+    ? { state: 'searching', elsewhere: false, ticket: { ...paused, hold: null } }
+    : IDLE;
+}
+
 /** Pure. `activitySync` feeds it, and does what follows for the socket and the voice. */
 export function reduceActivity(state: ActivityState, event: ActivityEvent): ActivityState {
   const { activity } = state;
@@ -188,8 +201,17 @@ export function reduceActivity(state: ActivityState, event: ActivityEvent): Acti
     }
     case 'searchMinimised':
       return ticketIdOf(activity) ? { ...state, minimised: event.minimised } : state;
-    case 'memberSkipped':
-      return { ...state, skippedChannel: channelName ?? null };
+    case 'memberSkipped': {
+      if (!channelName) return state;
+      const entered = enter(state, afterSkip(state), event);
+      return {
+        ...entered,
+        skippedChannel: channelName,
+        lastCall: activity.state === 'in_call' ? null : entered.lastCall,
+      };
+    }
+    case 'departureRestored':
+      return { ...state, ...event.departure };
     case 'soundStarted':
       return { ...state, outgoingPreview: null };
     case 'callClosed':

@@ -8,12 +8,15 @@ import {
 } from '@voicematch/protocol';
 import { useConnection } from '../api/connection';
 import { command, onServerEvent } from '../api/socket';
+import type { MicrophoneProblem } from '../platform/mediaTypes';
 import { devicePresence, watchPresence } from '../platform/presence';
+import { setTabBusy } from '../platform/tabLock';
 import { awakeTimeout } from '../utils/awakeTimeout';
 import { clockNow } from '../utils/clock';
 import { dispatch, useActivity } from './activity';
-import { hasLeft, type ActivityEvent, type Times } from './activityReducer';
-import { receiveSignal, setVoiceOnline, stopVoice, syncVoice, useCall } from './call';
+import { channelOf, hasLeft, type ActivityEvent, type Times } from './activityReducer';
+import { receiveSignal, setVoiceOnline, soundTime, stopVoice, syncVoice } from './call';
+import { restoreDeparture, saveDepartures } from './savedDeparture';
 
 /** The longest that the call screen waits for the call's sound. */
 const DRAW_WITHIN_MS = 120;
@@ -21,7 +24,7 @@ const DRAW_WITHIN_MS = 120;
 /** By then the server, which may notice a drop later than the app, has ended a search. */
 export const GIVE_UP_MS = RECONNECT_MS + SILENCE_MS + PING_MS;
 
-const times = (): Times => ({ now: clockNow(), liveSince: useCall.getState().liveSince });
+const times = (): Times => ({ now: clockNow(), talkedMs: soundTime().talkedMs });
 
 /** Applies an event, and brings the voice in line if the activity changed. */
 function apply(event: ActivityEvent): void {
@@ -29,13 +32,8 @@ function apply(event: ActivityEvent): void {
   dispatch(event);
   const { activity, outgoingPreview } = useActivity.getState();
   if (activity === before) return;
-  const soundOn = syncVoice(activity, {
-    microphoneFailed(microphone) {
-      dispatch({ type: 'microphoneChecked', microphone });
-      quit();
-    },
-    gaveUp: () => quit('network'),
-  });
+  setTabBusy(isOwn(activity));
+  const soundOn = syncVoice(activity, { microphoneFailed, gaveUp: () => quit('network') });
   if (!outgoingPreview) return;
   const showCall = (): void => {
     clearTimeout(timer);
@@ -45,12 +43,26 @@ function apply(event: ActivityEvent): void {
   void soundOn.then(showCall);
 }
 
+function microphoneFailed(microphone: MicrophoneProblem, midCall: boolean): void {
+  dispatch({ type: 'microphoneChecked', microphone });
+  const { activity } = useActivity.getState();
+  if (midCall && activity.state === 'in_call') return quit('network');
+  // A ring is accepted only once the microphone is open, so it can go on ringing.
+  const ringing =
+    isOwn(activity) && activity.state === 'previewing' && activity.proposal.role === 'callee';
+  if (!ringing) skip();
+}
+
 /** Each command names what it leaves, so a late or repeated one can't end anything newer. */
 function leaveCommand(activity: OwnActivity): Promise<unknown> {
   const { leaving } = useActivity.getState();
   if (activity.state === 'searching') return command('ticket.cancel', { id: activity.ticket.id });
   if (activity.state === 'in_call')
-    return command('call.hangup', { callId: activity.call.callId, reason: leaving?.reason });
+    return command('call.hangup', {
+      callId: activity.call.callId,
+      reason: leaving?.reason,
+      keepSearching: leaving ? undefined : true,
+    });
   if (leaving && activity.ticketId) return command('ticket.cancel', { id: activity.ticketId });
   return command('proposal.decide', { proposalId: activity.proposal.proposalId, decision: 'skip' });
 }
@@ -65,6 +77,24 @@ function onActivityChanged(activity: Activity): void {
   else apply({ type: 'serverUpdated', activity, ...times() });
 }
 
+/** The server's first word waits until the device has read what the member left last time. */
+function followActivity(): () => void {
+  let restored = false;
+  let waiting: Activity | null = null;
+  void restoreDeparture().then(() => {
+    restored = true;
+    if (waiting) onActivityChanged(waiting);
+  });
+  const unsubscribe = onServerEvent('activity.changed', (activity) => {
+    if (restored) onActivityChanged(activity);
+    else waiting = activity;
+  });
+  return () => {
+    waiting = null;
+    unsubscribe();
+  };
+}
+
 /** Leaves the search, preview or call at once, also offline. */
 export function quit(reason?: 'network'): void {
   const { activity } = useActivity.getState();
@@ -72,15 +102,16 @@ export function quit(reason?: 'network'): void {
   sendLeave(activity);
 }
 
-/** Should the call become ready before the Skip arrives, it is hung up unheard. */
+/** Returns to the search at once, also offline. A call that became ready meanwhile is undone. */
 export function skip(): void {
-  dispatch({ type: 'memberSkipped' });
-  stopVoice();
-  sendLeave(useActivity.getState().activity);
+  const { activity } = useActivity.getState();
+  apply({ type: 'memberSkipped', ...times() });
+  if (channelOf(activity)) sendLeave(activity);
 }
 
 function reset(): void {
   stopVoice();
+  setTabBusy(false);
   dispatch({ type: 'reset' });
 }
 
@@ -97,7 +128,8 @@ export function startActivitySync(): () => void {
     );
   }
   const unsubscribes = [
-    onServerEvent('activity.changed', onActivityChanged),
+    saveDepartures(),
+    followActivity(),
     onServerEvent('call.signal', receiveSignal),
     onServerEvent('call.closed', ({ reason }) => dispatch({ type: 'callClosed', reason })),
     useConnection.subscribe(({ online, replaced }, before) => {

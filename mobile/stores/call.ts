@@ -5,14 +5,16 @@ import { command, sendOnce } from '../api/socket';
 import type { MicrophoneProblem } from '../platform/mediaTypes';
 import { clockNow } from '../utils/clock';
 import { CallEngine, FIRST_STATUS } from '../voice/engine';
-import type { CallStatus } from '../voice/types';
+import type { CallStatus, SoundTime } from '../voice/types';
 import { channelOf } from './activity';
+import { SoundReports } from './soundReports';
 
 /** How the call on this device is going. */
 export const useCall = create<CallStatus>(() => FIRST_STATUS);
 
 export interface VoiceFailureHandlers {
-  microphoneFailed(problem: MicrophoneProblem): void;
+  /** `midCall` means that a call under way has waited for the microphone in vain. */
+  microphoneFailed(problem: MicrophoneProblem, midCall: boolean): void;
   gaveUp(): void;
 }
 
@@ -23,19 +25,24 @@ const MUTED_KEY = 'voicematch.mutedCall';
 const SILENCERS: (keyof CallStatus)[] = ['muted', 'interrupted', 'microphoneDeadline'];
 
 let engine: CallEngine | null = null;
+let soundReports: SoundReports | null = null;
 /** The microphone stays closed until a rejoined call has its mute back. */
 let muteRestored: Promise<void> | null = null;
 
 function createEngine(channel: ChannelView, onFailure: VoiceFailureHandlers): CallEngine {
   const { channelName } = channel;
   useCall.setState(FIRST_STATUS);
+  soundReports = new SoundReports(channelName);
   return new CallEngine(channel, {
-    ...onFailure,
+    gaveUp: onFailure.gaveUp,
+    microphoneFailed: (problem) =>
+      onFailure.microphoneFailed(problem, !!engine?.sound.waitsForMicrophone),
     send: (signal) => sendOnce('call.signal', { ...signal, channelName }),
     refreshIce: async () => (await command('call.refresh', { channelName })).ice,
     changed(status) {
       useCall.setState(status);
       if (SILENCERS.some((field) => field in status)) sendMuted();
+      soundReports?.update(soundTime());
     },
   });
 }
@@ -45,7 +52,14 @@ async function restoreMute({ channelName, sound }: CallEngine): Promise<void> {
   if (muted === channelName && engine?.sound === sound) sound.setMuted(true);
 }
 
+/** Of the current call. */
+export function soundTime(): SoundTime {
+  return engine?.soundTime ?? { talkedMs: 0, flowing: false };
+}
+
 export function stopVoice(): void {
+  if (engine?.soundTime) soundReports?.send({ ...soundTime(), flowing: false });
+  soundReports = null;
   engine?.close();
   engine = null;
 }
@@ -64,7 +78,7 @@ export async function syncVoice(
   }
   if (activity.state === 'previewing') {
     engine.preview(channel);
-    if (activity.proposal.saidCall) openMicrophoneFor(channel.channelName);
+    if (activity.proposal.saidCall) void openMicrophoneFor(channel.channelName);
   } else if (activity.state === 'in_call') {
     const { partnerReturnsInMs } = activity.call;
     const { sound } = engine;
@@ -72,14 +86,19 @@ export async function syncVoice(
     const begun = engine.begin(activity.call);
     engine.setPartnerDeadline(partnerReturnsInMs === null ? null : clockNow() + partnerReturnsInMs);
     await Promise.all([begun, opened]);
-    // The server forgets it in a restart, and never heard a change made offline.
-    if (engine?.sound === sound) sendMuted();
+    if (engine?.sound !== sound) return;
+    // The server forgets these in a restart, and never heard a change made offline.
+    sendMuted();
+    if (soundTime().talkedMs > 0) soundReports?.send(soundTime());
   }
 }
 
 /** Opens the microphone, once the member has said Call. Nothing is sent before the call is ready. */
-export function openMicrophoneFor(channelName: string): void {
-  if (engine?.channelName === channelName) void engine.sound.open();
+export async function openMicrophoneFor(channelName: string): Promise<boolean> {
+  if (engine?.channelName !== channelName) return false;
+  const { sound } = engine;
+  await sound.open();
+  return sound.track !== null;
 }
 
 export function receiveSignal(signal: Signal): void {

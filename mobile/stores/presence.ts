@@ -1,10 +1,14 @@
 import type { Presence } from '@voicematch/protocol';
 import { devicePresence, watchPresence } from '../platform/presence';
+import { selectMicrophoneProblem, useActivity } from './activity';
 import { isReporting, useReportForms } from './reportForm';
 
-/** A member who is writing a report counts as away, so that no preview interrupts them. */
+/** A member who is writing a report, or seeing to their microphone, gets no preview meanwhile. */
 export function memberPresence(): Presence {
-  return isReporting(useReportForms.getState()) ? 'away' : devicePresence();
+  const occupied =
+    isReporting(useReportForms.getState()) ||
+    selectMicrophoneProblem(useActivity.getState()) !== null;
+  return occupied ? 'away' : devicePresence();
 }
 
 /** Calls `changed` with each new `memberPresence`. Returns a function that stops. */
@@ -16,6 +20,10 @@ export function watchMemberPresence(changed: (presence: Presence) => void): () =
     last = presence;
     changed(presence);
   }
-  const unsubscribes = [watchPresence(check), useReportForms.subscribe(check)];
+  const unsubscribes = [
+    watchPresence(check),
+    useReportForms.subscribe(check),
+    useActivity.subscribe(check),
+  ];
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

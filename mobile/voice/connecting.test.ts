@@ -140,7 +140,7 @@ test('a call that never connects keeps offering, then ends as network', async ()
   expect(useCall.getState().phase).toBe('connecting');
   expect(sentSignals().length).toBeGreaterThan(2);
   await pass(1000);
-  expect(useActivity.getState().lastCall).toMatchObject({ reason: 'network', durationMs: 0 });
+  expect(useActivity.getState().lastCall).toMatchObject({ reason: 'network', talkedMs: 0 });
   expect(fakeSocket.sentAs('call.hangup')).toEqual([{ callId: 'one', reason: 'network' }]);
 });
 
@@ -150,7 +150,8 @@ test('a Skip that the call overtakes hangs up unheard', async () => {
   await decide('call');
   await decide('skip');
   await ready();
-  expect(fakeSocket.sentAs('call.hangup')).toEqual([{ callId: 'one' }]);
+  expect(fakeSocket.sentAs('call.hangup')).toEqual([{ callId: 'one', keepSearching: true }]);
+  expect(useActivity.getState().lastCall).toBeNull();
   expect(peer().transceivers[0]?.sender.track).toBeNull();
   expect(webrtc.tracks.size).toBe(0);
 });

@@ -8,7 +8,7 @@ import { Negotiator } from './negotiator';
 import type { PeerSession } from './peerSession';
 import { PhaseTracker } from './phaseTracker';
 import { StatsMonitor, type Reading } from './statsMonitor';
-import type { CallStatus, Signalling } from './types';
+import type { CallStatus, Signalling, SoundTime } from './types';
 
 const TICK_MS = 200;
 
@@ -83,7 +83,8 @@ export class CallEngine {
     if (this.repairOnUpdate) this.repair();
     this.repairOnUpdate = false;
     if (this.tracker) return;
-    this.tracker = new PhaseTracker(clockNow(), this.previewed ? 0 : call.elapsedMs);
+    this.tracker = new PhaseTracker(clockNow(), this.previewed ? 0 : call.talkedMs);
+    if (call.talkedMs > 0) this.sound.waitsForMicrophone = true;
     const { session } = this.negotiator;
     // Queued first, so that a new connection is two-way from its first offer.
     const enabling = this.enableAudio();
@@ -93,6 +94,11 @@ export class CallEngine {
     this.timer = setTimeout(() => void this.tick(), TICK_MS / 2);
     this.publish();
     await enabling;
+  }
+
+  /** Null until the call is ready. */
+  get soundTime(): SoundTime | null {
+    return this.tracker?.soundTime(clockNow()) ?? null;
   }
 
   receive(signal: Signal): void {

@@ -1,5 +1,5 @@
 import { RECONNECT_MS, SILENCE_MS } from '@voicematch/protocol';
-import type { CallStatus } from './types';
+import type { CallStatus, SoundTime } from './types';
 
 type PhaseStatus = Pick<CallStatus, 'phase' | 'liveSince' | 'giveUpAt'>;
 
@@ -13,15 +13,15 @@ export class PhaseTracker {
   /** While the partner's socket is down: when the server will end the call. */
   partnerDeadline: number | null = null;
 
-  private liveSince: number | null = null;
   private heardAt: number | null = null;
   private silent = true;
+  private heardLastTime = false;
   private troubleSince: number | null;
 
-  /** `elapsedMs` is how long the call had run before this device rejoined it. */
+  /** `talkedMs` is the call's time with sound. It starts above zero on a device that rejoins. */
   constructor(
     now: number,
-    private readonly elapsedMs: number,
+    private talkedMs: number,
   ) {
     this.troubleSince = now;
   }
@@ -33,14 +33,22 @@ export class PhaseTracker {
   /** Takes one reading. Silence is judged only here, so time spent suspended doesn't count as it. */
   observe(heard: boolean, now: number): void {
     if (heard) {
+      if (!this.silent) this.talkedMs += now - (this.heardAt ?? now);
       this.heardAt = now;
-      this.liveSince ??= now - this.elapsedMs;
     }
+    this.heardLastTime = heard;
     this.silent = this.heardAt === null || now - this.heardAt >= SILENCE_MS;
   }
 
+  /** Sound that was there at the last reading counts until now, also if the app was suspended. */
+  soundTime(now: number): SoundTime {
+    const sinceReading = this.heardLastTime ? now - (this.heardAt ?? now) : 0;
+    return { talkedMs: this.talkedMs + sinceReading, flowing: !this.silent };
+  }
+
   status(now: number): PhaseStatus {
-    const { liveSince, partnerDeadline } = this;
+    const { heardAt, partnerDeadline } = this;
+    const liveSince = heardAt === null ? null : heardAt - this.talkedMs;
     const troubled = this.silent || !this.online || partnerDeadline !== null;
     this.troubleSince = troubled ? (this.troubleSince ?? now) : null;
     if (this.troubleSince === null) return { phase: 'live', liveSince, giveUpAt: null };

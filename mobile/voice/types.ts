@@ -9,7 +9,7 @@ export interface Signalling {
 
 export interface CallStatus {
   phase: 'connecting' | 'live' | 'reconnecting';
-  /** When the partner's sound first arrived. */
+  /** What the timer counts from: the partner's first sound, moved on by each gap in it. */
   liveSince: number | null;
   /** While connecting or reconnecting: when the call ends as `network`. */
   giveUpAt: number | null;
@@ -26,4 +26,11 @@ export interface CallStatus {
   weak: boolean;
   /** The microphone is on, yet nothing at all has come from it for a while. */
   silentMicrophone: boolean;
+}
+
+export interface SoundTime {
+  /** The call's length: the time in which the partner's sound has been arriving. */
+  talkedMs: number;
+  /** Whether it is arriving now. */
+  flowing: boolean;
 }

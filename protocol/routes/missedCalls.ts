@@ -4,7 +4,7 @@ import { pageOf, pageQuery, type RouteSpecs } from './route';
 
 const missedCallSchema = z.object({
   partner: cardSchema,
-  origin: z.enum(['friend', 'invite']),
+  origin: z.enum(['friend', 'invite', 'redial']),
   at: z.number(),
   seen: z.boolean(),
 });

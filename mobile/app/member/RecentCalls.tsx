@@ -5,6 +5,7 @@ import { useRecentCalls } from '../../api/calls';
 import { useMissedCalls } from '../../api/missedCalls';
 import { FriendButton } from '../../components/friends/FriendButton';
 import { MissedCalls } from '../../components/friends/MissedCalls';
+import { CallAgain } from '../../components/live/CallAgain';
 import { NameLine } from '../../components/NameLine';
 import { openMemberSheet } from '../../components/safety/MemberSheets';
 import { Avatar, IconButton, PagedList, Screen, Text } from '../../components/ui';
@@ -12,15 +13,12 @@ import { space } from '../../constants';
 import { formatTimestamp } from '../../utils/formatTimestamp';
 import { stopwatch } from '../../utils/stopwatch';
 
-function Row({
-  call: { id, partner, startedAt, endedAt, endReason },
-}: {
-  call: RecentCall;
-}): ReactElement {
+function Row({ call }: { call: RecentCall }): ReactElement {
+  const { id, partner, startedAt, endedAt, talkedMs, endReason } = call;
   const facts = [
     formatTimestamp(startedAt),
-    endedAt !== null && `lasted ${stopwatch(endedAt - startedAt)}`,
-    endReason === 'network' && 'dropped',
+    endedAt !== null && (talkedMs > 0 ? `lasted ${stopwatch(talkedMs)}` : 'didn’t connect'),
+    talkedMs > 0 && endReason === 'network' && 'dropped',
   ];
   return (
     <View style={styles.row}>
@@ -30,6 +28,7 @@ function Row({
         <Text variant="small" tone="quiet">
           {facts.filter(Boolean).join(' · ')}
         </Text>
+        <CallAgain call={call} compact />
         <FriendButton userId={partner.id} compact />
       </View>
       <IconButton

@@ -20,7 +20,7 @@ interface Props {
 export function PostView({ post, reply, onOpen }: Props): ReactElement {
   const { id, author, replyCount } = post;
   const own = useMe().user.id === author.id;
-  const call = useRing(author.id, id);
+  const call = useRing(author.id, { postId: id });
   const remove = useDeletePost();
   const [deleting, setDeleting] = useState(false);
   const callable = post.kind === 'invite' && !reply && !own;

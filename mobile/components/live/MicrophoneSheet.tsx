@@ -1,8 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import type { MicrophoneProblem } from '../../platform/mediaTypes';
 import { openMicrophoneSettings } from '../../platform/microphone';
-import { checkMicrophone, dismissMicrophone } from '../../stores/actions';
-import { useActivity } from '../../stores/activity';
-import { Button, Card, IconDisc, Sheet, Text } from '../ui';
+import { dismissMicrophone, retryMicrophone } from '../../stores/actions';
+import { selectMicrophoneProblem, useActivity } from '../../stores/activity';
+import { Button, Card, IconDisc, Notice, Sheet, Text } from '../ui';
 
 const problems = {
   denied: {
@@ -27,8 +29,12 @@ const problems = {
 
 /** Appears over any screen from which a search or a call was stopped by the microphone. */
 export function MicrophoneSheet(): ReactElement | null {
-  const microphone = useActivity((state) => state.microphone);
-  if (microphone === 'unknown' || microphone === 'granted') return null;
+  const microphone = useActivity(selectMicrophoneProblem);
+  return microphone && <OpenSheet microphone={microphone} />;
+}
+
+function OpenSheet({ microphone }: { microphone: MicrophoneProblem }): ReactElement {
+  const retry = useMutation({ mutationFn: retryMicrophone });
   const { title, advice } = problems[microphone];
   const settings = microphone === 'denied' && openMicrophoneSettings;
   return (
@@ -37,12 +43,14 @@ export function MicrophoneSheet(): ReactElement | null {
         <IconDisc name="mic-off" size={56} tone="accent" />
         <Text center>{advice}</Text>
       </Card>
+      {retry.data === false && <Notice tone="danger" message="It still can’t be used." />}
       {settings && <Button label="Open settings" onPress={settings} />}
       {microphone !== 'insecure' && (
         <Button
           label="Try again"
           variant={settings ? 'quiet' : 'primary'}
-          onPress={checkMicrophone}
+          loading={retry.isPending}
+          onPress={retry.mutate}
         />
       )}
     </Sheet>

@@ -6,6 +6,7 @@ import { queryKeys } from '../../api/queryKeys';
 import { space } from '../../constants';
 import { fetchOutlook, widenSearch } from '../../stores/actions';
 import { hasFilter } from '../../utils/describeFilters';
+import { LatestCallAgain } from '../live/CallAgain';
 import { Button, Card, ErrorNotice, Text } from '../ui';
 import { NotificationOffer } from './NotificationOffer';
 
@@ -74,6 +75,7 @@ export function SearchOutlook({ ticket }: { ticket: TicketView }): ReactElement 
         {hasFilter(ticket) && (
           <Widening ticket={ticket} wouldMatch={data?.outlook === 'wider_filters'} />
         )}
+        {data?.outlook === 'met_everyone' && <LatestCallAgain />}
       </Card>
       <NotificationOffer />
     </>

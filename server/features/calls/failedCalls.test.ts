@@ -6,6 +6,7 @@ import {
   connectedFriends,
   connectedMember,
   dropSocket,
+  search,
 } from '../../testing/matchmaking';
 import { serverForTest } from '../../testing/serverForTest';
 
@@ -142,4 +143,16 @@ test('a friendship that ends during the ring leaves no direct route', async () =
   await b.socket.send('call.signal', { channelName: proposalId, candidate });
   await a.socket.activity();
   expect(a.socket.all('call.signal')).toEqual([]);
+});
+
+test('ringing back pauses the caller’s new search, and a refusal returns to it', async () => {
+  const { a, b, hangUp, ringBack } = await talking();
+  await hangUp(a, { reason: 'network' });
+  const id = randomUUID();
+  await search(a.socket, { id });
+  expect(await ringBack(a, b)).toEqual({ ok: true });
+  const { proposal } = await b.socket.activity();
+  expect(proposal).toMatchObject({ origin: 'redial', role: 'callee' });
+  await b.socket.send('proposal.decide', { proposalId: proposal.proposalId, decision: 'skip' });
+  expect(await a.socket.activity()).toMatchObject({ state: 'searching', ticket: { id } });
 });

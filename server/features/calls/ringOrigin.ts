@@ -1,4 +1,4 @@
-import type { ClientPayload } from '@voicematch/protocol';
+import type { ClientPayload, Origin } from '@voicematch/protocol';
 import type { Db } from '../../db/tables';
 import type { Context } from '../context';
 import { areFriends } from '../friends/friendships';
@@ -13,13 +13,13 @@ async function isOpenInvite(db: Db, id: string, authorId: string): Promise<boole
   return invite !== undefined;
 }
 
-/** On what ground a member may ring another, or null. Ringing a stranger back counts as `invite`. */
+/** On what ground a member may ring another, or null. */
 export async function ringOrigin(
   { db, clock }: Context,
   userId: string,
   { toId, postId, callId }: ClientPayload<'call.ring'>,
-): Promise<'friend' | 'invite' | null> {
+): Promise<Exclude<Origin, 'match'> | null> {
   if (postId) return (await isOpenInvite(db, postId, toId)) ? 'invite' : null;
   if (await areFriends(db, userId, toId)) return 'friend';
-  return callId && (await mayRingBack(db, { userId, toId, callId }, clock.now())) ? 'invite' : null;
+  return callId && (await mayRingBack(db, { userId, toId, callId }, clock.now())) ? 'redial' : null;
 }

@@ -52,7 +52,8 @@ export function ring(state: SwitchboardState, command: Command<'ring'>): void {
   if (history.rings.some((earlier) => earlier.id === id)) return;
   if (participant && crosses(participant, callee))
     return answerByRinging(state, participant, command);
-  requireFree(caller);
+  // A ring pauses the search of the device that it comes from, as it does the callee's.
+  if (participant || caller.ticket?.deviceId !== deviceId) requireFree(caller);
   if (!snapshot.gender) throw new Refusal('profile_required');
   requireRingAllowed(state, caller, toId);
   keepPace(state, caller);

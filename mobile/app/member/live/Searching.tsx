@@ -27,7 +27,10 @@ const phases: Record<SearchPhase, { status: string; explanation?: string }> = {
     status: 'Reconnecting…',
     explanation: 'Nobody can be found until the connection is back.',
   },
-  away: { status: 'Search paused', explanation: 'It waits while you’re away or writing a report.' },
+  away: {
+    status: 'Search paused',
+    explanation: 'It waits while you’re away, writing a report or fixing your microphone.',
+  },
   unanswered: {
     status: 'Still there?',
     explanation:

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useEndedCall } from '../../../api/calls';
 import { FriendButton } from '../../../components/friends/FriendButton';
+import { CallAgain } from '../../../components/live/CallAgain';
 import { usePortraitSize } from '../../../components/live/Rings';
 import { MatchAgain } from '../../../components/match/MatchAgain';
 import { Identity } from '../../../components/profile/Identity';
@@ -13,7 +15,9 @@ import type { EndedCall } from '../../../stores/activity';
 import { stopwatch } from '../../../utils/stopwatch';
 
 export function Summary({ call }: { call: EndedCall }): ReactElement {
-  const { partner, reason, durationMs } = call;
+  const { partner, reason } = call;
+  const record = useEndedCall(call.callId);
+  const talkedMs = record?.talkedMs ?? call.talkedMs;
   const size = usePortraitSize();
   const ending = reason === 'network' ? 'Connection lost' : 'Call ended';
   useAnnouncement(ending);
@@ -33,9 +37,10 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
         <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
         <Identity card={partner} />
         <Text tone="quiet">
-          {durationMs > 0 ? `You talked for ${stopwatch(durationMs)}` : 'The call didn’t connect'}
+          {talkedMs > 0 ? `You talked for ${stopwatch(talkedMs)}` : 'The call didn’t connect'}
         </Text>
       </View>
+      {record && <CallAgain call={record} />}
       {call.origin !== 'friend' && <FriendButton userId={partner.id} />}
       <View style={styles.row}>
         <Button

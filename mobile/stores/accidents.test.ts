@@ -1,0 +1,52 @@
+import { RECONNECT_MS } from '@voicematch/protocol';
+import { fakeSocket } from '../testing/fakeSocket';
+import { webrtc } from '../testing/fakeWebrtc';
+import { become, pass, ready, reopenApp, talk, withLiveApp } from '../testing/liveScript';
+import { cancelSearch, hangUp } from './actions';
+import { useActivity } from './activity';
+import { useCall } from './call';
+
+withLiveApp();
+
+const ticket = { id: 'mine', types: [], gender: null, hold: null, elapsedMs: 0, expiresInMs: 1000 };
+const searching = { state: 'searching', elsewhere: false, ticket } as const;
+
+async function reopenAfterCut(act: () => void) {
+  fakeSocket.cut();
+  act();
+  await pass();
+  fakeSocket.reset();
+  await reopenApp();
+}
+
+test('a call that was hung up during a cut is not rejoined by the reopened app', async () => {
+  await talk();
+  await reopenAfterCut(hangUp);
+  await ready();
+  expect(useActivity.getState().activity).toEqual({ state: 'idle' });
+  expect(webrtc.tracks.size).toBe(0);
+  expect(fakeSocket.sentAs('call.hangup').at(-1)).toEqual({ callId: 'one' });
+});
+
+test('nor is a cancelled search, and the next one is', async () => {
+  await become(searching);
+  await reopenAfterCut(cancelSearch);
+  await become(searching);
+  expect(useActivity.getState().activity).toEqual({ state: 'idle' });
+  await become({ state: 'idle' });
+  await reopenApp();
+  await become(searching);
+  expect(useActivity.getState().activity).toEqual(searching);
+});
+
+test('a microphone that stays away ends the call after the wait, and says why', async () => {
+  await talk();
+  webrtc.permitted = false;
+  for (const track of [...webrtc.tracks]) track.onended?.();
+  await pass(RECONNECT_MS - 1000);
+  expect(useCall.getState().microphoneDeadline).not.toBeNull();
+  expect(fakeSocket.sentAs('call.hangup')).toEqual([]);
+  await pass(1500);
+  expect(fakeSocket.sentAs('call.hangup')).toEqual([{ callId: 'one', reason: 'network' }]);
+  expect(useActivity.getState().microphone).toBe('denied');
+});
