@@ -25,7 +25,7 @@ export class Leader {
   /** An event goes to the server that it names, or else to all but the one that it came from. */
   emit(events: OutboundEvent[], fromId?: string): void {
     for (const [serverId, follower] of this.#followers) {
-      const theirs = events.filter(({ to }) => !('serverId' in to) || to.serverId === serverId);
+      const theirs = events.filter(({ to }) => (to.serverId ?? serverId) === serverId);
       if (theirs.length > 0 && serverId !== fromId) follower.emit('events', theirs);
     }
     this.parts.deliver(events);

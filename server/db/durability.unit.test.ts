@@ -1,10 +1,11 @@
+import { DAY } from '@voicematch/protocol';
 import { sql } from 'kysely';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { spawnServer } from '../testing/commandLine';
+import { runCommand, spawnServer } from '../testing/commandLine';
 import { search } from '../testing/matchmaking';
 import { requestAt } from '../testing/request';
 import { openSeeding, seedFriendship, seedMember } from '../testing/seed';
@@ -93,10 +94,27 @@ test('a full disk gives errors and no false acknowledgement, until there is room
   const attempt = () => write(server.url, member, socket, acknowledged);
   await attempt();
 
+  // The token's next use is then one that the server records.
+  const { db } = await openSeeding(env);
+  await db
+    .updateTable('sessions')
+    .set({ lastUsedAt: Date.now() - DAY })
+    .execute();
+  await db.destroy();
+
   const ballast = join(env.DATA_DIR, 'ballast');
   const { bavail, bsize } = statfsSync(env.DATA_DIR);
   writeFileSync(ballast, Buffer.alloc(bavail * bsize));
   expect(await attempt()).toEqual(['try_again', 'try_again', 'try_again']);
+  for (const route of ['GET /me', 'GET /friends', 'GET /posts?kind=invite']) {
+    expect((await requestAt(server.url, route, member)).status).toBe(200);
+  }
+  expect(await requestAt(server.url, 'GET /healthz')).toMatchObject({
+    status: 503,
+    body: { message: expect.stringContaining('disk is full') },
+  });
+  const doctor = await runCommand(['doctor'], { env });
+  expect(doctor).toMatchObject({ code: 1, stdout: expect.stringMatching(/FAULT +Disk: 0 MB/) });
 
   rmSync(ballast);
   await expect.poll(attempt, { interval: 500 }).toEqual([undefined, undefined, undefined]);

@@ -17,3 +17,12 @@ export async function storedSecret(db: Db, name: string): Promise<string> {
     .executeTakeFirstOrThrow();
   return value;
 }
+
+/** Commits a change that leaves nothing behind. */
+export function requireWritable(db: Db): Promise<void> {
+  return db.transaction().execute(async (db) => {
+    const name = randomBytes(16).toString('hex');
+    await db.insertInto('secrets').values({ name, value: '' }).execute();
+    await db.deleteFrom('secrets').where('name', '=', name).execute();
+  });
+}

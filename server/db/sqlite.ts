@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
@@ -9,6 +10,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { chmodSync } from 'node:fs';
+import type { Db } from './tables';
 
 const BUSY_MS = 5000;
 
@@ -43,8 +45,9 @@ export function openSqlite(file: string): Sqlite.Database {
 }
 
 /** Reads every page and index. */
-export function requireIntact(sqlite: Sqlite.Database): void {
-  const verdict = String(sqlite.pragma('integrity_check(1)', { simple: true }));
+export async function requireIntact(db: Db): Promise<void> {
+  const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(1)`.execute(db);
+  const verdict = rows[0]?.integrity_check ?? '';
   if (verdict !== 'ok') throw new Error(`It is damaged (${verdict.split('\n').at(-1)}).`);
 }
 

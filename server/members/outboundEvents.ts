@@ -5,6 +5,8 @@ export interface Address {
   userId: string;
   deviceId?: string;
   socketId?: string;
+  /** The server that holds that socket. Without it, the event is offered to every server. */
+  serverId?: string;
 }
 
 /** An event on its way to a member. */

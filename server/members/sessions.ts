@@ -2,8 +2,10 @@ import { DAY, HOUR, type Role, type SignOutCause, type Status } from '@voicematc
 import { sql, type RawBuilder } from 'kysely';
 import { hash, randomBytes } from 'node:crypto';
 import type { BaseContext } from '../baseContext';
+import { cachedQuery } from '../db/cachedQuery';
 import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
+import { ignoreIfTransient } from '../utils/errors';
 import { signedOut } from '../utils/refusal';
 import type { OutboundEvent } from './outboundEvents';
 import { statusAt } from './standing';
@@ -46,18 +48,22 @@ export async function issueToken(
   return token;
 }
 
+const selectCaller = cachedQuery(
+  (db, { deviceId, usedSince }: { deviceId: string; usedSince: number }) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['userId', 'deletionOnly', 'lastUsedAt', 'role', 'status', 'suspendedUntil'])
+      .select(['sanctionReason', 'sanctionCase', 'termsVersion', 'timeZone'])
+      .where('sessions.id', '=', deviceId)
+      .where('lastUsedAt', '>', usedSince),
+);
+
 /** Refuses a token that doesn't work, and says why. */
 export async function findCaller({ db, clock }: Needs, token: string): Promise<Caller> {
   const now = clock.now();
   const deviceId = deviceIdOf(token);
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['userId', 'deletionOnly', 'lastUsedAt', 'role', 'status', 'suspendedUntil'])
-    .select(['sanctionReason', 'sanctionCase', 'termsVersion', 'timeZone'])
-    .where('sessions.id', '=', deviceId)
-    .where('lastUsedAt', '>', now - SESSION_IDLE_MS)
-    .executeTakeFirst();
+  const [row] = await selectCaller(db, { deviceId, usedSince: now - SESSION_IDLE_MS });
   if (!row) {
     const revoked = await db
       .selectFrom('revokedTokens')
@@ -68,7 +74,8 @@ export async function findCaller({ db, clock }: Needs, token: string): Promise<C
   }
   const { lastUsedAt, ...user } = row;
   if (now - lastUsedAt > HOUR) {
-    await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', deviceId).execute();
+    const touch = db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', deviceId);
+    await touch.execute().catch(ignoreIfTransient);
   }
   return { ...user, deviceId, deletionOnly: user.deletionOnly === 1, status: statusAt(user, now) };
 }

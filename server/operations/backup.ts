@@ -28,7 +28,7 @@ async function snapshot(
 ): Promise<void> {
   await using stack = new AsyncDisposableStack();
   const sqlite = stack.adopt(new Sqlite(source, { fileMustExist: true }), (it) => void it.close());
-  requireIntact(sqlite);
+  await requireIntact(new Kysely({ dialect: sqliteDialect(sqlite) }));
   const partial = stack.use(createPartialFile(target));
   sqlite.prepare('vacuum into ?').run(partial.path);
   await finish(partial.path);

@@ -104,6 +104,8 @@ test('a damaged database is not backed up', async () => {
   writeFileSync(database.file, bytes.fill(0, indexPage * 4096 - 512, indexPage * 4096));
   await expect(backUp(database, backup)).rejects.toThrow('was not backed up');
   expect(readdirSync(dirname(backup))).toEqual([]);
+  const doctor = await runCommand(['doctor'], { env: server.database.env });
+  expect(doctor).toMatchObject({ code: 1, stdout: expect.stringMatching(/FAULT +Database/) });
 });
 
 test('an interrupted backup leaves no copy, and the next clears up after a killed one', async () => {
