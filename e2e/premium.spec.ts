@@ -83,11 +83,22 @@ test('the ads come back when the plan runs out, and never cover a search', async
 test.describe('with test purchases off', () => {
   test.use({ serverOptions: { settings: { testPurchases: false } } });
 
-  test('the screen says that purchases are unavailable', async ({ openMember }) => {
-    const { page } = await openMember();
-    await ad(page).click();
-    await expect(page.getByText(/Purchases are unavailable/)).toBeVisible();
-    await expect(button(page, 'Subscribe')).toBeHidden();
-    await checkScreen(page, 'premium-unavailable');
+  test('nothing offers Premium, and the sixth gender search says when they return', async ({
+    openMember,
+  }) => {
+    const { page } = await openMember({}, { context: { timezoneId: 'UTC' } });
+    await expect(ad(page)).toHaveText(/Post an invite/);
+    await page.getByRole('radio', { name: 'Female' }).click();
+    for (let search = 0; search < FREE_GENDER_SEARCHES; search++) {
+      await button(page, 'Start').click();
+      await expectSearching(page);
+      await button(page, 'Cancel').click();
+    }
+    await button(page, 'Start').click();
+    await expect(page.getByRole('alert')).toHaveText(/They come back at /);
+    await checkScreen(page, 'gender-limit');
+    await openTab(page, 'Profile');
+    await expect(button(page, 'Sign out')).toBeVisible();
+    await expect(page.getByText(/Premium/)).toHaveCount(0);
   });
 });

@@ -14,7 +14,7 @@ export const ERRORS = {
   terms_required: [403, 'The terms have changed. Please read and accept them first.'],
   profile_required: [403, 'Set up your profile first.'],
   quiz_required: [403, 'Take the quiz first, so that we know your type.'],
-  gender_limit: [403, "You've used today's gender searches. Premium has no limit."],
+  gender_limit: [403, "You've used today's gender searches."],
   not_friends: [403, 'You can only do that with friends.'],
   forbidden: [403, "You can't do that."],
   not_found: [404, "That isn't here any more."],

@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Entitlement } from '@voicematch/protocol';
+import { HOUR, type Entitlement } from '@voicematch/protocol';
 import type { BillingService, Plan } from '../billing/BillingService';
 import { request } from './http';
 import { localBilling } from './localBilling';
@@ -18,6 +18,16 @@ export interface Subscription extends Entitlement {
   plan: Plan | null;
 }
 
+/** What can be bought: null if nothing is on sale. */
+export function usePlan(): UseQueryResult<Plan | null> {
+  return useQuery({
+    meta: { persist: true },
+    staleTime: HOUR,
+    queryKey: queryKeys.plan,
+    queryFn: () => billing.getPlan(),
+  });
+}
+
 export function useSubscription(): UseQueryResult<Subscription> {
   return useQuery({
     queryKey: queryKeys.subscription,
@@ -28,6 +38,7 @@ export function useSubscription(): UseQueryResult<Subscription> {
         // Keeps the ads and the counter in step with a plan that has just run out.
         refreshMe(),
       ]);
+      queryClient.setQueryData(queryKeys.plan, plan);
       return { plan, premium, expiresAt };
     },
   });

@@ -8,6 +8,7 @@ export const queryKeys = {
   termsText: (version: string) => ['terms', 'text', version],
   termsChanges: (version: string) => ['terms', 'changes', version],
   acceptances: ['acceptances'],
+  plan: ['plan'],
   subscription: ['subscription'],
   pushPermission: ['pushPermission'],
 

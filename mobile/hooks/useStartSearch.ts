@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { Filters } from '@voicematch/protocol';
+import { usePlan } from '../api/billing';
 import { useConnection } from '../api/connection';
-import type { ApiError } from '../api/http';
+import { ApiError } from '../api/http';
 import { refreshMe, useOwnProfile } from '../api/me';
 import { dismissLastCall, startSearch, minimiseSearch } from '../stores/actions';
 import { useActivity } from '../stores/activity';
 import { toFilters, useFilters } from '../stores/filters';
 import { NO_FILTERS } from '../utils/describeFilters';
+import { useGenderLimitNotice } from './useGenderLimitNotice';
 
 /** Why a search can't be started. */
 export type StartObstacle = 'offline' | 'elsewhere' | 'no_types';
@@ -27,7 +29,7 @@ interface Options {
   minimised?: boolean;
 }
 
-/** Starts a search with the remembered filters. Past the free limit, it opens Premium instead. */
+/** Starts a search with the remembered filters. Past the free limit it opens Premium, if that is on sale. */
 export function useStartSearch({ forAnyone, minimised }: Options = {}): SearchStarter {
   const navigation = useNavigation();
   const { type } = useOwnProfile();
@@ -35,13 +37,15 @@ export function useStartSearch({ forAnyone, minimised }: Options = {}): SearchSt
   const filters = forAnyone ? NO_FILTERS : toFilters(choices, type);
   const online = useConnection((connection) => connection.online);
   const elsewhere = useActivity(({ activity }) => activity.state !== 'idle' && activity.elsewhere);
+  const onSale = usePlan().data !== null;
+  const limitNotice = useGenderLimitNotice();
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => startSearch(filters),
     onSuccess: () => minimised && minimiseSearch(),
     onError(refusal) {
       // The account may have changed, as with new terms.
       void refreshMe();
-      if (refusal.code !== 'gender_limit') return;
+      if (refusal.code !== 'gender_limit' || !onSale) return;
       navigation.navigate('Premium');
       dismissLastCall();
     },
@@ -53,11 +57,18 @@ export function useStartSearch({ forAnyone, minimised }: Options = {}): SearchSt
     const noTypes = !forAnyone && choices.typeMode === 'chosen' && choices.chosen.length === 0;
     return noTypes ? 'no_types' : null;
   }
+
+  function explain(refusal: ApiError | null): ApiError | null {
+    if (refusal?.code !== 'gender_limit') return refusal;
+    const applies = !onSale && filters.gender && limitNotice;
+    return applies ? new ApiError({ code: refusal.code, message: limitNotice }) : null;
+  }
+
   return {
     filters,
     start: () => mutate(),
     starting: isPending,
     obstacle: findObstacle(),
-    error: error?.code === 'gender_limit' ? null : error,
+    error: explain(error),
   };
 }

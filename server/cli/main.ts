@@ -42,8 +42,10 @@ program
     if (!(await (await import('./doctor')).runDoctor(settings()))) process.exitCode = 1;
   });
 
-const onMember = (name: MemberCommandName) => async (username: string) =>
-  console.log(await (await import('./members')).runOnMember(name, username, settings()));
+const onMember = (name: MemberCommandName) =>
+  async function (this: Command) {
+    console.log(await (await import('./members')).runOnMember(name, this.args, settings()));
+  };
 
 const moderator = program.command('moderator').description('appoint or remove a moderator');
 moderator.command('add <username>').description('appoint one').action(onMember('appoint'));
@@ -58,6 +60,11 @@ program
   .command('unban <username>')
   .description('lift a ban or a suspension')
   .action(onMember('unban'));
+
+program
+  .command('premium <username> <days>')
+  .description('give Premium for that many days from now; 0 ends it')
+  .action(onMember('premium'));
 
 program
   .command('acceptances <username>')

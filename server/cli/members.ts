@@ -1,17 +1,20 @@
-import type { Role } from '@voicematch/protocol';
+import { DAY, type Role } from '@voicematch/protocol';
 import type { Settings } from '../config/settings';
 import { openExistingStorage } from '../db/storage';
 import type { Db } from '../db/tables';
+import { grantPremium } from '../features/billing/entitlements';
 import { acceptancesOf } from '../features/registration/acceptances';
 import { deletedUnder } from '../features/safety/deletedAccounts';
 import { banAccount, liftSanctions } from '../features/safety/operator';
-import { updateAccount, type User } from '../members/accounts';
+import { changeAccount, updateAccount, type User } from '../members/accounts';
 import { statusAt } from '../members/standing';
 import { findUser, foldUsername, heldNameId, releaseSanctionedName } from '../members/usernames';
 import { createLog } from '../operations/log';
 
 /** A command about one member. It resolves to what to print. */
-type MemberCommand = (db: Db, username: string) => Promise<string>;
+type MemberCommand = (db: Db, username: string, value?: string) => Promise<string>;
+
+const MAX_PREMIUM_DAYS = 36_500;
 
 async function requireUser(db: Db, username: string): Promise<User> {
   const user = await findUser(db, username);
@@ -57,6 +60,17 @@ const commands = {
     return `${user.username} can sign in again.`;
   },
 
+  async premium(db, username, days = '') {
+    if (!/^\d+$/.test(days) || Number(days) > MAX_PREMIUM_DAYS)
+      throw new Error(`DAYS must be a whole number from 0 to ${MAX_PREMIUM_DAYS}, not "${days}".`);
+    const user = await requireUser(db, username);
+    const expiresAt = Date.now() + Number(days) * DAY;
+    await changeAccount(db, user.id, (db) => grantPremium(db, user.id, expiresAt, 'operator'));
+    return Number(days) === 0
+      ? `${user.username} has no Premium.`
+      : `${user.username} has Premium until ${new Date(expiresAt).toISOString()}.`;
+  },
+
   async acceptances(db, username) {
     const user = await requireUser(db, username);
     const lines = (await acceptancesOf(db, user.id)).map(
@@ -70,9 +84,10 @@ export type MemberCommandName = keyof typeof commands;
 
 export async function runOnMember(
   name: MemberCommandName,
-  username: string,
+  [username = '', value]: string[],
   settings: Settings,
 ): Promise<string> {
   const { db } = await openExistingStorage(settings.database, createLog('silent'));
-  return commands[name](db, username).finally(() => db.destroy());
+  const command: MemberCommand = commands[name];
+  return command(db, username, value).finally(() => db.destroy());
 }

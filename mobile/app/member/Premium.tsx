@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoreAction, useSubscription, type Subscription } from '../../api/billing';
 import { useConnection } from '../../api/connection';
-import { useMe } from '../../api/me';
 import { TestCheckout } from '../../components/billing/TestCheckout';
 import {
   Button,
   Card,
+  EmptyState,
   ErrorNotice,
   IconDisc,
   Notice,
@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../components/ui';
 import { space } from '../../constants';
+import { useGenderLimitNotice } from '../../hooks/useGenderLimitNotice';
 import { formatDateTime } from '../../utils/calendar';
 
 const benefits = [
@@ -36,17 +37,19 @@ const outcomes = {
 };
 
 function Offer({ premium, expiresAt, plan }: Subscription): ReactElement {
-  const { genderSearchesLeft } = useMe();
+  if (!premium && !plan) {
+    return (
+      <EmptyState
+        icon="star-outline"
+        title="Premium isn’t on sale"
+        message="Matching, calls, the board and chat are all free."
+      />
+    );
+  }
   const ending = expiresAt === null ? 'No end date' : `Until ${formatDateTime(expiresAt)}`;
   const subtitle = premium ? ending : plan?.priceText;
   return (
     <>
-      {genderSearchesLeft === 0 && (
-        <Notice
-          tone="accent"
-          message="You’ve used today’s gender searches. They come back at midnight, and searching for anyone is always free."
-        />
-      )}
       <View style={styles.hero}>
         <IconDisc
           name={premium ? 'checkmark' : 'star'}
@@ -82,7 +85,7 @@ function Offer({ premium, expiresAt, plan }: Subscription): ReactElement {
   );
 }
 
-function StoreButtons({ premium, plan }: Subscription): ReactElement {
+function StoreButtons({ premium }: Subscription): ReactElement {
   const store = useStoreAction();
   const online = useConnection((state) => state.online);
   const message = store.data && outcomes[store.data];
@@ -95,8 +98,7 @@ function StoreButtons({ premium, plan }: Subscription): ReactElement {
     <>
       <ErrorNotice error={store.error} />
       {message && <Notice message={message} />}
-      {!premium && plan && <Button label="Subscribe" {...buttonFor('purchase')} />}
-      {!premium && !plan && !message && <Notice message="Purchases are unavailable right now." />}
+      {!premium && <Button label="Subscribe" {...buttonFor('purchase')} />}
       <Button label="Restore purchases" variant="quiet" {...buttonFor('restore')} />
     </>
   );
@@ -104,8 +106,10 @@ function StoreButtons({ premium, plan }: Subscription): ReactElement {
 
 export function Premium(): ReactElement {
   const subscription = useSubscription();
+  const limitNotice = useGenderLimitNotice();
   return (
-    <Screen footer={subscription.data && <StoreButtons {...subscription.data} />}>
+    <Screen footer={subscription.data?.plan && <StoreButtons {...subscription.data} />}>
+      {limitNotice && <Notice tone="accent" message={limitNotice} />}
       <QueryState query={subscription}>{(data) => <Offer {...data} />}</QueryState>
       <TestCheckout />
     </Screen>

@@ -1,5 +1,6 @@
 import { DAY } from '@voicematch/protocol';
 import { expect, test } from 'vitest';
+import { runCommand } from '../../testing/commandLine';
 import { serverForTest } from '../../testing/serverForTest';
 
 test('a test purchase lasts 30 days, however often it is pressed', async () => {
@@ -36,4 +37,25 @@ test('a production server grants no test entitlement by default', async () => {
     expiresAt: null,
     testPurchases: false,
   });
+});
+
+test('`voicematch premium` gives and ends a plan on the running server', async () => {
+  const server = await serverForTest();
+  const ada = await server.member();
+  const run = (...args) => runCommand(['premium', ...args], { env: server.database.env });
+  const plan = async () => (await ada.request('GET /me/entitlement')).body;
+
+  const { stdout } = await run(ada.username, '30');
+  const { premium, expiresAt } = await plan();
+  expect([premium, Math.round((expiresAt - Date.now()) / DAY)]).toEqual([true, 30]);
+  expect(stdout).toBe(`${ada.username} has Premium until ${new Date(expiresAt).toISOString()}.\n`);
+  expect(await run(ada.username, '1,5')).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^DAYS must be/),
+  });
+  expect((await plan()).expiresAt).toBe(expiresAt);
+
+  await run(ada.username, '0');
+  server.clock.advance(Date.now() - server.clock.now());
+  expect((await plan()).premium).toBe(false);
 });
