@@ -1,5 +1,6 @@
 // "check N" is an acceptance check from the list in docs/development.md.
 import { ERRORS, PAGE_SIZE } from '@voicematch/protocol';
+import { write } from '../server/testing/social';
 import { button, checkScreen, expect, openTab, test } from './support';
 
 test('check 8: a post with a listed word gets an inline error and stays off the board', async ({
@@ -19,6 +20,7 @@ test('check 8: a post with a listed word gets an inline error and stays off the 
   await checkScreen(page, 'compose');
 
   await page.getByLabel('Your post').fill('What a <b>day</b>');
+  await expect(page.getByRole('alert')).toBeHidden();
   await button(page, 'Post').click();
   await expect(page.getByRole('article')).toHaveText([/What a <b>day<\/b>/]);
 });
@@ -57,7 +59,6 @@ test('a thread takes a reply once, leads to a friend request, and goes when dele
   await button(a.page, 'Delete').click();
   await button(a.page.getByRole('dialog'), 'Delete').click();
   await expect(a.page.getByText('No invites yet')).toBeVisible();
-  await button(b.page, 'Refresh').click();
   await expect(b.page.getByText('This thread is gone')).toBeVisible();
 });
 
@@ -75,4 +76,35 @@ test('the board pages to its oldest thread', async ({ server, openMember }) => {
     await page.mouse.wheel(0, 2000);
     await expect(page.getByText('Invite 0.')).toBeInViewport({ timeout: 300 });
   }).toPass({ timeout: 30_000 });
+});
+
+test('replies read oldest first and arrive by themselves, and a reload keeps the thread', async ({
+  server,
+  openMember,
+}) => {
+  const author = await server.member({ nickname: 'Theo' });
+  const id = await write(author, `A poem${'\nla'.repeat(100)}`);
+  for (let number = 0; number <= PAGE_SIZE; number++) await write(author, `Reply ${number}.`, id);
+  const { page } = await openMember();
+  const post = (text) => page.getByRole('article').filter({ hasText: text });
+  await openTab(page, 'Board');
+  await page.getByRole('radio', { name: 'Posts' }).click();
+  expect((await post('A poem').boundingBox())?.height).toBeLessThan(500);
+  await button(page, `${PAGE_SIZE + 1} replies`).click();
+  await expect(page).toHaveURL(new RegExp(id));
+  await page.reload();
+  await button(page, 'Show earlier replies').click();
+  await expect(page.getByRole('article').nth(1)).toContainText('Reply 0.');
+
+  await write(author, 'Out of sight.', id);
+  await expect(button(page, 'New reply')).toBeVisible();
+  await checkScreen(page, 'thread-new-reply');
+  await page.getByLabel('Write a reply').fill('My own.');
+  await button(page, 'Send').click();
+  await expect(post('My own.')).toBeInViewport();
+  await write(author, 'In sight.', id);
+  await expect(post('In sight.')).toBeInViewport();
+  await expect(button(page, 'New reply')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(button(page, 'New post')).toBeVisible();
 });

@@ -172,6 +172,7 @@ test('a chat pages back, and with the server gone board and chat stay readable',
   );
   await page.reload();
   await expect(page.getByText('You’re offline')).toBeVisible();
+  await button(page, 'Back').click();
   await openTab(page, 'Board');
   await expect(page.getByText('Anyone awake?')).toBeVisible();
   await expect(button(page, 'Call Theo')).toBeDisabled();
@@ -179,5 +180,6 @@ test('a chat pages back, and with the server gone board and chat stay readable',
   await expect(shown(page, 'Line 29')).toBeVisible();
   await page.getByLabel('Message', { exact: true }).fill('Hello?');
   await expect(button(page, 'Send')).toBeDisabled();
+  await expect(shown(page, 'Online')).toBeHidden();
   await checkScreen(page, 'chat-offline');
 });

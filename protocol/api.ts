@@ -3,6 +3,7 @@ import { accountRoutes } from './routes/accounts';
 import { billingRoutes } from './routes/billing';
 import { boardRoutes } from './routes/board';
 import { callRoutes } from './routes/calls';
+import { catchUpRoutes } from './routes/catchUp';
 import { chatRoutes } from './routes/chat';
 import { friendRoutes } from './routes/friends';
 import { missedCallRoutes } from './routes/missedCalls';
@@ -28,6 +29,7 @@ export const routes = {
   ...boardRoutes,
   ...friendRoutes,
   ...chatRoutes,
+  ...catchUpRoutes,
   ...safetyRoutes,
   ...moderationRoutes,
   ...billingRoutes,

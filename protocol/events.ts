@@ -108,10 +108,10 @@ export interface ServerEvents {
   'call.closed': { callId: string; reason: EndReason };
   /** A call from `from` was missed or, without it, some were seen. */
   'missedCalls.changed': { from?: Card };
-  /** Sent to both people. `from` is the sender's card. */
-  'message.new': Message & { toId: string; from: Card };
+  /** Sent to both people, each with their own count of unread chats. `from` is the sender's card. */
+  'message.new': Message & { toId: string; from: Card; unreadChats: number };
   /** The member has read a chat, on this device or another. */
-  'chat.read': { friendId: string };
+  'chat.read': { friendId: string; upTo: number; unreadChats: number };
   'friend.request': { id: string; from: Card };
   /** A friendship or request began or ended, or a block changed: lists are worth fetching again. */
   'friends.changed': Record<string, never>;

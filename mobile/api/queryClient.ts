@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type { Page } from '@voicematch/protocol';
 import { AppState } from 'react-native';
+import { queryKeys } from './queryKeys';
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -21,6 +22,16 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** The queries that `catchUp` brings up to date after a reconnect. */
+export const CAUGHT_UP_KEYS = [queryKeys.me, queryKeys.friends, queryKeys.chats];
+
+// No event tells of the board or the plan, so a reconnect has missed none.
+for (const key of [...CAUGHT_UP_KEYS, queryKeys.board, queryKeys.plan]) {
+  queryClient.setQueryDefaults(key, {
+    refetchOnReconnect: ({ state }) => state.status === 'error',
+  });
+}
 
 /** Spread into `useInfiniteQuery` for a route that answers `{items, next}`. */
 export const paging = {

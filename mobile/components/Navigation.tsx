@@ -9,6 +9,7 @@ import { space } from '../constants';
 import type { StackRoutes } from '../constants/routes';
 import { usePalette, useScheme } from '../hooks/usePalette';
 import { useTabAlert } from '../hooks/useTabAlert';
+import { linking } from '../platform/linking';
 import { IconButton } from './ui';
 
 // The same family as every other text; the navigators' default differs on the web.
@@ -41,12 +42,6 @@ export function stackOptions({
         : undefined,
   };
 }
-
-/** Makes a browser's Back button go back a screen, while the address stays as it is. */
-const linking =
-  Platform.OS === 'web'
-    ? { prefixes: [], getStateFromPath: () => undefined, getPathFromState: () => location.pathname }
-    : undefined;
 
 /** Each group of screens has its own, so that no history leads from one group into another. */
 export function Navigation({ children }: { children: ReactNode }): ReactElement {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { watchEntitlement } from '../api/billing';
 import { refreshBoard } from '../api/board';
-import { addMessage } from '../api/chat';
+import { applyMessage, applyPresence, applyRead } from '../api/cachePatches';
+import { catchUp } from '../api/catchUp';
 import { refreshFriends } from '../api/friends';
 import { useMe } from '../api/me';
 import { refreshReports } from '../api/moderation';
@@ -10,11 +11,6 @@ import { queryKeys } from '../api/queryKeys';
 import { onConnected, onServerEvent } from '../api/socket';
 import { showToast } from '../stores/toast';
 
-function refreshAfterGap(): void {
-  void refreshFriends();
-  void queryClient.invalidateQueries({ queryKey: queryKeys.chats });
-}
-
 /** Keeps the lists in step with the server's events. */
 export function useServerEvents(): void {
   const ownId = useMe().user.id;
@@ -22,11 +18,8 @@ export function useServerEvents(): void {
   useEffect(() => {
     const unsubscribes = [
       // Whatever happened before the socket opened was not announced.
-      onConnected(refreshAfterGap),
-      onServerEvent('message.new', ({ toId, from, ...message }) => {
-        addMessage(from.id === ownId ? toId : from.id, message);
-        void refreshFriends();
-      }),
+      onConnected(catchUp),
+      onServerEvent('message.new', (event) => applyMessage(ownId, event)),
       onServerEvent('missedCalls.changed', () => {
         void refreshFriends();
         void queryClient.invalidateQueries({ queryKey: queryKeys.missedCalls });
@@ -37,11 +30,12 @@ export function useServerEvents(): void {
         showToast('A new report is waiting');
       }),
       onServerEvent('friends.changed', () => {
-        refreshAfterGap();
+        void refreshFriends();
+        void queryClient.invalidateQueries({ queryKey: queryKeys.chats });
         void refreshBoard();
       }),
-      onServerEvent('presence.changed', refreshFriends),
-      onServerEvent('chat.read', refreshFriends),
+      onServerEvent('presence.changed', applyPresence),
+      onServerEvent('chat.read', applyRead),
       watchEntitlement(),
     ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());

@@ -21,7 +21,15 @@ let stops: (() => void)[];
 
 const settled = () => new Promise((resolve) => setTimeout(resolve));
 const receive = (text: string, from = ada) =>
-  fakeSocket.emit('message.new', { id: text, senderId: from.id, toId: '', text, sentAt: 1, from });
+  fakeSocket.emit('message.new', {
+    unreadChats: 1,
+    id: text,
+    senderId: from.id,
+    toId: '',
+    text,
+    sentAt: 1,
+    from,
+  });
 
 async function shown() {
   await settled();
@@ -44,7 +52,7 @@ afterEach(() => stops.forEach((stop) => stop()));
 test('a message and a request are announced, and reading takes the message down', async () => {
   receive('Hello');
   fakeSocket.emit('friend.request', { id: 'request', from: ada });
-  fakeSocket.emit('chat.read', { friendId: 'ada' });
+  fakeSocket.emit('chat.read', { friendId: 'ada', upTo: 1, unreadChats: 0 });
   expect(await shown()).toMatchObject([
     { identifier: 'chat/ada', content: { title: 'Ada', body: 'Hello', sound: true } },
     { identifier: 'requests', content: { title: 'Ada' } },

@@ -10,7 +10,7 @@ const relationSchema = z.discriminatedUnion('state', [
 ]);
 export type Relation = z.infer<typeof relationSchema>;
 
-const friendSchema = cardSchema.extend({
+export const friendSchema = cardSchema.extend({
   online: z.boolean(),
   unread: z.boolean(),
   lastMessage: messageSchema.nullable(),
@@ -19,8 +19,19 @@ const friendSchema = cardSchema.extend({
 });
 export type Friend = z.infer<typeof friendSchema>;
 
-const friendRequestSchema = z.object({ id: z.string(), from: cardSchema, createdAt: z.number() });
+export const friendRequestSchema = z.object({
+  id: z.string(),
+  from: cardSchema,
+  createdAt: z.number(),
+});
 export type FriendRequest = z.infer<typeof friendRequestSchema>;
+
+export const inboxSchema = z.object({
+  requests: z.number(),
+  unreadChats: z.number(),
+  missedCalls: z.number(),
+});
+export type Inbox = z.infer<typeof inboxSchema>;
 
 export const friendRoutes = {
   'POST /friend-requests': {
@@ -49,6 +60,6 @@ export const friendRoutes = {
   'DELETE /friends/:userId': { summary: 'End a friendship', params: userParams },
   'GET /inbox': {
     summary: 'How many requests, unread chats and missed calls wait for the member',
-    reply: z.object({ requests: z.number(), unreadChats: z.number(), missedCalls: z.number() }),
+    reply: inboxSchema,
   },
 } as const satisfies RouteSpecs;

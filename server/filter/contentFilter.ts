@@ -12,7 +12,6 @@ export interface ContentFilter {
   check(text: string, field?: string): Finding | null;
   /** Throws the refusal for a field's text, unless it may be shown. */
   require(text: string, field: string): void;
-  allows(text: string): boolean;
 }
 
 const plainWords = (flat: string): string[] => wordsOf(dropAccents(flat));
@@ -55,6 +54,5 @@ export function createContentFilter({
       const found = check(text, field);
       if (found) throw new Refusal('filtered', undefined, { field, found });
     },
-    allows: (text) => !check(text),
   };
 }

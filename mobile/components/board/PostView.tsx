@@ -8,7 +8,7 @@ import { useRing } from '../../hooks/useRing';
 import { formatTimestamp } from '../../utils/formatTimestamp';
 import { NameLine } from '../NameLine';
 import { openMemberSheet } from '../safety/MemberSheets';
-import { Avatar, Button, ConfirmSheet, IconButton, Text } from '../ui';
+import { Avatar, Button, ConfirmSheet, FoldedText, IconButton, Text } from '../ui';
 
 interface Props {
   post: Post;
@@ -52,7 +52,7 @@ export function PostView({ post, reply, onOpen }: Props): ReactElement {
           />
         )}
       </View>
-      <Text>{post.text}</Text>
+      <FoldedText>{post.text}</FoldedText>
       {(onOpen || callable) && (
         <View style={styles.actions}>
           {onOpen && (

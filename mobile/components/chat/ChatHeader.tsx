@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Friend } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../api/connection';
 import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { useRing } from '../../hooks/useRing';
@@ -11,6 +12,7 @@ import { Avatar, IconButton, Text } from '../ui';
 
 function About({ friend }: { friend: Friend }): ReactElement {
   const call = useRing(friend.id);
+  const connected = useConnection((connection) => connection.online);
   const [unfriending, setUnfriending] = useState(false);
   const unfriend = {
     label: 'Unfriend',
@@ -24,9 +26,11 @@ function About({ friend }: { friend: Friend }): ReactElement {
         <Text role="heading" strong numberOfLines={1}>
           {friend.nickname}
         </Text>
-        <Text variant="caption" tone={friend.online ? 'success' : 'quiet'}>
-          {friend.online ? 'Online' : 'Offline'}
-        </Text>
+        {connected && (
+          <Text variant="caption" tone={friend.online ? 'success' : 'quiet'}>
+            {friend.online ? 'Online' : 'Offline'}
+          </Text>
+        )}
       </View>
       <IconButton icon="call" variant="tinted" label={`Call ${friend.nickname}`} {...call} />
       <IconButton

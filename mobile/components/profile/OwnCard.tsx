@@ -2,7 +2,7 @@ import type { Profile } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants';
-import { Avatar, Text } from '../ui';
+import { Avatar, FoldedText } from '../ui';
 import { Identity } from './Identity';
 
 export function OwnCard({ profile }: { profile: Profile }): ReactElement {
@@ -11,9 +11,9 @@ export function OwnCard({ profile }: { profile: Profile }): ReactElement {
       <Avatar nickname={profile.nickname} url={profile.avatarUrl} size={100} />
       <Identity card={profile} />
       {profile.bio ? (
-        <Text center style={styles.bio}>
+        <FoldedText center style={styles.bio}>
           {profile.bio}
-        </Text>
+        </FoldedText>
       ) : null}
     </View>
   );

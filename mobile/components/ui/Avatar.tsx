@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../../api/absoluteUrl';
+import { useConnection } from '../../api/connection';
 import { radius } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { useSwatches } from '../../hooks/useTypeColors';
@@ -12,6 +13,7 @@ interface Props {
   /** As the server gave it; initials show without one, or if it fails to load. */
   url?: string | null;
   size?: number;
+  /** Shows a dot, but only while this device is connected and so can know. */
   online?: boolean;
 }
 
@@ -24,6 +26,7 @@ export function Avatar({ nickname, url, size = 50, online }: Props): ReactElemen
   const palette = usePalette();
   const swatches = Object.values(useSwatches());
   const [brokenUrl, setBrokenUrl] = useState<string>();
+  const connected = useConnection((connection) => connection.online);
   const initials = initialsOf(nickname);
   const swatch = swatches[(initials.codePointAt(0) ?? 2) % swatches.length];
   const dot = Math.max(12, Math.round(size * 0.28));
@@ -49,7 +52,7 @@ export function Avatar({ nickname, url, size = 50, online }: Props): ReactElemen
           <Icon name="person" size={size / 2} color={swatch?.ink} />
         )}
       </View>
-      {online && (
+      {online && connected && (
         <View
           accessible
           role="img"

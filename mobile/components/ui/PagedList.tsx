@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, Platform, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
@@ -15,6 +15,10 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   refreshable?: boolean;
   /** Hairlines between rows. */
   divided?: boolean;
+  /** Turns the pages' order around. A button above the rows, with this label, loads older ones. */
+  oldestFirst?: { moreLabel: string };
+  ListHeaderComponent?: ReactElement;
+  ref?: Ref<FlatList<Item>>;
 }
 
 function Hairline(): ReactElement {
@@ -28,10 +32,16 @@ export function PagedList<Item>({
   empty,
   refreshable = true,
   divided,
+  oldestFirst,
+  ListHeaderComponent: header,
   contentContainerStyle,
   ...list
 }: Props<Item>): ReactElement {
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const reversed = oldestFirst !== undefined;
+  const items = useMemo(() => {
+    const newestFirst = query.data?.pages.flatMap((page) => page.items);
+    return reversed ? newestFirst?.reverse() : newestFirst;
+  }, [query.data, reversed]);
   // Kept apart from the query's own flags, so that a background refetch shows no spinner.
   const [refreshing, setRefreshing] = useState(false);
   const [refreshError, setRefreshError] = useState<Error | null>(null);
@@ -48,10 +58,12 @@ export function PagedList<Item>({
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
-  const footer = query.isFetchingNextPage ? (
+  const more = query.isFetchingNextPage ? (
     <LoadingState label="Loading more" />
   ) : query.isFetchNextPageError ? (
     <Button variant="quiet" label="Couldn’t load more. Try again" onPress={loadMore} />
+  ) : oldestFirst && query.hasNextPage ? (
+    <Button variant="quiet" label={oldestFirst.moreLabel} onPress={loadMore} />
   ) : null;
 
   return (
@@ -88,10 +100,16 @@ export function PagedList<Item>({
             keyboardShouldPersistTaps="handled"
             refreshing={refreshing}
             onRefresh={refreshable && pulls ? refresh : undefined}
-            onEndReached={query.isFetchNextPageError ? undefined : loadMore}
+            onEndReached={reversed || query.isFetchNextPageError ? undefined : loadMore}
             ItemSeparatorComponent={divided ? Hairline : undefined}
             ListEmptyComponent={<EmptyState {...empty} />}
-            ListFooterComponent={footer}
+            ListHeaderComponent={
+              <>
+                {header}
+                {reversed && more}
+              </>
+            }
+            ListFooterComponent={reversed ? null : more}
             contentContainerStyle={[styles.content, contentContainerStyle]}
             {...list}
             // An inverted list would draw its empty state upside down.

@@ -11,6 +11,7 @@ export * from './Overlay';
 export * from './DiscardGuard';
 export * from './ErrorBoundary';
 export * from './FieldError';
+export * from './FoldedText';
 export * from './Icon';
 export * from './IconButton';
 export * from './MenuRow';

@@ -1,47 +1,26 @@
-import { isPremium } from '../../members/premium';
 import { forgetIdleTokens, sessionEnded, signOutDevice } from '../../members/sessions';
 import { releaseExpiredNames } from '../../members/usernames';
-import { genderSearchesLeft, quotaResetsInMs } from '../../switchboard/steps/genderQuota';
-import { toProfile } from '../profiles/queries';
+import { readInbox } from '../friends/inbox';
+import { listFriends } from '../friends/list';
+import { listRequests } from '../friends/requests';
 import type { Feature } from '../registry';
 import { deleteAccount } from './deletion';
 import { Erasure } from './erasure';
+import { readMe } from './me';
 
 export const accountsFeature: Feature = ({ route, job, http, erasers }, context) => {
-  const { db, clock, legal } = context;
+  const { db, clock } = context;
   const erasure = new Erasure(context, erasers);
   http.addHook('onClose', () => erasure.stop());
 
-  route('GET /me', async ({ caller }) => {
-    const { userId, role, status, termsVersion } = caller;
-    const [user, profile, entitlement, quota] = await Promise.all([
-      db
-        .selectFrom('users')
-        .select(['username', 'recoveryHash', 'underReview'])
-        .where('id', '=', userId)
-        .executeTakeFirst(),
-      db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst(),
-      db.selectFrom('entitlements').selectAll().where('userId', '=', userId).executeTakeFirst(),
-      db.selectFrom('genderSearches').selectAll().where('userId', '=', userId).executeTakeFirst(),
-    ]);
-    const premium = isPremium(entitlement, clock.now());
-    return {
-      user: {
-        id: userId,
-        role,
-        status,
-        username: user?.username ?? '',
-        registered: termsVersion !== null,
-        termsCurrent: termsVersion === legal.termsVersion,
-        hasRecoveryCode: Boolean(user?.recoveryHash),
-        underReview: user?.underReview === 1,
-      },
-      profile: profile ? toProfile(profile) : null,
-      premium,
-      genderSearchesLeft: premium ? null : genderSearchesLeft(quota, clock.now()),
-      genderSearchesResetInMs: premium ? null : quotaResetsInMs(quota, clock.now()),
-    };
-  });
+  route('GET /me', ({ caller }) => readMe(context, caller));
+
+  route('GET /catch-up', async ({ caller }) => ({
+    me: await readMe(context, caller),
+    inbox: await readInbox(db, caller.userId),
+    friends: await listFriends(context, caller.userId, {}),
+    requests: await listRequests(db, caller.userId, undefined),
+  }));
 
   route('DELETE /auth/session', async ({ caller: { userId, deviceId } }) => {
     await signOutDevice(context, deviceId);

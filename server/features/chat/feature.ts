@@ -3,6 +3,7 @@ import { createKeyedQueue } from '../../utils/keyedQueue';
 import { Refusal } from '../../utils/refusal';
 import { markRead } from '../friends/chatMarks';
 import { areFriends } from '../friends/friendships';
+import { countUnreadChats } from '../friends/list';
 import type { Feature } from '../registry';
 import { eraseMessages } from './erase';
 import { listMessages } from './messages';
@@ -40,7 +41,9 @@ export const chatFeature: Feature = ({ route, event, onDeletion }, context) => {
 
   route('POST /friends/:userId/read', async ({ caller: { userId }, params, body }) => {
     if (!(await markRead(db, userId, params.userId, body.upTo))) return;
-    context.emit([{ to: { userId }, event: 'chat.read', payload: { friendId: params.userId } }]);
+    const unreadChats = await countUnreadChats(db, userId);
+    const payload = { friendId: params.userId, upTo: body.upTo, unreadChats };
+    context.emit([{ to: { userId }, event: 'chat.read', payload }]);
   });
 
   // Friendships are erased first. That waits for a message under way, which then goes with the rest.

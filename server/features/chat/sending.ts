@@ -4,6 +4,7 @@ import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { nextSentAt, NOT_FRIENDS } from '../friends/chatMarks';
 import { areFriends } from '../friends/friendships';
+import { countUnreadChats } from '../friends/list';
 import { conversationOf } from '../friends/pair';
 
 type Draft = ClientPayload<'message.send'>;
@@ -66,7 +67,9 @@ export async function deliverMessage(
     return earlier;
   }
   if (found) throw filtered(found);
-  const payload = { ...stored, toId, from };
-  emit([toId, senderId].map((userId) => ({ to: { userId }, event: 'message.new', payload })));
+  for (const userId of [toId, senderId]) {
+    const payload = { ...stored, toId, from, unreadChats: await countUnreadChats(db, userId) };
+    emit([{ to: { userId }, event: 'message.new', payload }]);
+  }
   return stored;
 }

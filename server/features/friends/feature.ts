@@ -1,13 +1,13 @@
 import { HOUR } from '@voicematch/protocol';
 import { changeMembers } from '../changeMembers';
-import { unseenMissedCalls } from '../missedCalls/reading';
 import type { Feature } from '../registry';
 import { eraseFriendships } from './erase';
 import { areFriends, endFriendship, friendsChanged } from './friendships';
-import { countUnreadChats, findFriend, listFriends } from './list';
+import { readInbox } from './inbox';
+import { findFriend, listFriends } from './list';
 import { relayPresence } from './presence';
 import { relationTo } from './relation';
-import { answerRequest, askToBeFriends, countRequests, listRequests } from './requests';
+import { answerRequest, askToBeFriends, listRequests } from './requests';
 
 export const REQUESTS_PER_HOUR = 60;
 
@@ -49,11 +49,7 @@ export const friendsFeature: Feature = ({ route, http, onDeletion }, context) =>
       events.push(...friendsChanged(pair));
     });
   });
-  route('GET /inbox', async ({ caller }) => ({
-    requests: await countRequests(db, caller.userId),
-    unreadChats: await countUnreadChats(db, caller.userId),
-    missedCalls: (await unseenMissedCalls(db, caller.userId)).size,
-  }));
+  route('GET /inbox', ({ caller }) => readInbox(db, caller.userId));
 
   http.addHook('onClose', relayPresence(context));
 

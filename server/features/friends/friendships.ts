@@ -12,6 +12,18 @@ export function friendsChanged(userIds: string[]): OutboundEvent[] {
   return userIds.map((userId) => ({ to: { userId }, event: 'friends.changed', payload: {} }));
 }
 
+/** For a ban, which keeps the friendships' rows but closes their chats. */
+export async function friendsChangedAround(db: Db, userId: string): Promise<OutboundEvent[]> {
+  const pairs = await db
+    .selectFrom('friendships')
+    .select(['userLow', 'userHigh'])
+    .where((eb) => eb('userLow', '=', userId).or('userHigh', '=', userId))
+    .execute();
+  return friendsChanged(
+    pairs.map(({ userLow, userHigh }) => (userLow === userId ? userHigh : userLow)),
+  );
+}
+
 /** A condition for `where` on `friendRequests`: sent by either of the two to the other. */
 export function between(a: string, b: string): RawBuilder<boolean> {
   return sql`(("fromId" = ${a} and "toId" = ${b}) or ("fromId" = ${b} and "toId" = ${a}))`;

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, REPORTABLE_MS, SUSPENSION_MS } from '@voicematch/protocol';
 import { expect, test } from 'vitest';
 import { runCommand } from '../../testing/commandLine';
-import { callingPair, connectedFriends } from '../../testing/matchmaking';
+import { callingPair, connectedFriends, connectedMember } from '../../testing/matchmaking';
 import { moderatorOf, report } from '../../testing/safety';
 import { seedFriendship } from '../../testing/seed';
 import { serverForTest } from '../../testing/serverForTest';
@@ -151,7 +151,11 @@ test('`voicematch ban` ends a call on the running server, and its case can be un
   const { a, b } = await callingPair(server);
   await report(moderator, 'post', await write(b, 'Rude'));
 
+  const friend = await connectedMember(server);
+  await seedFriendship(server.context, friend.id, b.id);
+
   const { stdout } = await run('ban', b.username);
+  await friend.socket.next('friends.changed');
   expect((await a.socket.next('call.closed')).reason).toBe('hangup');
   expect(await b.socket.next('session.ended')).toEqual({ cause: 'revoked' });
   const { caseNumber } = (await b.request('GET /me')).body.notice;

@@ -5,6 +5,7 @@ import { lockMembers, readAccount } from '../../members/accounts';
 import { sessionEnded } from '../../members/sessions';
 import { changeMembers } from '../changeMembers';
 import type { Context } from '../context';
+import { friendsChangedAround } from '../friends/friendships';
 import type { Result } from './penalties';
 import { applySanctions } from './sanctions';
 import { decide, openReportsAbout } from './verdicts';
@@ -44,7 +45,8 @@ async function announceBans(context: Context): Promise<void> {
     .execute();
   for (const { number, userId } of waiting) {
     await changeMembers(context, [userId], async ({ db, events }) => {
-      if ((await readAccount(db, userId)).status === 'banned') events.push(sessionEnded(userId));
+      if ((await readAccount(db, userId)).status !== 'banned') return;
+      events.push(sessionEnded(userId), ...(await friendsChangedAround(db, userId)));
     });
     await context.db
       .updateTable('cases')

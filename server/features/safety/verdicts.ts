@@ -4,7 +4,7 @@ import { sessionEnded } from '../../members/sessions';
 import { Refusal } from '../../utils/refusal';
 import { changeMembers, type MemberChange } from '../changeMembers';
 import type { Context } from '../context';
-import { friendsChanged } from '../friends/friendships';
+import { friendsChanged, friendsChangedAround } from '../friends/friendships';
 import { findAnswerable } from './deletedAccounts';
 import { penalise, type Decision, type Reported, type Result } from './penalties';
 import { findReport, moderatorsFor, type Report } from './queue';
@@ -87,6 +87,7 @@ export async function resolveReport(
         events.push({ to: { userId }, event: 'content.removed', payload: {} });
     }
     if (verdict === 'suspend' || verdict === 'ban') events.push(sessionEnded(answerable.userId));
+    if (verdict === 'ban') events.push(...(await friendsChangedAround(db, answerable.userId)));
     for (const to of await moderatorsFor(db, userId))
       events.push({ to, event: 'report.resolved', payload: { id } });
     const decided = { reportId: id, decidedBy: moderatorId, decidedAt: context.clock.now() };

@@ -1,19 +1,24 @@
-import { LENGTHS } from '@voicematch/protocol';
+import { useIsFocused } from '@react-navigation/native';
+import { LENGTHS, type Post } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCreatePost, usePost, useReplies } from '../../../api/board';
 import { PostView } from '../../../components/board/PostView';
 import { Composer } from '../../../components/Composer';
+import { NewestButton } from '../../../components/NewestButton';
 import { EmptyState, PagedList, QueryState, Screen } from '../../../components/ui';
 import type { ScreenProps } from '../../../constants/routes';
+import { useNewestInView } from '../../../hooks/useNewestInView';
 import { usePalette } from '../../../hooks/usePalette';
 
 export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactElement {
   const { id } = route.params;
-  const opener = usePost(id);
+  const opener = usePost(id, useIsFocused());
   const replies = useReplies(id);
   const create = useCreatePost();
   const { card } = usePalette();
+  const newestAt = replies.data && (replies.data.pages[0]?.items[0]?.createdAt ?? 0);
+  const { missed, showNewest, list } = useNewestInView<Post>(newestAt);
 
   if ([opener, replies].some(({ error }) => error?.code === 'not_found')) {
     return (
@@ -36,7 +41,7 @@ export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactEleme
           <Composer
             label="Write a reply"
             length={LENGTHS.post}
-            onSend={(text) => create.mutateAsync({ kind, text, parentId: id })}
+            onSend={(text) => create.mutateAsync({ kind, text, parentId: id }).then(showNewest)}
           />
         )
       }
@@ -44,7 +49,10 @@ export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactEleme
       <QueryState query={opener}>
         {(post) => (
           <PagedList
+            {...list}
             query={replies}
+            oldestFirst={{ moreLabel: 'Show earlier replies' }}
+            refreshable={false}
             divided
             ListHeaderComponent={
               <View style={{ backgroundColor: card }}>
@@ -60,6 +68,7 @@ export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactEleme
           />
         )}
       </QueryState>
+      {missed && <NewestButton label="New reply" onPress={showNewest} />}
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ test('a failed send keeps its text and its id, and the message shows once', asyn
 
   fakeSocket.answers['message.send'] = ({ id, toId, text }: ClientPayload<'message.send'>) => {
     const message = { id, text, senderId: someMember.user.id, sentAt: 1 };
-    fakeSocket.emit('message.new', { ...message, toId, from: someMember.profile });
+    fakeSocket.emit('message.new', { ...message, toId, from: someMember.profile, unreadChats: 0 });
     return { ok: true, message };
   };
   await press('Send');

@@ -1,17 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { LENGTHS } from '@voicematch/protocol';
+import { LENGTHS, type Message } from '@voicematch/protocol';
 import { use, useCallback, useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { markRead, messageKey, useChatSender, useMessages } from '../../../api/chat';
+import { messageKey } from '../../../api/cachePatches';
+import { markRead, useChatSender, useMessages } from '../../../api/chat';
+import { useConnection } from '../../../api/connection';
 import { useFriend } from '../../../api/friends';
 import { markMissedCallsSeen } from '../../../api/missedCalls';
 import { Bubble } from '../../../components/chat/Bubble';
 import { ChatHeader } from '../../../components/chat/ChatHeader';
 import { Composer } from '../../../components/Composer';
+import { NewestButton } from '../../../components/NewestButton';
 import { openMemberSheet } from '../../../components/safety/MemberSheets';
 import { Covered, EmptyState, PagedList, Screen } from '../../../components/ui';
 import { space } from '../../../constants';
 import type { ScreenProps } from '../../../constants/routes';
+import { useNewestInView } from '../../../hooks/useNewestInView';
 
 /** Whether the member can see this screen right now. */
 function useIsVisible(): boolean {
@@ -26,7 +30,11 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
   const messages = useMessages(userId);
   const send = useChatSender(userId);
   const visible = useIsVisible();
-  const newest = messages.data?.pages[0]?.items.find(({ senderId }) => senderId === userId)?.sentAt;
+  const online = useConnection((connection) => connection.online);
+  const newestAt = messages.data?.pages[0]?.items[0]?.sentAt;
+  const { atNewest, missed, showNewest, list } = useNewestInView<Message>(newestAt, {
+    inverted: true,
+  });
 
   const openOptions = useCallback(
     (id: string) =>
@@ -34,9 +42,10 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
     [friend],
   );
 
+  const readUpTo = friend?.unread && visible && atNewest && online && newestAt;
   useEffect(() => {
-    if (visible && newest) markRead(userId, newest);
-  }, [visible, newest, userId]);
+    if (readUpTo) markRead(userId, readUpTo);
+  }, [readUpTo, userId]);
 
   const missedCallAt = friend?.missedCallAt;
   useEffect(() => {
@@ -58,11 +67,17 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
     <Screen
       scroll={false}
       header={<ChatHeader friend={friend} />}
-      footer={<Composer label="Message" length={LENGTHS.message} onSend={send} />}
+      footer={
+        <Composer
+          label="Message"
+          length={LENGTHS.message}
+          onSend={(text) => send(text).then(showNewest)}
+        />
+      }
     >
       <PagedList
+        {...list}
         query={messages}
-        inverted
         refreshable={false}
         keyExtractor={messageKey}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}
@@ -78,6 +93,7 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
           />
         )}
       />
+      {missed && <NewestButton label="New message" onPress={showNewest} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export function FriendsTab(): ReactElement {
         query={useFriends()}
         divided
         refreshable={false}
-        ListHeaderComponent={Requests}
+        ListHeaderComponent={<Requests />}
         empty={{
           icon: 'people-outline',
           title: 'No friends yet',
