@@ -135,4 +135,6 @@ test('a chat marks read only what was seen, outlasts a reload, and closes on a b
   await seedFriendship(server.context, other.id, theo.id);
   await (await moderatorOf(server)).resolve(await report(other, 'user', theo.id), 'ban');
   await expect(page.getByText('This chat has closed')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Friends' })).toBeVisible();
 });

@@ -42,7 +42,8 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
     [friend],
   );
 
-  const readUpTo = friend?.unread && visible && atNewest && online && newestAt;
+  const unreadIsLoaded = friend?.unread && friend.lastMessage?.sentAt === newestAt;
+  const readUpTo = unreadIsLoaded && visible && atNewest && online && newestAt;
   useEffect(() => {
     if (readUpTo) markRead(userId, readUpTo);
   }, [readUpTo, userId]);
