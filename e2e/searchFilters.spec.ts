@@ -12,6 +12,8 @@ test('a filtered search can be widened in steps, and “Match again” names its
   await expect(page.getByRole('radio', { name: 'Other' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: 'Same as mine' }).click();
   await page.getByRole('radio', { name: 'Female' }).click();
+  // The chosen label is bold, and must still fit on one line.
+  expect((await page.getByText('Female').boundingBox())?.height).toBeLessThan(30);
   await button(page, 'Start').click();
   await expect(page.getByText('Nobody else is searching')).toBeVisible();
   await expect(button(page, 'Search for anyone')).toBeInViewport({ ratio: 1 });

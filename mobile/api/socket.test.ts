@@ -14,7 +14,7 @@ import { reclaimSession } from './socket';
 withLiveApp();
 
 const anyone = { types: [], gender: null };
-const dials = () => fakeSocket.handshakes.length;
+const attempts = () => fakeSocket.handshakes.length;
 const search = () =>
   become({
     state: 'searching',
@@ -30,15 +30,15 @@ test('silence is a drop during a search, and not while idle', async () => {
     { token: 'token', platform: Platform.OS, away: false },
   ]);
   await jest.advanceTimersByTimeAsync(SILENCE_MS);
-  expect(dials()).toBe(2);
+  expect(attempts()).toBe(2);
 });
 
 test('the wait between attempts grows while idle, and the foreground skips it', async () => {
   const waits = [];
   for (let failure = 0; failure < 8; failure++) {
-    const [before, from] = [dials(), Date.now()];
+    const [before, from] = [attempts(), Date.now()];
     fakeSocket.cut();
-    while (dials() === before) await jest.advanceTimersByTimeAsync(50);
+    while (attempts() === before) await jest.advanceTimersByTimeAsync(50);
     waits.push(Date.now() - from);
   }
   expect(waits[0]).toBeLessThanOrEqual(200);
@@ -46,9 +46,9 @@ test('the wait between attempts grows while idle, and the foreground skips it', 
   expect(waits[7]).toBeLessThanOrEqual(10_000);
 
   fakeSocket.cut();
-  const before = dials();
+  const before = attempts();
   await setAppState('active');
-  expect(dials()).toBe(before + 1);
+  expect(attempts()).toBe(before + 1);
 });
 
 test('a change of network connects again at once, and reachability is asked of our server', async () => {
@@ -58,7 +58,7 @@ test('a change of network connects again at once, and reachability is asked of o
   const [sendOnce] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
   for (const type of ['wifi', 'wifi', 'cellular'])
     sendOnce({ type, isConnected: true, details: {} } as never);
-  expect(dials()).toBe(2);
+  expect(attempts()).toBe(2);
 });
 
 test('a Start whose answer was lost is sent again with the same id', async () => {
@@ -96,7 +96,7 @@ test('a tab that was replaced leaves the other alone until asked', async () => {
   fakeSocket.emit('session.ended', { cause: 'replaced' });
   await setAppState('active');
   await pass(60_000);
-  expect(dials()).toBe(1);
+  expect(attempts()).toBe(1);
   expect(useConnection.getState()).toEqual({ online: false, replaced: true });
   reclaimSession();
   await pass();

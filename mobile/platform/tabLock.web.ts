@@ -17,11 +17,15 @@ export function setTabBusy(busy: boolean): void {
   }
 }
 
+/** Breaking the lock holds it for an instant, which must not be taken for another tab. */
+let overruling: Promise<void> | undefined;
+
 export async function isOtherTabBusy(): Promise<boolean> {
+  await overruling;
   const state = await locks?.query();
   return !release && !!state?.held?.some(({ name }) => name === LOCK);
 }
 
 export function overruleOtherTab(): void {
-  void locks?.request(LOCK, { steal: true }, () => {});
+  overruling = locks?.request(LOCK, { steal: true }, () => {}).catch(() => {});
 }

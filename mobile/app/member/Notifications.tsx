@@ -66,10 +66,10 @@ export function Notifications(): ReactElement {
   return (
     <Screen>
       <QueryState query={permission}>
-        {(standing) => (
+        {(status) => (
           <>
-            <PermissionNotice permission={standing} ask={ask} />
-            {standing === 'granted' && (
+            <PermissionNotice permission={status} ask={ask} />
+            {status === 'granted' && (
               <Card role="group" aria-label="Notify me of">
                 <Text strong>Notify me of</Text>
                 {offered.map(({ kind, label }) => (

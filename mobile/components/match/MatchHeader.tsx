@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../api/connection';
 import { radius, space } from '../../constants';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { usePalette } from '../../hooks/usePalette';
@@ -14,7 +15,9 @@ import { WaitingOffer } from './WaitingOffer';
 export function MatchHeader(): ReactElement {
   const waiting = useWaiting((notice) => notice.waiting);
   const ending = useActivity(selectEndingMessage);
-  const short = useIsShortScreen();
+  const online = useConnection((connection) => connection.online);
+  // On a small phone, a notice or the offline banner takes the room of the type's card.
+  const crowded = useIsShortScreen() && (waiting || ending !== null || !online);
   const { successTint } = usePalette();
   return (
     <>
@@ -24,7 +27,7 @@ export function MatchHeader(): ReactElement {
         </View>
       )}
       {ending && <Notice tone="accent" icon="search" message={ending} />}
-      {!(short && (waiting || ending)) && <TypeCircle />}
+      {!crowded && <TypeCircle />}
     </>
   );
 }

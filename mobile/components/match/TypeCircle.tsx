@@ -10,8 +10,8 @@ import { Avatar, Text } from '../ui';
 
 const DOT = 44;
 /** The smallest circle on which the 16 types don't touch. */
-const LEAST_SIDE = 276;
-const MOST_SIDE = 330;
+const MIN_SIDE = 276;
+const MAX_SIDE = 330;
 
 function TypeDot({
   type,
@@ -47,13 +47,13 @@ export function TypeCircle(): ReactElement {
   const choices = useFilters();
   const [side, setSide] = useState(0);
   const { types } = toFilters(choices, type);
-  const roomy = side >= LEAST_SIDE;
+  const roomy = side >= MIN_SIDE;
 
   return (
     <View
       style={[styles.card, { backgroundColor: callPalettes[useScheme()].screen }]}
       onLayout={({ nativeEvent: { layout } }) =>
-        setSide(Math.min(MOST_SIDE, Math.min(layout.width, layout.height) - 2 * space.md))
+        setSide(Math.min(MAX_SIDE, Math.min(layout.width, layout.height) - 2 * space.md))
       }
     >
       <InCallTheme value>

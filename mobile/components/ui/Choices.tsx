@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     justifyContent: 'center',
-    padding: space.xs,
+    // With room at the sides too, one of four words would break in two on a small phone.
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.control,
   },

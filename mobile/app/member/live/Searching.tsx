@@ -12,13 +12,14 @@ import { Avatar, Button, Card, ErrorNotice, Text } from '../../../components/ui'
 import { space } from '../../../constants';
 import { useIsOnMatchTab } from '../../../hooks/useIsOnMatchTab';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { usePushPermission } from '../../../hooks/usePushPermission';
 import { useSearchElapsed } from '../../../hooks/useSearchElapsed';
 import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useTapGuard } from '../../../hooks/useTapGuard';
 import { pausesInBackground } from '../../../platform/presence';
 import { cancelSearch, minimiseSearch, resumeSearch } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
-import { describeFilters } from '../../../utils/describeFilters';
+import { describeFilters, hasFilter } from '../../../utils/describeFilters';
 import { searchPhase, type SearchPhase } from '../../../utils/searchPhase';
 
 const phases: Record<SearchPhase, { status: string; explanation?: string }> = {
@@ -88,9 +89,9 @@ export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
   const tapsBlocked = useTapGuard();
   const phase = searchPhase(ticket, online);
   const { status, explanation } = phases[phase];
-  // Two ways to widen the search leave no room for the ring on a small phone.
-  const crowded =
-    useIsShortScreen() && !explanation && ticket.types.length > 0 && ticket.gender !== null;
+  const mayOffer = usePushPermission().permission.data === 'unasked';
+  // On a small phone, the offer of notifications and the widening buttons leave the ring no room.
+  const crowded = useIsShortScreen() && !explanation && mayOffer && hasFilter(ticket);
 
   return (
     <LiveFrame
