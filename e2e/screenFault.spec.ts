@@ -1,6 +1,6 @@
 import { button, checkScreen, expect, openTab, test } from './support';
 
-test('a screen that can’t be drawn says so, and leaves the other tabs working', async ({
+test('a screen that can’t be drawn leaves the other tabs working, and can be tried again', async ({
   openMember,
 }) => {
   const { page } = await openMember();
@@ -10,4 +10,11 @@ test('a screen that can’t be drawn says so, and leaves the other tabs working'
   await checkScreen(page, 'screen-fault');
   await openTab(page, 'Match');
   await expect(button(page, 'Start')).toBeEnabled();
+
+  await page.unrouteAll();
+  await openTab(page, 'Board');
+  const reply = page.waitForResponse('**/posts?*');
+  await button(page, 'Try again').click();
+  await reply;
+  await expect(page.getByText('This screen couldn’t be shown')).toBeHidden();
 });

@@ -1,6 +1,6 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useState } from 'react';
 import { AppState } from 'react-native';
+import { keepAwake } from '../platform/keepAwake';
 
 /** Keeps the screen on while mounted. Unlike the library's hook, it survives a browser's refusal. */
 export function useStayAwake(): void {
@@ -14,10 +14,5 @@ export function useStayAwake(): void {
     return () => subscription.remove();
   }, []);
 
-  useEffect(() => {
-    const tag = `${id}${returns}`;
-    const held = activateKeepAwakeAsync(tag);
-    held.catch(() => undefined);
-    return () => void held.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
-  }, [id, returns]);
+  useEffect(() => keepAwake(`${id}${returns}`), [id, returns]);
 }

@@ -3,6 +3,7 @@ import { RING_MS } from '@voicematch/protocol';
 import { AppState, DeviceEventEmitter, Platform, Vibration } from 'react-native';
 import { QUIET_PHONE } from '../testing/native/inCallModule';
 import { startAudioSession } from './audioSession';
+import { keepAwake } from './keepAwake';
 import { startRinging } from './ringer';
 
 jest.mock('react-native-incall-manager', () => {
@@ -40,7 +41,7 @@ beforeEach(() => {
   });
 });
 afterEach(async () => {
-  await pass();
+  await pass(500);
   expect(phone).toMatchObject({ inCall: false, ringtone: null, ringback: null });
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -86,9 +87,16 @@ test('a ringback holds the audio, and hands it to the call without a gap', async
   session.stop();
 });
 
-test('an unanswered ringback gives the audio back', () => {
+test('an unanswered ringback gives the audio back, and the screen unless a search needs it', async () => {
   startRinging('outgoing')();
-  expect(phone).toMatchObject({ inCall: false, proximitySensor: false });
+  await pass(500);
+  expect(phone).toMatchObject({ inCall: false, proximitySensor: false, screenKeptOn: false });
+
+  const endSearch = keepAwake('search');
+  startRinging('outgoing')();
+  await pass(500);
+  expect(phone.screenKeptOn).toBe(true);
+  endSearch();
 });
 
 test.each(['found', 'incoming', 'outgoing'] as const)(

@@ -1,6 +1,16 @@
 import InCallManager from 'react-native-incall-manager';
+import { isKeptAwake } from './keepAwake';
+
+/** Long enough for the library's own steps, which it queues on another thread. */
+const STOPPING_MS = 300;
 
 let holders = 0;
+
+function leave(): void {
+  InCallManager.stop();
+  // That lets the screen sleep behind expo-keep-awake's back, which would pause a resumed search.
+  setTimeout(() => isKeptAwake() && InCallManager.setKeepScreenOn(true), STOPPING_MS);
+}
 
 /**
  * Keeps the phone's audio set up for a call, until the returned function is called. A ringback and
@@ -14,7 +24,7 @@ export function holdInCallMode(): () => void {
   }
   let held = true;
   return () => {
-    if (held && --holders === 0) InCallManager.stop();
+    if (held && --holders === 0) leave();
     held = false;
   };
 }

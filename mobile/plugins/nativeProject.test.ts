@@ -12,6 +12,7 @@ function expo(cwd: string, ...words: string[]) {
   const env = {
     PATH: process.env.PATH,
     HOME: process.env.HOME,
+    NODE_ENV: 'production' as const,
     CI: '1',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',

@@ -62,6 +62,7 @@ jest.mock('react-native-incall-manager', () => ({
   abandonAudioFocus: jest.fn(),
   startRingtone: jest.fn(),
   stopRingtone: jest.fn(),
+  setKeepScreenOn: jest.fn(),
   startRingback: jest.fn(),
   stopRingback: jest.fn(),
   startProximitySensor: jest.fn(),

@@ -3,7 +3,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStatements } from '../../api/quiz';
 import { minTarget, space } from '../../constants';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuizSteps, type QuizCallbacks } from '../../hooks/useQuizSteps';
 import { useQuiz } from '../../stores/quiz';
 import {
@@ -50,7 +49,6 @@ function Pages({
   const [restarting, setRestarting] = useState(false);
   const short = useWindowDimensions().height < 700;
   const statement = statements[page]?.text;
-  useAnnouncement(statement);
   const last = page === statements.length - 1;
 
   const footer = (

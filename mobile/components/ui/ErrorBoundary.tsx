@@ -1,4 +1,5 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
+import { queryClient } from '../../api/queryClient';
 import { Button } from './Button';
 import { Screen } from './Screen';
 import { EmptyState } from './States';
@@ -30,6 +31,12 @@ export class ErrorBoundary extends Component<Props, State> {
     return resetKey === state.resetKey ? null : { failed: false, resetKey };
   }
 
+  private readonly retry = (): void => {
+    // The fault may lie in what the screen had cached, and it would be given the same again.
+    void queryClient.resetQueries({ type: 'inactive' });
+    this.setState({ failed: false });
+  };
+
   override render(): ReactNode {
     const { children, exit, fallback } = this.props;
     if (!this.state.failed) return children;
@@ -41,7 +48,7 @@ export class ErrorBoundary extends Component<Props, State> {
           tone="accent"
           title="This screen couldn’t be shown"
           message="The fault is in Voice Match, not in anything you did."
-          action={{ label: 'Try again', onPress: () => this.setState({ failed: false }) }}
+          action={{ label: 'Try again', onPress: this.retry }}
         />
       </Screen>
     );

@@ -11,6 +11,7 @@ export interface PhoneAudio {
   onSpeaker: boolean;
   headset: boolean;
   proximitySensor: boolean;
+  screenKeptOn: boolean;
   /** Android refuses audio focus during a cellular call. */
   focusAvailable: boolean;
 }
@@ -22,6 +23,7 @@ export const QUIET_PHONE: Readonly<PhoneAudio> = {
   onSpeaker: false,
   headset: false,
   proximitySensor: false,
+  screenKeptOn: false,
   focusAvailable: true,
 };
 
@@ -44,6 +46,7 @@ export function createInCallModule(system: PhoneSystem, audio: PhoneAudio, emit:
       ringback: null,
       onSpeaker: false,
       proximitySensor: false,
+      screenKeptOn: false,
     });
   }
 
@@ -52,7 +55,7 @@ export function createInCallModule(system: PhoneSystem, audio: PhoneAudio, emit:
     removeListeners() {},
     start() {
       if (audio.inCall) return;
-      Object.assign(audio, { inCall: true, proximitySensor: true });
+      Object.assign(audio, { inCall: true, proximitySensor: true, screenKeptOn: true });
       if (ios) return;
       audio.ringtone = null;
       emit('onAudioDeviceChanged', status());
@@ -70,7 +73,7 @@ export function createInCallModule(system: PhoneSystem, audio: PhoneAudio, emit:
       audio.onSpeaker = flag === 1;
       if (changed && !ios) emit('onAudioDeviceChanged', status());
     },
-    setKeepScreenOn() {},
+    setKeepScreenOn: (on: boolean) => void (audio.screenKeptOn = on),
     startProximitySensor: () => void (audio.proximitySensor = true),
     stopProximitySensor: () => void (audio.proximitySensor = false),
     getIsWiredHeadsetPluggedIn: async () => audio.headset,

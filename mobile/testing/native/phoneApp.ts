@@ -5,7 +5,7 @@ import { useActivity } from '../../stores/activity';
 import { setMuted, setSpeaker, useCall } from '../../stores/call';
 import { startServerSync } from '../../stores/serverSync';
 import { sendEvent } from './bridge';
-import { callService, phoneAudio } from './reactNative';
+import { foregroundService, phoneAudio } from './reactNative';
 import { heldNatively } from './webrtcModule';
 
 const phone = {
@@ -19,7 +19,7 @@ const phone = {
     activity: useActivity.getState().activity,
     call: useCall.getState(),
     audio: phoneAudio,
-    service: callService.running,
+    service: foregroundService.running,
     heldNatively: heldNatively(),
   }),
 };

@@ -4,16 +4,16 @@ import { createInCallModule, QUIET_PHONE } from './inCallModule';
 import { WebRTCModule } from './webrtcModule';
 
 export const phoneAudio = { ...QUIET_PHONE };
-export const callService = { running: false };
+export const foregroundService = { running: false };
 
 const headlessTasks = new Map<string, () => () => Promise<void>>();
 
 const RNBackgroundActions = onNativeThread({
   start({ taskName }: { taskName: string }) {
-    callService.running = true;
+    foregroundService.running = true;
     void headlessTasks.get(taskName)?.()();
   },
-  stop: () => void (callService.running = false),
+  stop: () => void (foregroundService.running = false),
 });
 
 export const NativeModules = {
