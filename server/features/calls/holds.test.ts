@@ -30,7 +30,7 @@ test('two unanswered previews hold a ticket until its member is back, also over 
   expect(await holdOf(socket)).toBe('unanswered');
   expect(await newcomer.socket.activity()).toMatchObject({ state: 'searching' });
 
-  for (const _ of ['first', 'repeated'])
+  for (let count = 0; count < 2; count++)
     expect(await socket.send('ticket.resume', { id: absent.ticketId })).toEqual({ ok: true });
   expect(await socket.activity()).toMatchObject({ proposal: { partner: { id: newcomer.id } } });
 });

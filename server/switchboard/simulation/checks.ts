@@ -135,10 +135,11 @@ function summarize({ members, pool, sessions }: SwitchboardState): unknown {
   const byId = <Row extends { id: string }>(rows: Row[]): unknown =>
     new Map(rows.map((row) => [row.id, row]));
   const waiting = new Set([...pool.values()].map(({ id }) => id));
+  // A call's time with sound is left out: it is stored only about once a second.
   return {
     members: new Set(members.keys()),
     waiting,
-    rows: [byId(tickets), byId(proposals), byId(calls)],
+    rows: [byId(tickets), byId(proposals), byId(calls.map(({ talkedMs, ...call }) => call))],
   };
 }
 

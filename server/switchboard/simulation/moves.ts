@@ -1,4 +1,4 @@
-import { GENDERS, type Presence, type TypeCode } from '@voicematch/protocol';
+import { GENDERS, SECOND, type Presence, type TypeCode } from '@voicematch/protocol';
 import type { SeededRandom } from '../../testing/seededRandom';
 import type { Command } from '../steps/commands';
 import type { Device, Person } from './world';
@@ -119,8 +119,16 @@ export function nextMove(scenario: Scenario, device: Device): Command {
         decision: random.chance(70) ? 'call' : 'skip',
       };
     case 'in_call':
+      if (random.chance(20))
+        return {
+          kind: 'sound',
+          ...from,
+          callId: sessionId,
+          talkedMs: random.below(3) * SECOND,
+          flowing: random.chance(70),
+        };
       return random.chance(50)
-        ? { kind: 'hangUp', ...from, callId: sessionId }
+        ? { kind: 'hangUp', ...from, callId: sessionId, keepSearching: random.chance(30) }
         : { kind: 'mute', ...from, callId: sessionId, muted: random.chance(50) };
     default:
       if (random.chance(8)) return ring;
