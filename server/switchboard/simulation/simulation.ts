@@ -108,30 +108,8 @@ export class Simulation {
     this.#now += 6 * MINUTE;
     this.#batch([{ kind: 'tick' }]);
     const { members, sessions, pool, audience } = this.#state;
-    const {
-      summaries,
-      unread,
-      listeners,
-      notices,
-      freeLooking,
-      freeInBackground,
-      unfilled,
-      shownOn,
-    } = audience;
-    const kept = {
-      members,
-      sessions,
-      pool,
-      summaries,
-      unread,
-      listeners,
-      notices,
-      freeLooking,
-      freeInBackground,
-      unfilled,
-      shownOn,
-    };
-    for (const [name, { size }] of Object.entries(kept))
+    const { quietUntil, lastRank, ...collections } = audience;
+    for (const [name, { size }] of Object.entries({ members, sessions, pool, ...collections }))
       assert.equal(size, 0, `${name} isn't empty`);
   }
 
