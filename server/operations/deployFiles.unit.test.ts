@@ -67,3 +67,13 @@ test('the example settings agree with the proxy and the unit, and are refused as
   );
   expect(() => readSettings(example)).toThrow('TURN_SECRET is needed');
 });
+
+test("the manual's commands name files that are shipped, and examples that those files hold", () => {
+  const commands = read('../docs/deployment.md').replaceAll('\\\n', '').split('\n');
+  const uses = commands.filter((line) => line.includes('"$DEPLOY/'));
+  expect(uses).toHaveLength(5);
+  for (const line of uses) {
+    const file = read(/\$DEPLOY\/([\w.]+)/.exec(line)[1]);
+    for (const [, example] of line.matchAll(/\bs\/\^?([^/]+)\//g)) expect(file).toContain(example);
+  }
+});
