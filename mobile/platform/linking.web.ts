@@ -22,7 +22,8 @@ export const linking: LinkingOptions<StackRoutes> | undefined = {
   getStateFromPath(path) {
     const query = new URLSearchParams(path.split('?')[1]);
     const screen = ADDRESSED.find(({ key }) => idSchema.safeParse(query.get(key)).success);
-    if (!screen) return undefined;
+    // A group of screens that has no tabs ignores this, and opens at its first screen.
+    if (!screen) return { routes: [{ name: 'Tabs' }] };
     const { name, param, key, tab } = screen;
     const tabs = { name: 'Tabs', state: { routes: [{ name: tab }] } };
     return { routes: [tabs, { name, params: { [param]: query.get(key) } }] };
