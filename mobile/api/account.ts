@@ -62,7 +62,7 @@ export function useRecover(
 }
 
 const NOT_DELETED =
-  'Your account has not been deleted, because your sign-in had ended. Sign in again to delete it.';
+  'Your account has not been deleted, because your sign-in had ended.';
 
 export function useDeleteAccount(): UseMutationResult<void, ApiError, void> {
   return useMutation({

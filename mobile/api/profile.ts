@@ -11,6 +11,7 @@ interface ProfileChange {
   created?: ProfileDraft;
   /** Only the fields that were edited, so that another device's changes to the rest stay. */
   edited?: Partial<ProfileDraft>;
+  onFieldsSaved: () => void;
   /** A new photo's address on this device, null to remove the present one, or undefined to keep it. */
   avatar?: string | null;
 }
@@ -21,9 +22,15 @@ async function apply(reply: Promise<Profile>): Promise<void> {
 }
 
 /** The fields are saved before the photo. If only the photo fails, the error says so. */
-async function saveProfile({ created, edited, avatar }: ProfileChange): Promise<void> {
+async function saveProfile({
+  created,
+  edited,
+  onFieldsSaved,
+  avatar,
+}: ProfileChange): Promise<void> {
   if (created) await apply(request('PUT /me/profile', { body: created }));
   if (edited) await apply(request('PATCH /me/profile', { body: edited }));
+  onFieldsSaved();
   if (avatar === undefined) return;
   await apply(avatar ? uploadAvatar(avatar) : request('DELETE /me/avatar')).catch(
     ({ code, message }: ApiError) => {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileDraftSchema, type Profile } from '@voicematch/protocol';
 import { useState } from 'react';
-import { useForm, useWatch, type Control, type GlobalError } from 'react-hook-form';
+import { useForm, type Control, type GlobalError } from 'react-hook-form';
 import { useSaveProfile, type ProfileDraft } from '../api/profile';
 import { showRefusal } from './useSubmit';
 
@@ -35,17 +35,17 @@ export function useProfileForm(profile: Profile | null): ProfileEditor {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { dirtyFields, errors } = form.formState;
-  const editedIn = (draft: Partial<ProfileDraft>): (typeof FIELDS)[number][] =>
-    FIELDS.filter((name) => dirtyFields[name] && draft[name] !== profile?.[name]);
+  const editedFields = FIELDS.filter((name) => dirtyFields[name]);
   const photoUnsaved = avatar !== undefined && !saveProfile.isSuccess;
-  const typed = useWatch({ control: form.control });
 
   function save(draft: ProfileDraft): void {
-    const edits = editedIn(draft).map((name) => [name, draft[name]] as const);
+    const edits = editedFields.map((name) => [name, draft[name]] as const);
     const edited = edits.length > 0 ? Object.fromEntries(edits) : undefined;
-    saveProfile.mutate(profile ? { edited, avatar } : { created: draft, avatar }, {
-      onError: (error) => showRefusal(form, error),
-    });
+    const onFieldsSaved = (): void => form.reset(draft, { keepDirtyValues: false });
+    saveProfile.mutate(
+      { ...(profile ? { edited } : { created: draft }), onFieldsSaved, avatar },
+      { onError: (error) => showRefusal(form, error) },
+    );
   }
 
   return {
@@ -53,7 +53,7 @@ export function useProfileForm(profile: Profile | null): ProfileEditor {
     avatarUrl: avatar === undefined ? (profile?.avatarUrl ?? null) : avatar,
     setAvatar,
     photoUnsaved,
-    unsaved: photoUnsaved || (editedIn(typed).length > 0 && !saveProfile.isSuccess),
+    unsaved: photoUnsaved || editedFields.length > 0,
     saving: saveProfile.isPending,
     saved: saveProfile.isSuccess,
     error: errors.root,
