@@ -165,6 +165,7 @@ test('PATCH changes only the fields that it names, and filters them', async () =
   });
   expect(await patch({ bio: 'Just fuck off' })).toMatchObject({ code: 'filtered', field: 'bio' });
   expect(await patch({ nickname: 'W' })).toMatchObject({ code: 'invalid', field: 'nickname' });
+  expect(await patch({ nickname: 'Admin' })).toMatchObject({ found: 'staff_name' });
   await patch({ bio: '' });
   expect(await patch({})).toMatchObject({ nickname: 'Wren', gender: 'other', bio: '' });
 });
