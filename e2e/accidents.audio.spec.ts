@@ -1,6 +1,6 @@
 import { SECOND } from '@voicematch/protocol';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bothCall, button, checkScreen, expect, expectToHear, meet } from './support';
+import { bothCall, button, checkScreen, expect, expectToHear, meet, screenshot } from './support';
 import { expectToHearEachOther, test } from './support/callers';
 import {
   controlDevices,
@@ -61,7 +61,7 @@ test('a call survives a double tap, Back, a second tab, a pause and an unplugged
     await expect(page.getByText(/Your microphone is gone/)).toBeVisible();
     await expect(page.getByRole('timer')).toHaveText(/Trying for \d+ s more/);
     await expect(ada.page.getByText('Ben is muted')).toBeVisible();
-    await sleep(2 * SECOND);
+    await Promise.all([sleep(2 * SECOND), screenshot(page, 'microphone-gone')]);
     await setMicrophoneError(page, null);
     await expectToHear(ada.page, ben.tone);
     await expect(ada.page.getByText('Ben is muted')).toBeHidden();

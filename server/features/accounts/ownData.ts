@@ -109,7 +109,7 @@ function callData(db: Db, userId: string): Sections {
     readAll(
       db
         .selectFrom('calls')
-        .select(['id', 'origin', 'startedAt', 'endedAt', `${other} as withId`])
+        .select(['id', 'origin', 'startedAt', 'endedAt', 'talkedMs', `${other} as withId`])
         .where(own, '=', userId),
       ['startedAt', 'id'],
     ),

@@ -10,6 +10,7 @@ import { openMemberSheet } from '../../../components/safety/MemberSheets';
 import { Avatar, Button, IconButton, Screen, Text } from '../../../components/ui';
 import { space } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { dismissLastCall } from '../../../stores/actions';
 import type { EndedCall } from '../../../stores/activity';
 import { stopwatch } from '../../../utils/stopwatch';
@@ -19,6 +20,8 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
   const record = useEndedCall(call.callId);
   const talkedMs = record?.talkedMs ?? call.talkedMs;
   const size = usePortraitSize();
+  // After a failed call, a small phone needs the avatar's room for the button that rings back.
+  const crowded = useIsShortScreen() && (reason === 'network' || talkedMs === 0);
   const ending = reason === 'network' ? 'Connection lost' : 'Call ended';
   useAnnouncement(ending);
   return (
@@ -34,7 +37,7 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
       footer={<MatchAgain />}
     >
       <View style={styles.partner}>
-        <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />
+        {!crowded && <Avatar nickname={partner.nickname} url={partner.avatarUrl} size={size} />}
         <Identity card={partner} />
         <Text tone="quiet">
           {talkedMs > 0 ? `You talked for ${stopwatch(talkedMs)}` : 'The call didn’t connect'}
