@@ -1,5 +1,6 @@
 import { REMATCH_MS } from '@voicematch/protocol';
 import { writeFile } from 'node:fs/promises';
+import { ALLOCATION_IP } from '../server/relay/trialRelay';
 import { bothCall, button, expect, expectToHear, heardPitch, mediaSummary, meet } from './support';
 import { expectToHearEachOther, test } from './support/callers';
 import { chromiumOptions } from './support/chromium';
@@ -41,7 +42,7 @@ test('the pair connect in silence, speak once both agree, and learn no address',
     expect(seen).toMatch(/useinbandfec=1;usedtx=1/);
     expect(seen).toMatch(/typ relay raddr 0\.0\.0\.0/);
     expect(new Set(seen.match(/\b\d{1,3}(\.\d{1,3}){3}\b/g))).toEqual(
-      new Set(['0.0.0.0', '127.0.0.1']),
+      new Set(['0.0.0.0', '127.0.0.1', ALLOCATION_IP]),
     );
     for (const secret of [other.address, other.username, '1991-03-14'])
       expect(seen).not.toContain(secret);

@@ -47,22 +47,22 @@ export function heldWakeLocks(page: Page): Promise<number> {
   return page.evaluate(() => window.wakeLocks.filter(({ released }) => !released).length);
 }
 
-/** Taps a control, and the same spot again in the frame in which the control has gone. */
+/** Taps a control, and the same spot again as soon as the control has gone. That must hit nothing. */
 export async function doubleTap(control: Locator): Promise<void> {
   await expect(control).toBeEnabled();
   const secondTap = await control.evaluateHandle((element) => {
     const { x, y, width, height } = element.getBoundingClientRect();
-    const done = new Promise<void>((resolve) => {
+    const done = new Promise<string | null | undefined>((resolve) => {
       const look = (): void => {
         if (element.isConnected) return void requestAnimationFrame(look);
         const target = document.elementFromPoint(x + width / 2, y + height / 2);
         target?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
-        resolve();
+        resolve(target?.getAttribute('data-testid'));
       };
       look();
     });
     return { done };
   });
   await control.click();
-  await secondTap.evaluate(({ done }) => done);
+  expect(await secondTap.evaluate(({ done }) => done)).toBe('tap-shield');
 }

@@ -5,6 +5,7 @@ import { space, type Palette } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 import { Icon, type IconName, type TintedTone } from './Icon';
+import { useTapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -14,6 +15,8 @@ interface Props {
 
 /** A slim row across the top of the app, which reaches under the status bar. */
 export function Strip({ ground, children }: Props): ReactElement {
+  // It moves everything beneath it when it comes or goes.
+  useTapShield();
   const frame = { paddingTop: useSafeAreaInsets().top, backgroundColor: usePalette()[ground] };
   return <View style={[styles.strip, frame]}>{children}</View>;
 }
