@@ -3,6 +3,7 @@ import { DAY } from '@voicematch/protocol';
 import { signUp } from '../server/testing/signUp';
 import {
   agreeBox,
+  bornAged,
   bothCall,
   button,
   checkScreen,
@@ -20,9 +21,6 @@ import {
   test,
 } from './support';
 
-/** The birth date of someone who turned `age` about half a year ago. */
-const bornAged = (age) =>
-  new Date(Date.now() - (age + 0.5) * 365.25 * DAY).toISOString().slice(0, 10);
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const terms = (page) => page.frameLocator('iframe[title="Terms of use"]');
 const fullScreenTerms = (page) => page.frameLocator('iframe[title$="full screen"]');

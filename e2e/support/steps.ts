@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { TypeCode } from '@voicematch/protocol';
+import { DAY, type TypeCode } from '@voicematch/protocol';
 import { answersFor } from '../../server/testing/quizAnswers';
 import { PASSWORD } from '../../server/testing/signUp';
 
@@ -58,6 +58,10 @@ export async function leaveFirstResult(page: Page): Promise<void> {
   await button(page, 'Continue').click();
   await button(page, 'Not now').click();
 }
+
+/** The birth date of someone who turned `age` about half a year ago. */
+export const bornAged = (age: number): string =>
+  new Date(Date.now() - (age + 0.5) * 365.25 * DAY).toISOString().slice(0, 10);
 
 export async function enterBirthDate(page: Page, date: string): Promise<void> {
   const [year = '', month = '', day = ''] = date.split('-');

@@ -109,7 +109,15 @@ function callData(db: Db, userId: string): Sections {
     readAll(
       db
         .selectFrom('calls')
-        .select(['id', 'origin', 'startedAt', 'endedAt', 'talkedMs', `${other} as withId`])
+        .select([
+          'id',
+          'origin',
+          'startedAt',
+          'endedAt',
+          'talkedMs',
+          'talkedMs',
+          `${other} as withId`,
+        ])
         .where(own, '=', userId),
       ['startedAt', 'id'],
     ),
@@ -186,6 +194,12 @@ function socialData(db: Db, userId: string): Sections {
         .select(['fromId', 'createdAt'])
         .where('toId', '=', userId)
         .where('state', '=', 'pending')
+        .execute(),
+    recentRequestsAndFormerFriends: () =>
+      db
+        .selectFrom('encounters')
+        .select(['otherId', 'kind', 'at'])
+        .where('viewerId', '=', userId)
         .execute(),
     messagesSent: readAll(
       messages.select(['state', recipient.as('toId')]).where('senderId', '=', userId),
