@@ -1,7 +1,10 @@
+// Expo compiles only this file. Gradle and Xcode read it with the computer's own Node, which may be
+// too old to import TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { callPalettes } from './constants/colors.ts';
-import { withCalls } from './plugins/withCalls.ts';
-import { withoutRemotePush } from './plugins/withoutRemotePush.ts';
+import { callPalettes } from './constants/colors';
+import { withCalls } from './plugins/withCalls';
+import { withoutRemotePush } from './plugins/withoutRemotePush';
 
 const appId = process.env.APP_ID ?? 'app.voicematch';
 const buildNumber = process.env.BUILD_NUMBER ?? '1';
@@ -21,7 +24,16 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, buildNumber, infoPlist: { UIBackgroundModes: ['audio'] } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      // The development launcher has a text of its own, and takes it out of a release.
+      NSLocalNetworkUsageDescription:
+        'Voice Match uses the local network only when its server, or the friend you call, is on it.',
+    },
+  },
   android: {
     package: appId,
     versionCode: Number(buildNumber),

@@ -1,9 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Gradle and Xcode bundle with this command. Their release would otherwise look for a server on the phone.
+// Gradle and Xcode bundle with this command. A release that could reach no server stops here.
 const release = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
-if (release && !process.env.EXPO_PUBLIC_SERVER_URL?.trim()) {
-  throw new Error('A release build needs EXPO_PUBLIC_SERVER_URL. Set it in mobile/.env.');
+// An Android release refuses plain HTTP. iOS allows it on the local network.
+const reachable = process.argv.includes('android') ? /^\s*https:\/\/./ : /^\s*https?:\/\/./;
+if (release && !reachable.test(process.env.EXPO_PUBLIC_SERVER_URL ?? '')) {
+  throw new Error(
+    'A release build needs EXPO_PUBLIC_SERVER_URL, such as https://voice.example.com. Set it in mobile/.env.',
+  );
 }
 
 const config = getDefaultConfig(__dirname);

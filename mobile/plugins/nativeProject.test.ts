@@ -18,12 +18,11 @@ function expo(cwd: string, ...words: string[]) {
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
     BUILD_NUMBER: '7',
+    EXPO_PUBLIC_SERVER_URL: Platform.OS === 'android' ? 'http://voice.example.com' : '',
   };
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...words], {
-    cwd,
-    env,
-    stdio: 'pipe',
-  });
+  // Gradle and Xcode may run Node 20, which can't import TypeScript.
+  const node = ['--no-experimental-strip-types', require.resolve('expo/bin/cli')];
+  execFileSync(process.execPath, [...node, ...words], { cwd, env, stdio: 'pipe' });
 }
 
 beforeAll(() => {
@@ -39,7 +38,7 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
-test('a release is not bundled without the address of its server', () => {
+test('a release is not bundled without a server that it can reach', () => {
   const options = [
     '--platform',
     Platform.OS,
@@ -71,6 +70,7 @@ if (Platform.OS === 'ios') {
     expect(info('NSMicrophoneUsageDescription')).toMatch(/during calls/);
     expect(info('NSCameraUsageDescription')).toMatch(/never turns on the camera/);
     expect(info('NSPhotoLibraryUsageDescription')).toMatch(/avatar/);
+    expect(info('NSLocalNetworkUsageDescription')).toMatch(/its server/);
   });
 
   test('there is no entitlement, so a free Apple account can sign the app', () => {

@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import plugins from 'expo/config-plugins.js';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 /**
  * Takes away the entitlement that expo-notifications always adds. Local notifications don't need
@@ -7,7 +7,7 @@ import plugins from 'expo/config-plugins.js';
  * later, so this one follows those of the config's `plugins`.
  */
 export function withoutRemotePush(config: ExpoConfig): ExpoConfig {
-  return plugins.withEntitlementsPlist(config, (ios) => {
+  return withEntitlementsPlist(config, (ios) => {
     delete ios.modResults['aps-environment'];
     return ios;
   });
