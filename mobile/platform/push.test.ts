@@ -11,6 +11,7 @@ const shown = new Map<string, object>();
 const handled: object[] = [];
 let permission = 'undetermined';
 let allows = true;
+let lastTap: object | null = null;
 
 const answer = () => ({
   status: permission,
@@ -53,7 +54,10 @@ const nativeModules = {
   ExpoNotificationsHandlerModule: {
     handleNotificationAsync: async (_id: string, behaviour: object) => handled.push(behaviour),
   },
-  ExpoNotificationsEmitter: {},
+  ExpoNotificationsEmitter: {
+    getLastNotificationResponse: () => lastTap,
+    clearLastNotificationResponse: () => void (lastTap = null),
+  },
   ExpoNotificationChannelGroupManager: {},
   ExpoPushTokenManager: {},
   NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
@@ -69,7 +73,13 @@ const emit = (module: string, event: string, payload: object) =>
 const notification = (identifier: string) => ({ request: { identifier, content: {} } });
 const alert = { title: 'Ada', body: 'Hello', silent: false };
 
+function tap(topic: string) {
+  lastTap = { notification: notification(topic) };
+  emit('NotificationsEmitterModule', 'onDidReceiveNotificationResponse', lastTap);
+}
+
 beforeEach(() => {
+  lastTap = null;
   channels.clear();
   shown.clear();
   permission = 'undetermined';
@@ -113,12 +123,16 @@ test('a notification shows while the app is in front, and a tap tells its topic'
 
   const topics: string[] = [];
   const unsubscribe = push.onNotification((topic) => topics.push(topic));
-  const tap = (topic: string) =>
-    emit('NotificationsEmitterModule', 'onDidReceiveNotificationResponse', {
-      notification: notification(topic),
-    });
   tap('chat/ada');
   unsubscribe();
   tap('requests');
+  expect(topics).toEqual(['chat/ada']);
+});
+
+test('the tap that launched the app is told to the first listener only', () => {
+  const topics: string[] = [];
+  tap('chat/ada');
+  push.onNotification((topic) => topics.push(topic))();
+  push.onNotification((topic) => topics.push(topic))();
   expect(topics).toEqual(['chat/ada']);
 });

@@ -55,9 +55,14 @@ export const push: PushService = {
     return LOCAL_TOKEN;
   },
   onNotification(handler) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      handler(notification.request.identifier as Topic),
-    );
+    function open({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      handler(notification.request.identifier as Topic);
+    }
+    // A tap that launched the app came before anything was listening.
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) open(launchedBy);
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
   async show({ topic, title, body, silent }) {
