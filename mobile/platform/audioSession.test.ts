@@ -118,6 +118,7 @@ test.each(['found', 'incoming', 'outgoing'] as const)(
 if (android) {
   test('audio focus that is lost for good is asked for until it comes, but only in front', async () => {
     const session = startAudioSession(listener);
+    await pass();
     setAppState('background');
     DeviceEventEmitter.emit('onAudioFocusChange', { eventText: 'AUDIOFOCUS_LOSS' });
     await pass(10_000);
@@ -127,6 +128,20 @@ if (android) {
     expect(listener.interrupted.mock.calls).toEqual([[true]]);
     phone.focusAvailable = true;
     await pass(10_000);
+    expect(listener.interrupted.mock.calls).toEqual([[true], [false]]);
+    session.stop();
+  });
+
+  test('a call that begins during a cellular call is interrupted until that ends', async () => {
+    const stopRinging = startRinging('outgoing');
+    setAppState('background');
+    phone.focusAvailable = false;
+    DeviceEventEmitter.emit('onAudioFocusChange', { eventText: 'AUDIOFOCUS_LOSS_TRANSIENT' });
+    const session = startAudioSession(listener);
+    stopRinging();
+    await pass();
+    expect(listener.interrupted.mock.calls).toEqual([[true]]);
+    DeviceEventEmitter.emit('onAudioFocusChange', { eventText: 'AUDIOFOCUS_GAIN' });
     expect(listener.interrupted.mock.calls).toEqual([[true], [false]]);
     session.stop();
   });

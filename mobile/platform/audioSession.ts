@@ -9,8 +9,8 @@ export const SPEAKER_AT_FIRST = false;
 /** Takes the audio session and audio focus, and ends any ringing. */
 export function startAudioSession(listener: AudioSessionListener): AudioSession {
   const router = routeAudio(listener.routed);
-  const stopWatching = watchAudioFocus(listener.interrupted);
   const release = holdInCallMode();
+  const stopWatching = watchAudioFocus(listener.interrupted);
   InCallManager.stopRingback();
   return {
     // react-native-webrtc plays what it receives by itself.
