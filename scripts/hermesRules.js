@@ -14,6 +14,22 @@ const MISSING_GLOBALS = [
   'Temporal',
 ];
 
+// TypeScript accepts these everywhere, because the web build shares its settings.
+const BROWSER_GLOBALS = [
+  'addEventListener',
+  'AudioContext',
+  'BroadcastChannel',
+  'document',
+  'history',
+  'localStorage',
+  'location',
+  'matchMedia',
+  'navigator',
+  'Notification',
+  'sessionStorage',
+  'window',
+];
+
 const MISSING_STATICS = {
   Array: ['fromAsync'],
   Intl: [
@@ -48,7 +64,11 @@ const MISSING_SYNTAX = [
 ];
 
 export const hermesRules = {
-  'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message }))],
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_GLOBALS.map((name) => ({ name, message })),
+    ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Use it in a .web file only.' })),
+  ],
   'no-restricted-properties': [
     'error',
     ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
