@@ -4,7 +4,8 @@ import { WebView } from 'react-native-webview';
 import type { PageFrameProps } from './PageFrame.props';
 import { serverUrl } from './serverUrl';
 
-const baseUrl = `${serverUrl}/`;
+/** Spelled as the web view will report it: in lower case, and without a default port. */
+const baseUrl = new URL(`${serverUrl}/`).href;
 
 /** Shows a page with scripts off. Its links open outside the app. */
 export function PageFrame({ html, title, onShownChange }: PageFrameProps): ReactElement {
