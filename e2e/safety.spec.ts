@@ -151,6 +151,10 @@ test('on a small phone, a message is reported, and a failed send keeps the form'
   await button(page, 'Report').click();
   await page.getByRole('radio', { name: 'Harassment' }).click();
   await page.getByLabel('Note (optional)').fill('A threat');
+  // As much room as a keyboard leaves.
+  await page.setViewportSize({ width: 320, height: 340 });
+  await expect(page.getByLabel('Note (optional)')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Send report')).toBeInViewport({ ratio: 1 });
 
   await page.route('**/reports', (route) => route.abort(), { times: 1 });
   await button(page, 'Send report').click();

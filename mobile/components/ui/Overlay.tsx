@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Covered } from './Sheet';
+import { Covered } from '../../hooks/covered';
 
 interface Props {
   /** The screen on top, or null. */

@@ -1,20 +1,30 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { columnWidth, radius, space } from '../../constants';
+import { Covered } from '../../hooks/covered';
 import { InCallTheme, usePalette } from '../../hooks/usePalette';
-import { ScrollerContext } from '../../hooks/useScrollIntoView';
+import { ScrollerContext, ViewportHeight } from '../../hooks/useScrollIntoView';
 import { IconButton } from './IconButton';
 import { TapShield, useTapShield } from './TapShield';
 import { Text } from './Text';
 
 export const InSheet = createContext(false);
-
-/** True beneath a screen that covers the app. Sheets there wait, or they would float over it. */
-export const Covered = createContext(false);
 
 interface Props {
   visible: boolean;
@@ -25,13 +35,12 @@ interface Props {
 }
 
 export function Sheet({ visible, ...props }: Props): ReactElement | null {
+  // A covered screen's sheet waits, or it would float over the cover.
   if (use(Covered) || !visible) return null;
   const panel = (
     <InCallTheme value={false}>
       <InSheet value>
-        <ScrollerContext value={null}>
-          <Panel {...props} />
-        </ScrollerContext>
+        <Panel {...props} />
       </InSheet>
     </InCallTheme>
   );
@@ -50,8 +59,28 @@ export function Sheet({ visible, ...props }: Props): ReactElement | null {
   );
 }
 
+/** A sheet ends with its field and its button, so scrolling there keeps both above the keyboard. */
+function SheetScroller({ children }: { children: ReactNode }): ReactElement {
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [height, setHeight] = useState(0);
+  const showEnd = useCallback(() => scroller.current?.scrollToEnd({ animated: false }), []);
+  return (
+    <BottomSheetScrollView
+      ref={scroller}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      keyboardShouldPersistTaps="handled"
+    >
+      <ScrollerContext value={showEnd}>
+        <ViewportHeight value={height}>{children}</ViewportHeight>
+      </ScrollerContext>
+    </BottomSheetScrollView>
+  );
+}
+
 function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactElement {
   useTapShield();
+  // iOS would leave the keyboard of the screen beneath open, on top of the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const outside = (
@@ -81,7 +110,7 @@ function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactEleme
           onClose={onClose}
           style={[styles.sheet, { backgroundColor: palette.sheet }]}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <SheetScroller>
             <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
               <View style={styles.titleRow}>
                 <Text role="heading" variant="subtitle" style={styles.title}>
@@ -91,7 +120,7 @@ function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactEleme
               </View>
               {children}
             </View>
-          </BottomSheetScrollView>
+          </SheetScroller>
         </BottomSheet>
       </View>
       <TapShield />

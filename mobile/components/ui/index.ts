@@ -1,3 +1,4 @@
+export * from '../../hooks/covered';
 export * from './ActionMenu';
 export * from './Avatar';
 export * from './Badge';
