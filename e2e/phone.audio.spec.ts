@@ -91,6 +91,20 @@ for (const [system, phoneOffers] of [
         await run('sendEvent', 'onAudioFocusChange', { eventText: 'AUDIOFOCUS_GAIN' });
         await expectToHear(web, PHONE_TONE);
       });
+    } else {
+      await test.step('loss turns on redundancy, which is all that the library allows', async () => {
+        network.degrade({ loss: { percent: 20, run: 2 } });
+        const protection = () =>
+          phone.evaluate(() => {
+            const peer = window.media.peers.at(-1);
+            return {
+              codec: peer.getSenders()[0].getParameters().codecs[0].mimeType,
+              asksAgain: peer.remoteDescription.sdp.includes(' nack'),
+            };
+          });
+        await expect.poll(protection).toEqual({ codec: 'audio/red', asksAgain: false });
+        await hearEachOther();
+      });
     }
 
     await test.step('hanging up gives everything back', async () => {

@@ -8,7 +8,12 @@ interface Connection {
   peer: RTCPeerConnection;
   /** libwebrtc plays whatever it receives, without being asked. */
   player: HTMLAudioElement;
+  /** A partner's track is known here only once a description has let it arrive. */
+  remoteTracks: Map<string, MediaStreamTrack>;
 }
+
+/** Stands in place of a connection's id for a track of this device. */
+const LOCAL = -1;
 
 const connections = new Map<number, Connection>();
 const microphones = new Map<string, MediaStreamTrack>();
@@ -41,7 +46,7 @@ function announceStates(
   sendEvent('peerConnectionSignalingStateChanged', { pcId, signalingState });
 }
 
-function observe(pcId: number, { peer, player }: Connection): void {
+function observe(pcId: number, { peer, player, remoteTracks }: Connection): void {
   const send = (event: string, more: object): void => sendEvent(event, { pcId, ...more });
   const sdp = (): object => peer.localDescription ?? {};
   peer.onconnectionstatechange = () =>
@@ -62,6 +67,7 @@ function observe(pcId: number, { peer, player }: Connection): void {
     send('peerConnectionGotICECandidate', details);
   };
   peer.ontrack = ({ track, receiver, transceiver }) => {
+    remoteTracks.set(track.id, track);
     player.srcObject = new MediaStream([track]);
     send('peerConnectionOnTrack', {
       ...added(pcId, transceiver),
@@ -77,7 +83,8 @@ const blocking = {
   removeListeners() {},
   peerConnectionInit(configuration: RTCConfiguration, pcId: number) {
     const player = Object.assign(document.body.appendChild(new Audio()), { autoplay: true });
-    const connection = { peer: new RTCPeerConnection(plain(configuration)), player };
+    const peer = new RTCPeerConnection(plain(configuration));
+    const connection = { peer, player, remoteTracks: new Map() };
     connections.set(pcId, connection);
     observe(pcId, connection);
     return true;
@@ -143,8 +150,9 @@ const capturing = onNativeThread({
     for (const track of stream.getTracks()) microphones.set(track.id, track);
     succeed(stream.id, stream.getTracks().map(shapes.trackShape));
   },
-  mediaStreamTrackSetEnabled(_pcId: number, trackId: string, enabled: boolean) {
-    const track = microphones.get(trackId);
+  mediaStreamTrackSetEnabled(pcId: number, trackId: string, enabled: boolean) {
+    const tracks = pcId === LOCAL ? microphones : connections.get(pcId)?.remoteTracks;
+    const track = tracks?.get(trackId);
     if (track) track.enabled = enabled;
   },
   mediaStreamTrackRelease(trackId: string) {
