@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { signOut, useMe, useOwnProfile } from '../../api/me';
+import { PremiumRow } from '../../components/billing/PremiumRow';
 import { MenuSection } from '../../components/profile/MenuSection';
 import { OwnCard } from '../../components/profile/OwnCard';
 import { Button, ConfirmSheet, MenuRow, Screen } from '../../components/ui';
@@ -44,13 +45,7 @@ export function ProfileTab(): ReactElement {
             onPress={() => navigate('Reports')}
           />
         )}
-        <MenuRow
-          icon="star-outline"
-          tone="accent"
-          title="Premium"
-          hint={me.premium ? 'Your plan' : 'No ads, unlimited gender filter'}
-          onPress={() => navigate('Premium')}
-        />
+        <PremiumRow />
         <MenuRow
           icon="notifications-outline"
           title="Notifications"
