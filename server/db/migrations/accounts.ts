@@ -1,7 +1,7 @@
 import { sql, type Kysely } from 'kysely';
-import { addIndex, primary, required } from './columns';
+import { addIndex, orElse, primary, required } from './columns';
 
-/** Reasons for signing out, repeatable recovery, and erasure in batches. */
+/** Reasons for signing out, repeatable recovery, the operator's Premium, and erasure in batches. */
 export async function addAccountRecords(db: Kysely<unknown>): Promise<void> {
   const { schema } = db;
   await schema
@@ -20,6 +20,9 @@ export async function addAccountRecords(db: Kysely<unknown>): Promise<void> {
     .column('erasingSince')
     .where('erasingSince', 'is not', null)
     .execute();
+
+  await schema.alterTable('entitlements').addColumn('announced', 'integer', orElse(1)).execute();
+  await addIndex(schema, 'entitlements', ['announced']);
 
   await schema.dropIndex('messages_senderId').execute();
   await addIndex(schema, 'messages', ['senderId', 'sentAt', 'id']);

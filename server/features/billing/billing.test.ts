@@ -39,13 +39,15 @@ test('a production server grants no test entitlement by default', async () => {
   });
 });
 
-test('`voicematch premium` gives and ends a plan on the running server', async () => {
+test('`voicematch premium` gives and ends a plan, and an open device is told', async () => {
   const server = await serverForTest();
   const ada = await server.member();
+  const device = await ada.connect();
   const run = (...args) => runCommand(['premium', ...args], { env: server.database.env });
   const plan = async () => (await ada.request('GET /me/entitlement')).body;
 
   const { stdout } = await run(ada.username, '30');
+  await device.next('account.changed');
   const { premium, expiresAt } = await plan();
   expect([premium, Math.round((expiresAt - Date.now()) / DAY)]).toEqual([true, 30]);
   expect(stdout).toBe(`${ada.username} has Premium until ${new Date(expiresAt).toISOString()}.\n`);
@@ -56,6 +58,7 @@ test('`voicematch premium` gives and ends a plan on the running server', async (
   expect((await plan()).expiresAt).toBe(expiresAt);
 
   await run(ada.username, '0');
+  await device.next('account.changed');
   server.clock.advance(Date.now() - server.clock.now());
   expect((await plan()).premium).toBe(false);
 });

@@ -20,10 +20,23 @@ export async function grantPremium(
   expiresAt: number,
   source: 'test' | 'operator',
 ): Promise<void> {
-  const grant = { premium: 1, expiresAt, source };
+  const grant = { premium: 1, expiresAt, source, announced: source === 'operator' ? 0 : 1 };
   await db
     .insertInto('entitlements')
     .values({ userId, ...grant })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(grant))
+    .execute();
+}
+
+/** The members whose plan the operator has changed. Each change is handed out once. */
+export async function takeUnannounced(db: Db): Promise<{ userId: string }[]> {
+  const waiting = db.selectFrom('entitlements').select('userId').where('announced', '=', 0);
+  // Reading first spares the usual round a write lock.
+  if (!(await waiting.executeTakeFirst())) return [];
+  return db
+    .updateTable('entitlements')
+    .set({ announced: 1 })
+    .where('announced', '=', 0)
+    .returning('userId')
     .execute();
 }

@@ -1,13 +1,16 @@
 import { DAY } from '@voicematch/protocol';
 import { changeAccount } from '../../members/accounts';
 import { accountChanged } from '../../members/outboundEvents';
+import { watchOperatorChanges } from '../../operations/operatorChanges';
 import { Refusal } from '../../utils/refusal';
 import type { Feature } from '../registry';
-import { grantPremium, readEntitlement } from './entitlements';
+import { grantPremium, readEntitlement, takeUnannounced } from './entitlements';
 
 const TEST_PURCHASE_MS = 30 * DAY;
 
-export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, settings, emit }) => {
+export const billingFeature: Feature = ({ route, http, onDeletion }, context) => {
+  const { db, clock, settings, emit } = context;
+
   route('GET /me/entitlement', async ({ caller }) => ({
     ...(await readEntitlement(db, caller.userId, clock.now())),
     testPurchases: settings.testPurchases,
@@ -25,6 +28,13 @@ export const billingFeature: Feature = ({ route, onDeletion }, { db, clock, sett
     emit([accountChanged(userId)]);
     return entitlement;
   });
+
+  http.addHook(
+    'onClose',
+    watchOperatorChanges(context, async () => {
+      for (const { userId } of await takeUnannounced(db)) emit([accountChanged(userId)]);
+    }),
+  );
 
   onDeletion({
     async erase(userId, { db }) {

@@ -1,6 +1,7 @@
+import { watchOperatorChanges } from '../../operations/operatorChanges';
 import type { Feature } from '../registry';
 import { findCase, listUnseenRemovals, markRemovalSeen, undoCase } from './cases';
-import { watchOperatorBans } from './operator';
+import { announceBans } from './operator';
 import { countOpenReports, listOpenReports } from './queue';
 import { describeReport } from './reportDetail';
 import { resolveReport } from './verdicts';
@@ -31,5 +32,8 @@ export const moderationFeature: Feature = ({ route, http }, context) => {
     markRemovalSeen(context, caller.userId, params.number),
   );
 
-  http.addHook('onClose', watchOperatorBans(context));
+  http.addHook(
+    'onClose',
+    watchOperatorChanges(context, () => announceBans(context)),
+  );
 };

@@ -1,5 +1,4 @@
 // What `voicematch ban` and `unban` do. They run in a process of their own, beside any server.
-import { SECOND } from '@voicematch/protocol';
 import type { Db } from '../../db/tables';
 import { lockMembers, readAccount } from '../../members/accounts';
 import { sessionEnded } from '../../members/sessions';
@@ -9,8 +8,6 @@ import { friendsChangedAround } from '../friends/friendships';
 import type { Result } from './penalties';
 import { applySanctions } from './sanctions';
 import { decide, openReportsAbout } from './verdicts';
-
-const POLL_MS = SECOND;
 
 export function banAccount(db: Db, userId: string, decidedAt: number): Promise<Result> {
   return db.transaction().execute(async (db) => {
@@ -37,7 +34,8 @@ export function liftSanctions(db: Db, userId: string, now: number): Promise<void
   });
 }
 
-async function announceBans(context: Context): Promise<void> {
+/** Runs in the server, and ends the calls and sockets of those whom the command has banned. */
+export async function announceBans(context: Context): Promise<void> {
   const waiting = await context.db
     .selectFrom('cases')
     .select(['number', 'userId'])
@@ -54,21 +52,4 @@ async function announceBans(context: Context): Promise<void> {
       .where('number', '=', number)
       .execute();
   }
-}
-
-/**
- * The command can reach the server only through the database, so the server looks there for new
- * bans, to end their calls and sockets. Returns a function that stops it.
- */
-export function watchOperatorBans(context: Context): () => Promise<void> {
-  let round: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    round ??= announceBans(context)
-      .catch((error: unknown) => context.log.warn({ err: error }, 'could not look for new bans'))
-      .finally(() => (round = undefined));
-  }, POLL_MS).unref();
-  return async () => {
-    clearInterval(timer);
-    await round;
-  };
 }
