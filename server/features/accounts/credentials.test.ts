@@ -183,7 +183,10 @@ test('a new password cancels a recovery code that was made with the old one', as
   const server = await serverForTest();
   const [owner, intruder] = [await signUp(server, 'shared'), await signIn(server, 'shared')];
   const { code } = (await intruder.request('POST /me/recovery-code', { password: PASSWORD })).body;
+  const device = await server.connect({ token: owner.token });
   await owner.request('PUT /me/password', { current: PASSWORD, password: NEW_PASSWORD });
+  // Profile must learn that the code is gone even if the reply is lost.
+  await device.next('account.changed');
   const body = { username: 'shared', code, password: 'taken back again' };
   expect((await server.request('POST /auth/recovery', { body })).status).toBe(403);
 });

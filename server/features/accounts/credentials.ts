@@ -144,7 +144,7 @@ export const credentialsFeature: Feature = ({ route }, context) => {
       );
       return revokeTokens({ db, clock }, userId, 'password_changed', deviceId);
     });
-    emit(others.map((otherId) => sessionEnded(userId, otherId)));
+    emit([...others.map((otherId) => sessionEnded(userId, otherId)), accountChanged(userId)]);
   });
 
   route('POST /me/recovery-code', async ({ ip, caller: { userId }, body }) => {
