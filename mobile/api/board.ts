@@ -15,7 +15,8 @@ const meta = { persist: true };
 
 /** Nothing announces whether an invite's author can be rung, so invites on screen are fetched anew. */
 const INVITE_REFRESH_MS = 15 * SECOND;
-const THREAD_REFRESH_MS = 4 * SECOND;
+/** Nor does anything announce a reply. */
+const REPLIES_REFRESH_MS = 4 * SECOND;
 
 export function refreshBoard(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: queryKeys.board });
@@ -31,29 +32,23 @@ export function useThreads(kind: PostKind, onScreen: boolean): PagedQuery<Post> 
   });
 }
 
-/** A thread's opening post. On screen it is fetched anew, and so are the replies once it has more. */
+/** A thread's opening post. */
 export function usePost(id: string, onScreen: boolean): UseQueryResult<Post> {
   return useQuery({
     meta,
     queryKey: queryKeys.post(id),
-    refetchInterval: ({ state }) =>
-      onScreen && state.error?.code !== 'not_found' && THREAD_REFRESH_MS,
-    async queryFn({ queryKey }) {
-      const post = await request('GET /posts/:id', { params: { id } });
-      const { replyCount } = queryClient.getQueryData<Post>(queryKey) ?? post;
-      if (replyCount !== post.replyCount) {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.replies(id) });
-      }
-      return post;
-    },
+    refetchInterval: ({ state }) => onScreen && state.data?.kind === 'invite' && INVITE_REFRESH_MS,
+    queryFn: () => request('GET /posts/:id', { params: { id } }),
   });
 }
 
-export function useReplies(id: string): PagedQuery<Post> {
+export function useReplies(id: string, onScreen: boolean): PagedQuery<Post> {
   return useInfiniteQuery({
     ...paging,
     meta,
     queryKey: queryKeys.replies(id),
+    refetchInterval: ({ state }) =>
+      onScreen && state.error?.code !== 'not_found' && REPLIES_REFRESH_MS,
     queryFn: ({ pageParam }) =>
       request('GET /posts/:id/replies', { params: { id }, query: { cursor: pageParam } }),
   });

@@ -13,8 +13,9 @@ import { usePalette } from '../../../hooks/usePalette';
 
 export function Thread({ navigation, route }: ScreenProps<'Thread'>): ReactElement {
   const { id } = route.params;
-  const opener = usePost(id, useIsFocused());
-  const replies = useReplies(id);
+  const onScreen = useIsFocused();
+  const opener = usePost(id, onScreen);
+  const replies = useReplies(id, onScreen);
   const create = useCreatePost();
   const { card } = usePalette();
   const newestAt = replies.data && (replies.data.pages[0]?.items[0]?.createdAt ?? 0);
