@@ -18,6 +18,8 @@ function parseFile(file: string): Environment {
     else if (line.includes('\uFFFD')) mistakes.push(`${where}: save the file as UTF-8.`);
     else if (/^[“‘„]|^(["'`])(?!.*\1\s*(#.*)?$)/.test(text)) {
       mistakes.push(`${where}: ${name} needs a matching pair of straight quotes, or none.`);
+    } else if (/^(["'`])(?:(?!\1).)*\1(?!\s*(#|$))/.test(text)) {
+      mistakes.push(`${where}: ${name} holds a quote, so put the other kind around it.`);
     } else if (/^(?!["'`])[^#]*[^#\s]#/.test(text)) {
       mistakes.push(`${where}: put ${name} in quotes, or its # starts a comment.`);
     } else found[name] = parseEnv(`VALUE=${text}`).VALUE;

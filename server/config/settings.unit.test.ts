@@ -148,6 +148,7 @@ describe('a settings file', () => {
     ['PUBLC_URL=https://voice.example.com', 'PUBLC_URL is not a setting'],
     ['TURN_SECRET=abc#def', 'put TURN_SECRET in quotes'],
     ['OPERATOR_NAME="Example', 'OPERATOR_NAME needs a matching pair'],
+    ['OPERATOR_NAME="Club "Example""', 'OPERATOR_NAME holds a quote'],
     ['OPERATOR_NAME=“Example”', 'OPERATOR_NAME needs a matching pair'],
     [Buffer.from('OPERATOR_NAME=Café', 'latin1'), 'save the file as UTF-8'],
   ])('with %s is refused, not misread', (content, advice) => {
