@@ -9,7 +9,7 @@ test.each([
   ['\u202Egnp.exe', 'gnp.exe'],
   ['half \uD83D', 'half \uFFFD'],
   ['\u200B\u3164\u3000', ''],
-  ['\uFE0F\u034F \u0301\u{E0100}', ''],
+  ['\uFE0F\u034F \u0301\u{E0100}\u{1D159}', ''],
   ['❤️', '❤️'],
   ['👩‍👩‍👧 こんにちは', '👩‍👩‍👧 こんにちは'],
 ])('%j is stored as %j', (typed, stored) => {

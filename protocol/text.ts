@@ -5,7 +5,7 @@ import type { Length } from './limits';
 const UNPRINTABLE = /[^\P{Cc}\n\t]|[\u202A-\u202E\u2066-\u2069]/gu;
 const LONE_SURROGATE = /\p{Cs}/gu;
 /** Nothing but spaces, characters that are never drawn, and accents with no letter under them. */
-const BLANK = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}\p{Mn}\u2800\uFFFC]*$/u;
+const BLANK = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}\p{Mn}\u2800\uFFFC\u{1D159}]*$/u;
 
 /** Text as it is stored: one Unicode form, one kind of line end, nothing unprintable, trimmed. */
 export function tidyText(typed: string): string {

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import type { DatabaseAddress, Settings } from '../config/settings';
-import { readTerms } from '../filter/termFile';
+import { describeTerms } from '../filter/termFile';
 
 function describeDatabase(database: DatabaseAddress): string {
   if (database.kind === 'sqlite') {
@@ -36,11 +36,13 @@ export function welcome(settings: Settings, port: number): string {
 
 /** Throws if a word file has a line that would stop the server from starting. */
 export function describeSettings(settings: Settings): string {
-  for (const file of [settings.wordListFile, settings.exemptWordsFile]) if (file) readTerms(file);
+  const wordFiles = [settings.wordListFile, settings.exemptWordsFile].flatMap((file) =>
+    file ? describeTerms(file) : [],
+  );
   const { turnSecret, database, ...shown } = settings;
   const mode = settings.publicUrl ? 'production' : 'a trial';
   const listing = JSON.stringify({ database: describeDatabase(database), ...shown }, null, 2);
-  return `These settings are fit for ${mode}.\n${listing}`;
+  return [`These settings are fit for ${mode}.`, listing, ...wordFiles].join('\n');
 }
 
 /** Turns a failure to listen into one line that names the setting. Other errors pass through. */

@@ -44,6 +44,15 @@ describe('refuses', () => {
     'phuc you',
     'kys',
     'join the KKK',
+    'you dirty Kike',
+    'Dumb Hoe',
+    "he's a douche",
+    'hey hoe',
+    'fat tard',
+    'Dykes are ruining this app',
+    'what an a**hole',
+    'rot in hell',
+    'shitting myself',
   ])('the word in %j', (text) => expect(check(text)).toBe('word'));
 
   test.each([
@@ -94,6 +103,21 @@ describe('refuses', () => {
     ['phone', '612 345 678'],
     ['phone', '06 12 34 56 78'],
     ['phone', 'my number is 100 200 300'],
+    ['phone of eight digits', 'ring meg 912 34 567'],
+    ['phone in Devanagari digits', '९८१२३४०५६७'],
+    ['phone in Thai digits', '๐๘๑๒๓๔๕๖๗๘'],
+    ['phone of one digit', 'call 5555555555'],
+    ['link in words', 'example dot fi'],
+    ['handle that ends like an adverb', 'my insta is emily'],
+    ['named handle', 'my Instagram account is bluefox'],
+    ['named handle', 'my username on insta is bluefox'],
+    ['named handle', 'my steam is bluefox99'],
+    ['named handle', "I'm bluefox99 on Instagram"],
+    ['named handle', 'insta 👉 bluefox99'],
+    ['named handle', '我的微信是bluefox'],
+    ['named handle', 'мой телеграм @bluefox'],
+    ['named mailbox', 'my gmail is bluefox'],
+    ['invitation', 'hit me up on Telegram'],
   ])('a %s: %j', (_, text) => expect(check(text)).toBe('contact'));
 });
 
@@ -175,6 +199,20 @@ test.each([
   'my insta is private',
   'my Instagram is full of cats',
   'i was at home.it was fine',
+  'just relaxing at home . you ?',
+  'Bene . Io faccio yoga',
+  'Ufuk, Dildora, Fagner, Rapee',
+  'phuc',
+  'Kommer du tit her?',
+  'Giv mig et kys',
+  'Kupuju dárky',
+  '5555555555 ตลกมาก',
+  '233333333333',
+  '面白いwww.',
+  'won 6-4 3-6 7-5 6-2 6-1',
+  'thanks @Sam99',
+  '@mary_ann good point',
+  'my discord is offline',
 ])('lets %j pass', (text) => expect(check(text)).toBeNull());
 
 test.each([
@@ -190,6 +228,10 @@ test.each([
   'VoiceMatch',
   'Deleted member',
   '運営事務局',
+  'Modératrice',
+  '관리자',
+  'Sam [MOD]',
+  'Tech Support',
 ])('%j is refused as a nickname, and only as that', (name) => {
   expect([check(name, 'nickname'), check(name, 'bio')]).toEqual(['staff_name', null]);
 });

@@ -3,8 +3,8 @@ import { cat, dan, deu, fra, lat, nld, nob, por, ron, spa, swe, tgl, vie } from 
 
 /** Whole words that pass, although they look like a listed word or one with an ending. */
 export const ORDINARY = [
-  '.anal.*|annals?|anale',
-  'ass(e|er|y|ess|ez|assins?)',
+  '.ana[lł].*|annals?|anale',
+  'ass(e|er|y|ess|ez|assine?s?)',
   'battit',
   'bestial',
   'booby',
@@ -13,27 +13,31 @@ export const ORDINARY = [
   'cum(e|er|in|ming?s)',
   'dick(e|er|ey|ie|y)s?',
   'f[ao]cken?|f[ei]ck.*',
-  'fag(e|in|er)',
+  'fag(e|in|er|y)',
   'fooke',
   'fu(s|z|es|y)?',
   'hoe(d|ing|in|ness)',
   'jap(es?|ed|ing)',
+  'kys.+',
   'mong(er|e)s?',
   'prick(ed|ing|er)',
-  'rapp.*',
+  'rap(p.*|ee)',
   'scat.*',
   'sex(y|es|ed|less|e)',
-  'spic(e|es|ed|er|ing|y)',
+  'spic(e|es|ed|er|ing?|y)',
   'squawk.*',
   'tard(y|e|es|er|ed)',
   'tiit',
   'tit(t?(e|er|ers|in|en|ed|ing)|t|y)',
+  'turde',
   'uranus',
 ];
 
 /** Beginnings that an accent makes into another word, not into a disguise: "phúc" is not "phuc". */
 export const OTHER_WITH_ACCENT =
-  'anal ass bich cum fag hoe mong nig paki pedo phuc rape sex tard tit turd wog yid'.split(' ');
+  'anal ass bich cum dark fag hoe mong nig paki pedo rape sex tard thot tit turd wog yid'.split(
+    ' ',
+  );
 
 /** Names and idioms. */
 export const ORDINARY_PHRASES = [
@@ -42,7 +46,7 @@ export const ORDINARY_PHRASES = [
   '(dick )?van dyke',
   'maine coons?',
   '(same|opposite) sex',
-  'sex (education|and the city)',
+  'sex (ed|education|pistols|and the city)',
   'chinks? (of light|in (the|my|your|his|her|its|our|their) armou?r)',
   '(blue|coal) tits?',
   'tit for tat',
@@ -52,11 +56,12 @@ export const ORDINARY_PHRASES = [
   'pricks? (the|my|your|his|her|its|up|of|test)',
   '((garden|dutch|with a|and a|rake and) hoes?|hoe the)',
   'rio negro',
-  'hanh phuc',
+  'doo wop',
+  'pussy willows?',
 ];
 
-/** People's names. They pass when written as names are, with one capital. */
-export const NAMES = ['Bich', 'Dykes', 'Hoe', 'Kike', 'Mong', 'Phuc', 'Poon', 'Semen', 'Wiggers'];
+/** People's names. They pass with one capital, and with no article or insult before them. */
+export const NAMES = ['Bich', 'Dykes', 'Hoe', 'Kike', 'Mong', 'Poon', 'Semen', 'Wiggers'];
 
 interface Homograph {
   /** The commonest words of the languages in which it is an everyday word. */
@@ -75,17 +80,21 @@ export const HOMOGRAPHS = new Map(
     douche: { languages: [fra, nld], mild: true },
     fack: { languages: [swe] },
     fag: { languages: [dan, nob] },
+    faget: { languages: [dan, nob] },
     hoe: { languages: [nld], mild: true },
+    kys: { languages: [dan] },
     mong: { languages: [vie, tgl], mild: true },
     negro: { languages: [spa, por], mild: true },
     paki: { languages: [tgl] },
     pedo: { languages: [spa] },
-    phuc: { languages: [vie], mild: true },
     prick: { languages: [swe] },
     retard: { languages: [fra, cat] },
     sex: { languages: [swe] },
     slut: { languages: [swe, dan] },
+    slutter: { languages: [dan, nob] },
     tard: { languages: [fra, cat], mild: true },
+    tit: { languages: [dan] },
+    tosser: { languages: [dan] },
     wog: { languages: [deu] },
   }),
 );

@@ -1,15 +1,17 @@
 import { dropAccents, splitJoinedWords, wordsOf } from './words';
 
 const TITLES =
-  'admins?|administrat(?:or|eur|ion)|administrador|moderat(?:or|eur|ion)s?|moderadora?';
+  '(?:the|sys|site)?admins?|(?:a[dm]ministra|modera)[td](?:[eo]r|eur|rice|ion)(?:[aes]|in)?';
 /** These are ordinary words too, so they count only with nothing but `FILLERS` beside them. */
 const ROLES = 'mods?|staff|support|official|system|safety|security|team|helpdesk|operator';
-const FILLERS = 'the|an?|app|vm|site|head|lead|chief|real|help|desk|customer|trust|and|bot|\\d+';
+const FILLERS =
+  'the|an?|app|vm|site|head|lead|chief|real|help|desk|customer|tech|trust|and|bot|\\d+';
 
 const title = new RegExp(
-  `^(?:${TITLES})$|モデレータ|管理人|管理者|管理员|運営|модератор|администратор`,
+  `^(?:${TITLES})$|モデレータ|管理人|管理者|管理员|運営|관리자|운영자|модератор|^админ`,
 );
 const role = new RegExp(`^(?:${ROLES})$`);
+const roleInBrackets = /[([](?:mod|staff|support|official)[)\]]/i;
 const filler = new RegExp(`^(?:${FILLERS})$`);
 /** Cyrillic letters that are drawn like Latin ones. */
 const TWINS = { а: 'a', е: 'e', і: 'i', м: 'm', о: 'o', р: 'p', с: 'c', т: 't' };
@@ -25,6 +27,7 @@ export function looksLikeStaff(flat: string): boolean {
     const words = written.map(inLatin);
     const named = words.filter((word) => !filler.test(word));
     return (
+      roleInBrackets.test(flat) ||
       /moderator|voicematch|^deletedmember$/.test(words.join('')) ||
       [...written, ...words].some((word) => title.test(word)) ||
       (named.length > 0 && named.every((word) => role.test(word)))

@@ -37,3 +37,10 @@ export function readTerms(file: string): string[] {
   if (faults.length > 0) throw new Error(faults.slice(0, 10).join('\n'));
   return lines.flat();
 }
+
+/** Shows how a file was read. The first terms are where a heading would be taken for one. */
+export function describeTerms(file: string): string {
+  const terms = readTerms(file);
+  const first = terms.slice(0, 5).map((term) => `"${term}"`);
+  return `Terms in ${file}: ${terms.length}${first.length > 0 ? `, starting ${first.join(', ')}` : ''}.`;
+}

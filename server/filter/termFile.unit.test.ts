@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createContentFilter } from './contentFilter';
-import { readTerms } from './termFile';
+import { describeTerms, readTerms } from './termFile';
 
 function fileOf(contents) {
   const folder = mkdtempSync(join(tmpdir(), 'words-'));
@@ -35,6 +35,13 @@ test.each([
   ['cr\0e\0tin', /line 2: save the file as UTF-8/],
 ])('%j is named, since it would not filter what it seems to', (line, fault) => {
   expect(() => readTerms(fileOf(`fine\n${line}`))).toThrow(fault);
+});
+
+test('the description of a file shows a heading that was taken for terms, and an empty export', () => {
+  expect(describeTerms(fileOf('Word,Reason\nbuy followers,scam'))).toMatch(
+    /: 4, starting "Word", "Reason", "buy followers", "scam"\.$/,
+  );
+  expect(describeTerms(fileOf(''))).toMatch(/: 0\.$/);
 });
 
 test('added terms match whole words, whatever their case and accents', () => {

@@ -6,16 +6,16 @@ const list = (patterns: string): string[] => patterns.trim().split(/\s+/);
 /** Refused anywhere in a word, so each must be one that names and other languages don't hold. */
 export const STEMS = list(`
   f+[uvx]+c+k(?!i[ao]) (f|ph)[uv]cc(?!i[ao]|[aeo]l) fc[uv]k fcc?k fkc ^fk[bn] ^mfk phuck
-  ph[uv]+c?k(?=k|in|ed|er|sh|up) (?<=.)fuk(k(?!i)|er|ah|$) ^fuk(k?(wit|head|bo)|k(?!i)|c)
+  ph[uv]+c?k(?=k|in|ed|er|sh|up) (?<=.)(?<!^u)fuk(k(?!i)|er|ah|$) ^fuk(k?(wit|head|bo)|k(?!i)|c)
   m[ou]?(th|dd?|t)(er|a|uh|r)?(f|ph)[uaoe]?(ck|cc|kk|ker|q)
-  f[*]+c?k c[*]+nt sh[*]+t b[*]+tch b+i+t+c+h(?!ute)
+  f[*]+c?k c[*]+n?t sh?[*]+t b[*]+t?ch a[*]+hole b+i+t+c+h(?!ute)
   ^shit+[es]?[bcdfhlmp](?![aiu]$) ^shitt(y|ast) shit+(head|hole|face|show|storm|stain|ass) gobshite
   a[sz]+hole arsehole ass(wipe|clown|munch|lick|fk) butthole scumbag douchebag
   c(o|aw|u)c?k(suc|suk|hea?d|face|lick|munch|boy|smok) co[ck]?suc polesmok peckerhead nutsack
-  dic?k(head|wad|face|suc|suk|lick|smok|pic|jock|slap|vag) k?nob(head|joc?k|gob|end) ^penis(?!t)
+  dic?k(head|wad|face|suc|suk|lick|smok|pic|jock|slap|vag) k?nob(head|joc?k|gob|end) ^penis(?![tc])
   cum(ball|dump|shot|slut|stain|guzzl|bucket) ^jizz jackoff jerkoff ^wank[bi]
   cunt(?![aeiorh]) ^cunt[aeiy] ^twat(?!tle) pussy(?!cat|foot|willow) ^vagina whore(s?$|house|monger)
-  blowjob handjob dildo cunnilingus an[ai]?lingus fellat(io|or) m[au]st[eu]rbat eja[ck]ulat[eio]
+  blowjob handjob dildo(?!r) cunnilingus an[ai]?lingus fellat(io|or) m[au]st[eu]rbat eja[ck]ulat[eio]
   buttplug analplug pornhub pornstar porno?graph[iy]c?s?$ carpetmunch muff?div fudgepack
   jailbait pedobear god+am+(n|it) fagg[oi]t phag+[oi]t shemale lad[yi]bo[yi] (gay|lib)tard mongoloid
   ^nigg(a(?!rd)|[ei]r|u|[sz]?$) (?<![aeo]n|s|[aeo]nn)nigg(er|a[hsz]?$) jig+(a|er)b[ou] rapefugee
@@ -31,8 +31,8 @@ export const WORDS = list(`
   squaw honk(ey|ie) kyke heeb yid hymie gyppo pikey kaffir wog sambo muzzie
   homos lezbo lesbo poofter fagg?(o|ot|it|et)? trannies mong tard skank hoe hoebag whoar thot
   punan[iy] poon(tang)? cooter clit schlong milf bukkake rimjob nudes p(a?)edo
-  groid higger jigro kneegrow gaywad bollucks? baztard phuc porno doggystyle
-  orgasmic rap(ed|ing) whoring retardo
+  groid higger jigro kneegrow gaywad bollucks? ba[sz]t[au]rd phuc(ed|er|ing) porno doggystyle
+  orgasmic rap(ed|ing) whoring retardo kys bellend tosser coochie
 `);
 
 export const FIRST_PARTS = list(`
@@ -82,7 +82,10 @@ export const PHRASES = [
   'towel head',
   'kid(die|dy)? (diddler|fiddler)',
   'god dam+(n|it|nit)',
-  '(kill your ?self|kys(?= ))',
+  'phuc (you|u|off)',
+  'damn you',
+  '(go to|rot in|burn in) hell',
+  'kill your ?self',
   'heil hitler',
   'sieg heil',
   'white power',

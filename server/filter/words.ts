@@ -1,3 +1,5 @@
+import { toAsciiDigits } from '@voicematch/protocol';
+
 const LOOK_ALIKES: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -12,18 +14,15 @@ const LOOK_ALIKES: Record<string, string> = {
 
 /** The capitals in a filled box or circle, such as 🅰, which normalisation leaves alone. Each set is 32 apart. */
 const BOXED_LETTER = /[\u{1F150}-\u{1F169}\u{1F170}-\u{1F189}]/gu;
-/** Arabic and Persian digits. The last four bits of each are its value. */
-const OTHER_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
 /** Text as a reader sees it: no widths, boxes or invisible characters. Case and accents are kept. */
 export function flatten(text: string): string {
-  return text
+  return toAsciiDigits(text)
     .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\p{Me}]/gu, '')
     .normalize('NFKC')
     .replace(BOXED_LETTER, (sign) =>
       String.fromCharCode(65 + (((sign.codePointAt(0) ?? 0) - 0x1f150) % 32)),
-    )
-    .replace(OTHER_DIGIT, (digit) => String(digit.charCodeAt(0) % 16));
+    );
 }
 
 export function dropAccents(text: string): string {
