@@ -28,6 +28,7 @@ export const ERRORS = {
   filtered: [422, "This contains content that isn't allowed."],
   rate_limited: [429, "You're doing that too often. Please wait a moment."],
   internal: [500, 'Something went wrong on our side. Please try again.'],
+  calls_unavailable: [503, 'Calls are unavailable just now. Please try again later.'],
   try_again: [503, "The server can't do that just now. Please try again."],
 } as const satisfies Record<string, readonly [number, string]>;
 

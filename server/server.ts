@@ -24,6 +24,7 @@ import { startJobs, type Job } from './operations/jobs';
 import { createLog } from './operations/log';
 import { serveMetrics } from './operations/metrics';
 import { describeRoutes } from './operations/openApi';
+import { RelayMonitor } from './relay/monitor';
 import { openRelay } from './relay/open';
 import { EventTable } from './socket/events';
 import { LocalSockets } from './socket/localSockets';
@@ -80,6 +81,9 @@ async function assemble(
   const legal = await publishLegal(basics);
   const relay = await openRelay(basics);
   opened.defer(relay.close);
+  const relayMonitor = new RelayMonitor(relay, basics);
+  opened.defer(() => relayMonitor.stop());
+  await relayMonitor.start();
 
   const http = createHttp(basics);
   const io = createSocketServer(http.server);
@@ -100,6 +104,7 @@ async function assemble(
     ...basics,
     legal,
     filter: createContentFilter(settings),
+    relayMonitor,
     switchboard: dispatcher,
     emit: dispatcher.emit,
     rateLimit: (rule) => createRateLimit(limitStore, rule),

@@ -57,7 +57,7 @@ export async function startCoturn(given: CoturnOptions = {}): Promise<Coturn> {
     async [Symbol.asyncDispose]() {
       child.kill('SIGKILL');
       await exited;
-      await rm(folder, { recursive: true });
+      await rm(folder, { recursive: true, force: true });
     },
   };
 }

@@ -42,7 +42,12 @@ export function describeSettings(settings: Settings): string {
   const { turnSecret, database, ...shown } = settings;
   const mode = settings.publicUrl ? 'production' : 'a trial';
   const listing = JSON.stringify({ database: describeDatabase(database), ...shown }, null, 2);
-  return [`These settings are fit for ${mode}.`, listing, ...wordFiles].join('\n');
+  return [
+    `These settings are complete and well formed for ${mode}.`,
+    listing,
+    ...wordFiles,
+    'The relay, the database and the disk were not tried. "voicematch doctor" tests those.',
+  ].join('\n');
 }
 
 /** Turns a failure to listen into one line that names the setting. Other errors pass through. */

@@ -2,6 +2,7 @@ import type { LegalPage } from '@voicematch/protocol';
 import type { BaseContext } from '../baseContext';
 import type { ContentFilter } from '../filter/contentFilter';
 import type { Emit } from '../members/outboundEvents';
+import type { RelayMonitor } from '../relay/monitor';
 import type { DomainEvents, Switchboard } from '../switchboard/switchboard';
 import type { RateLimit, RateRule } from '../utils/rateLimits';
 
@@ -16,6 +17,7 @@ export interface Legal {
 export interface Context extends BaseContext {
   filter: ContentFilter;
   legal: Legal;
+  relayMonitor: RelayMonitor;
   switchboard: Switchboard;
   /** Emits on the server that runs the switchboard. */
   domainEvents: DomainEvents;

@@ -4,10 +4,12 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import type { BaseContext } from '../baseContext';
+import type { RelayMonitor } from '../relay/monitor';
 import type { DomainEvents, Switchboard } from '../switchboard/switchboard';
 
 interface Sources extends Pick<BaseContext, 'clock' | 'log'> {
   domainEvents: DomainEvents;
+  relayMonitor: RelayMonitor;
   switchboard: Switchboard;
   oldestOpenReportAt(): Promise<number | undefined>;
 }
@@ -25,6 +27,7 @@ const CENSUS = {
 function measure({
   clock,
   domainEvents,
+  relayMonitor,
   switchboard,
   oldestOpenReportAt,
 }: Sources): () => Promise<string> {
@@ -58,8 +61,13 @@ function measure({
   const reportAge = new Gauge(
     named('oldest_open_report_age_seconds', 'Age of the oldest open report, or 0 if none is open'),
   );
+  const relayUp = new Gauge({
+    ...named('relay_up', 'Whether a packet passed through this relay address at its last test'),
+    labelNames: ['url'],
+  });
 
   return async () => {
+    for (const [url, fault] of relayMonitor.faults) relayUp.set({ url }, fault ? 0 : 1);
     const census = await switchboard.send({ kind: 'census' });
     for (const [name, gauge] of gauges) gauge.set(census[name]);
     const now = clock.now();

@@ -15,9 +15,17 @@ const from = ({ userId, deviceId }: Caller): Pick<Caller, 'userId' | 'deviceId'>
 export const callsFeature: Feature = ({ event, route, job, onDeletion }, context) => {
   const { send } = context.switchboard;
 
+  /** A match that can't become a call would still keep the pair apart for 24 hours. */
+  function requireRelay(): void {
+    if (!context.relayMonitor.anyAddressWorks) throw new Refusal('calls_unavailable');
+  }
+
   event(
     'ticket.start',
-    (input, caller) => send({ kind: 'start', ...from(caller), ...input }),
+    (input, caller) => {
+      requireRelay();
+      return send({ kind: 'start', ...from(caller), ...input });
+    },
     'current_terms',
   );
   event('ticket.cancel', (input, caller) => send({ kind: 'cancel', ...from(caller), ...input }));
@@ -37,6 +45,7 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
   event(
     'call.ring',
     async (input, caller) => {
+      requireRelay();
       const origin = await ringOrigin(context, caller.userId, input);
       if (!origin) throw new Refusal('unavailable');
       return send({ kind: 'ring', ...from(caller), id: input.id, toId: input.toId, origin });
