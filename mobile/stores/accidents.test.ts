@@ -1,7 +1,7 @@
-import { RECONNECT_MS } from '@voicematch/protocol';
+import { MINUTE, RECONNECT_MS, SECOND } from '@voicematch/protocol';
 import { fakeSocket } from '../testing/fakeSocket';
 import { webrtc } from '../testing/fakeWebrtc';
-import { become, pass, ready, reopenApp, talk, withLiveApp } from '../testing/liveScript';
+import { become, pass, preview, ready, reopenApp, talk, withLiveApp } from '../testing/liveScript';
 import { cancelSearch, hangUp } from './actions';
 import { useActivity } from './activity';
 import { useCall } from './call';
@@ -49,4 +49,29 @@ test('a microphone that stays away ends the call after the wait, and says why', 
   await pass(1500);
   expect(fakeSocket.sentAs('call.hangup')).toEqual([{ callId: 'one', reason: 'network' }]);
   expect(useActivity.getState().microphone).toBe('denied');
+});
+
+test('a call with no sound says so at once, since the server may be the one to end it', async () => {
+  await preview();
+  await ready();
+  expect(fakeSocket.sentAs('call.sound').at(-1)).toEqual({
+    callId: 'one',
+    talkedMs: 0,
+    flowing: false,
+  });
+});
+
+test('a call that ended during an outage reports its length before it hangs up', async () => {
+  await talk();
+  await pass(53 * SECOND);
+  webrtc.flowing = false;
+  fakeSocket.cut();
+  await pass(MINUTE);
+  fakeSocket.sent = [];
+  fakeSocket.restore();
+  await ready();
+  expect(fakeSocket.sent.filter(({ event }) => event.startsWith('call.'))).toMatchObject([
+    { event: 'call.sound', payload: { talkedMs: expect.closeTo(53 * SECOND, -3), flowing: false } },
+    { event: 'call.hangup' },
+  ]);
 });

@@ -58,7 +58,7 @@ export function soundTime(): SoundTime {
 }
 
 export function stopVoice(): void {
-  if (engine?.soundTime) soundReports?.send({ ...soundTime(), flowing: false });
+  if (engine?.soundTime) soundReports?.finish(soundTime().talkedMs);
   soundReports = null;
   engine?.close();
   engine = null;
@@ -87,9 +87,10 @@ export async function syncVoice(
     engine.setPartnerDeadline(partnerReturnsInMs === null ? null : clockNow() + partnerReturnsInMs);
     await Promise.all([begun, opened]);
     if (engine?.sound !== sound) return;
-    // The server forgets these in a restart, and never heard a change made offline.
+    // The server forgets the mute in a restart, and never heard a change made offline.
     sendMuted();
-    if (soundTime().talkedMs > 0) soundReports?.send(soundTime());
+    // Also at zero, since a call without any report counts from start to end.
+    soundReports?.send(soundTime());
   }
 }
 

@@ -69,6 +69,14 @@ test.each(['hangup', 'network'])('a silent call ended by %s never connected', as
   expect(await ringBack(b, a)).toEqual({ ok: true });
 });
 
+test('so did one that nobody returns to after a restart', async () => {
+  const { server, a, sound } = await talking();
+  await sound(a, 0, false);
+  await server.restart();
+  server.clock.advance(RECONNECT_MS);
+  await expect.poll(() => lastCall(a)).toMatchObject({ endReason: 'network', talkedMs: 0 });
+});
+
 test('only the two of a dropped call may ring back, and only for ten minutes', async () => {
   const { server, a, b, hangUp, ringBack } = await talking();
   const stranger = await connectedMember(server);

@@ -70,7 +70,8 @@ export function sound(state: SwitchboardState, command: Command<'sound'>): void 
   const counted = Math.min(Math.round(command.talkedMs), state.now - call.startedAt);
   const talkedMs = Math.max(call.talkedMs ?? 0, counted);
   // A write for each report would let one client keep the disk busy.
-  if (talkedMs >= (call.talkedMs ?? 0) + SECOND) state.output.calls.add(session);
+  if (call.talkedMs === null || Math.floor(talkedMs / SECOND) > Math.floor(call.talkedMs / SECOND))
+    state.output.calls.add(session);
   call.talkedMs = talkedMs;
   call.flowingSince = command.flowing ? state.now : null;
 }

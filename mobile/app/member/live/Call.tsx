@@ -73,7 +73,7 @@ export function Call({ call }: { call: CallView }): ReactElement {
   // Everything but the voice level, which changes several times a second.
   const { phase, muted, speaker, route, interrupted, microphoneDeadline, silentMicrophone, weak } =
     useCall(useShallow(({ partnerLevel, ...rest }) => rest));
-  const onFailure =
+  const warning =
     (microphoneDeadline !== null && 'Your microphone is gone. Plug it back in to go on.') ||
     (interrupted && 'Another app is using your device’s sound, so you can’t be heard.') ||
     (silentMicrophone && !muted && 'No sound is coming from your microphone.') ||
@@ -87,7 +87,7 @@ export function Call({ call }: { call: CallView }): ReactElement {
       tapsBlocked={tapsBlocked}
       footer={
         <>
-          {onFailure ? <Notice tone="accent" message={onFailure} /> : null}
+          {warning ? <Notice tone="accent" message={warning} /> : null}
           <ControlRow>
             <RoundControl
               icon={muted ? 'mic-off' : 'mic'}
