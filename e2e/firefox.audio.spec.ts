@@ -1,6 +1,7 @@
+import { REMATCH_MS } from '@voicematch/protocol';
 import { button, expect, expectToHear, test, watchMedia } from './support';
 import { firefoxPath, launchFirefox, recordedPitch } from './support/firefox';
-import { signedIn } from './support/session';
+import { storedSession } from './support/session';
 
 test.skip(!firefoxPath, 'Firefox is not installed');
 
@@ -14,10 +15,9 @@ test('Firefox and Chromium call each other on the trial relay, whichever offers'
   const fox = await firefox.newPage();
   const crashes = [];
   fox.on('pageerror', (error) => crashes.push(error));
-  const [{ localStorage: stored }] = signedIn(url, await server.member()).storageState.origins;
   await fox.evaluateOnNewDocument(
     ({ name, value }) => localStorage.setItem(name, value),
-    stored[0],
+    storedSession(await server.member()),
   );
   await fox.goto(url);
   const ada = await openMember({}, { tone: 440, prepare: (page) => watchMedia(page) });
@@ -48,8 +48,7 @@ test('Firefox and Chromium call each other on the trial relay, whichever offers'
 
     await inChromium('Hang up');
     await Promise.all([first('Done'), second('Done')]);
-    await server.context.db.deleteFrom('proposals').execute();
-    await server.restart();
+    server.clock.advance(REMATCH_MS);
   }
   expect(crashes).toEqual([]);
 });

@@ -69,6 +69,7 @@ test('a call that ended during an outage reports its length before it hangs up',
   await pass(MINUTE);
   fakeSocket.sent = [];
   fakeSocket.restore();
+  await pass(SECOND);
   await ready();
   expect(fakeSocket.sent.filter(({ event }) => event.startsWith('call.'))).toMatchObject([
     { event: 'call.sound', payload: { talkedMs: expect.closeTo(53 * SECOND, -3), flowing: false } },

@@ -39,7 +39,9 @@ describe.runIf(hasCoturn)('with coturn', () => {
 
     const { a, b } = await connectedFriends(server);
     expect(await search(a.socket, { gender: 'female' })).toMatchObject(refused);
-    expect(await a.socket.send('call.ring', { id: randomUUID(), toId: b.id })).toMatchObject(refused);
+    expect(await a.socket.send('call.ring', { id: randomUUID(), toId: b.id })).toMatchObject(
+      refused,
+    );
     expect((await a.request('GET /me')).body.genderSearchesLeft).toBe(5);
     expect(await b.socket.activity()).toEqual({ state: 'idle' });
 
@@ -65,9 +67,9 @@ describe.runIf(hasCoturn)('with coturn', () => {
     await expect.poll(() => gauge(url), patiently).toBe('0');
     expect(await search(socket)).toMatchObject(refused);
 
-    await using _second = await startCoturn({ port: first.port, secret });
+    await using second = await startCoturn({ port: first.port, secret });
     server.clock.advance(PROBE_BROKEN_EVERY_MS);
-    await expect.poll(() => gauge(url), patiently).toBe('1');
+    await expect.poll(() => gauge(second.env.TURN_URLS), patiently).toBe('1');
     expect(await search(socket)).toEqual({ ok: true });
     expect(relayLog().map(({ level }) => level)).toEqual(['info', 'error', 'info']);
   });

@@ -100,11 +100,14 @@ test('searches, previews and calls resume after a restart', async () => {
   await preview.a.socket.send('proposal.decide', { proposalId, decision: 'call' });
   const waiting = await searcher(server, {}, { types: ['ESTJ', 'ISFP'], gender: 'male' });
   const members = [call.a, call.b, preview.a, preview.b, waiting];
-  const before = await Promise.all(members.map(({ socket }) => socket.activity()));
+  // The trial relay takes another TCP port at each start.
+  const activity = async (socket) =>
+    JSON.parse(JSON.stringify(await socket.activity()).replace(/localhost:\d+/, 'localhost'));
+  const before = await Promise.all(members.map(({ socket }) => activity(socket)));
 
   await server.restart();
   const sockets = await Promise.all(members.map((member) => member.connect()));
-  expect(await Promise.all(sockets.map((socket) => socket.activity()))).toEqual(before);
+  expect(await Promise.all(sockets.map(activity))).toEqual(before);
   await sockets[3].send('proposal.decide', { proposalId, decision: 'call' });
   expect(await sockets[2].next('call.ready')).toMatchObject({ callId: proposalId });
 });
