@@ -1,0 +1,2 @@
+/** A browser logs an uncaught error and goes on. */
+export function keepCallsThroughErrors(): void {}
