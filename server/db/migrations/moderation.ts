@@ -97,8 +97,36 @@ async function listEncounters(db: Kysely<unknown>): Promise<void> {
         max("sentAt") as at
       from messages where state = 'sent' group by "conversationId", "senderId"
     ) as chats
-    where not exists (select 1 from friendships where "userLow" = reader and "userHigh" = "senderId")
+    where reader in (select id from users where status <> 'deleted')
+      and not exists (select 1 from friendships where "userLow" = reader and "userHigh" = "senderId")
       and not exists (select 1 from friendships where "userLow" = "senderId" and "userHigh" = reader)
+  `.execute(db);
+}
+
+/** The reports that are already open count towards a pause. */
+async function pauseReported(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    update users set "underReview" = 1
+    where status <> 'deleted' and (
+      "refusedBefore" = 1
+        and id in (select "targetUserId" from reports where state = 'open' and reason = 'underage')
+      or id in (
+        select "targetUserId" from reports
+        where state = 'open' and reason in ('underage', 'sexual') and (
+          exists (select 1 from calls where "userA" = "reporterId" and "userB" = "targetUserId")
+          or exists (select 1 from calls where "userB" = "reporterId" and "userA" = "targetUserId"))
+        group by "targetUserId" having count(distinct "reporterId") >= 3))`.execute(db);
+}
+
+/** A block keeps a nickname, and leaves the blocked member's request looking unanswered. */
+async function completeBlocks(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    update blocks set nickname = (select nickname from profiles where "userId" = "blockedId")
+    where "blockedId" in (select "userId" from profiles)`.execute(db);
+  await sql`
+    update "friendRequests" set state = 'declined'
+    where state = 'cancelled'
+      and exists (select 1 from blocks where "blockerId" = "toId" and "blockedId" = "fromId")
   `.execute(db);
 }
 
@@ -106,7 +134,6 @@ export async function addModeration(db: Kysely<unknown>): Promise<void> {
   await createTables(db.schema);
   await numberSanctions(db);
   await listEncounters(db);
-  await sql`
-    update blocks set nickname = (select nickname from profiles where "userId" = "blockedId")
-    where "blockedId" in (select "userId" from profiles)`.execute(db);
+  await pauseReported(db);
+  await completeBlocks(db);
 }

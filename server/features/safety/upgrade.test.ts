@@ -1,3 +1,4 @@
+// Runs the migration over rows on PostgreSQL too, for which no file from 0.1.0 is kept.
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addModeration } from '../../db/migrations/moderation';
