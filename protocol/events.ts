@@ -121,8 +121,6 @@ export interface ServerEvents {
   /** Sent to moderators. */
   'report.new': { id: string };
   'report.resolved': { id: string };
-  /** A moderator acted on something that the member wrote or reported. See `GET /me/removals`. */
-  'content.removed': Record<string, never>;
   /** The last event before the server closes a socket. Reconnecting will not help. */
   'session.ended': { cause: 'revoked' | 'replaced' };
 }

@@ -59,6 +59,7 @@ export const someMember = {
     termsCurrent: true,
     hasRecoveryCode: true,
     underReview: false,
+    hasUnseenRemoval: false,
   },
   profile: {
     id: 'own-id',

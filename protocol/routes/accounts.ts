@@ -40,6 +40,8 @@ export const meSchema = z.object({
     hasRecoveryCode: z.boolean(),
     /** Searches and rings are paused until a moderator has looked at the account. */
     underReview: z.boolean(),
+    /** Whether `GET /me/removals` has anything. */
+    hasUnseenRemoval: z.boolean(),
   }),
   profile: profileSchema.nullable(),
   premium: z.boolean(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toAsciiDigits } from '../age';
 import { statusSchema } from '../people';
 import { idParams, pageOf, pageQuery, type RouteSpecs } from './route';
 import { reasonSchema, targetKindSchema } from './safety';
@@ -77,6 +78,8 @@ const reportDetailSchema = queuedReportSchema.extend({
       reason: reasonSchema,
       note: z.string().nullable(),
       action: actionSchema,
+      /** Its case was undone on appeal. */
+      undone: z.boolean(),
       createdAt: z.number(),
       /** It is open and about the same thing, so a verdict on this report closes it too. */
       alike: z.boolean(),
@@ -90,13 +93,12 @@ export const caseNumberSchema = z
   .string()
   .max(40, 'A case number has eight digits.')
   .overwrite((typed) =>
-    typed
-      .normalize('NFKC')
+    toAsciiDigits(typed.normalize('NFKC'))
       .replace(/\D/g, '')
       .replace(/^\d{4}/, '$&-'),
   )
   .regex(/^\d{4}-\d{4}$/, 'A case number has eight digits.');
-const caseParams = z.object({ number: caseNumberSchema });
+export const caseParams = z.object({ number: caseNumberSchema });
 
 const caseSchema = z.object({
   number: z.string(),

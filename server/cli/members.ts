@@ -41,7 +41,9 @@ const commands = {
   async ban(db, username) {
     const [deletedId] = await deletedUnder(db, await heldNameId(db, foldUsername(username)));
     const gone = deletedId && !(await findUser(db, username));
-    const user = gone ? { id: deletedId, username } : await requireUser(db, username);
+    const user = gone
+      ? { id: deletedId, username: foldUsername(username) }
+      : await requireUser(db, username);
     const { outcome, caseNumber } = await banAccount(db, user.id, Date.now());
     const done = outcome === 'already_banned' ? 'was already banned' : 'is banned';
     const held = gone ? ' The account was deleted, so the ban holds its username.' : '';
@@ -52,7 +54,8 @@ const commands = {
     const nameHash = await heldNameId(db, foldUsername(username));
     const held = await releaseSanctionedName(db, nameHash);
     for (const id of await deletedUnder(db, nameHash)) await liftSanctions(db, id, Date.now());
-    if (held) return 'That account was deleted. Its username is free again.';
+    if (held && !(await findUser(db, username)))
+      return 'That account was deleted. Its username is free again.';
     const user = await requireUser(db, username);
     if (statusAt(user, Date.now()) === 'active')
       return `${user.username} was not banned or suspended.`;

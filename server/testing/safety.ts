@@ -31,7 +31,7 @@ export async function moderatorOf(server: TestServer): Promise<Moderator> {
 }
 
 /** Two idle members search, call and hang up. Resolves to the call's id. */
-export async function haveCall(a: Connected, b: Connected): Promise<string> {
+export async function haveCall(a: Pick<Connected, 'socket'>, b: Connected): Promise<string> {
   for (const { socket } of [a, b]) await search(socket);
   await b.socket.next('proposal.created');
   const { proposalId } = await a.socket.next('proposal.created');

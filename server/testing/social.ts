@@ -13,7 +13,11 @@ export function say(
 }
 
 /** Opens a thread, or replies in one. Resolves to the post's id. */
-export async function write(author: TestMember, text: string, parentId?: string): Promise<string> {
+export async function write(
+  author: Pick<TestMember, 'request'>,
+  text: string,
+  parentId?: string,
+): Promise<string> {
   const { status, body } = await author.request('POST /posts', { kind: 'post', text, parentId });
   if (status !== 200) throw new Error(body.message);
   return body.id;

@@ -4,6 +4,7 @@ import type { Caller } from '../../members/sessions';
 import { genderSearchesLeft, quotaResetsInMs } from '../../switchboard/steps/genderQuota';
 import type { Context } from '../context';
 import { toProfile } from '../profiles/queries';
+import { unseenRemovals } from '../safety/removals';
 
 export async function readMe({ db, clock, legal }: Context, caller: Caller): Promise<Me> {
   const { userId, role, status, termsVersion } = caller;
@@ -11,6 +12,7 @@ export async function readMe({ db, clock, legal }: Context, caller: Caller): Pro
     db
       .selectFrom('users')
       .select(['username', 'recoveryHash', 'underReview'])
+      .select(({ exists }) => exists(unseenRemovals(db, userId)).as('hasUnseenRemoval'))
       .where('id', '=', userId)
       .executeTakeFirst(),
     db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst(),
@@ -28,6 +30,7 @@ export async function readMe({ db, clock, legal }: Context, caller: Caller): Pro
       termsCurrent: termsVersion === legal.termsVersion,
       hasRecoveryCode: Boolean(user?.recoveryHash),
       underReview: user?.underReview === 1,
+      hasUnseenRemoval: Boolean(user?.hasUnseenRemoval),
     },
     profile: profile ? toProfile(profile) : null,
     premium,

@@ -109,15 +109,7 @@ function callData(db: Db, userId: string): Sections {
     readAll(
       db
         .selectFrom('calls')
-        .select([
-          'id',
-          'origin',
-          'startedAt',
-          'endedAt',
-          'talkedMs',
-          'talkedMs',
-          `${other} as withId`,
-        ])
+        .select(['id', 'origin', 'startedAt', 'endedAt', 'talkedMs', `${other} as withId`])
         .where(own, '=', userId),
       ['startedAt', 'id'],
     ),

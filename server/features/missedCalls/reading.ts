@@ -2,16 +2,20 @@ import type { MissedCall, Page } from '@voicematch/protocol';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Db, Tables } from '../../db/tables';
-import { unblocked } from '../../members/blocks';
-import { CARD_COLUMNS, toCard } from '../../members/cards';
+import { withCardsAsSeen } from '../../members/cardHistory';
 import { notBannedOrDeleted } from '../../members/standing';
 
+/** A caller who blocks the member stays listed, or the call's going would announce the block. */
 function missedBy(db: Db, userId: string): SelectQueryBuilder<Tables, 'missedCalls', object> {
   return db
     .selectFrom('missedCalls')
     .where('missedCalls.userId', '=', userId)
     .where(notBannedOrDeleted('callerId'))
-    .where(unblocked(userId, 'callerId'));
+    .where(
+      'callerId',
+      'not in',
+      db.selectFrom('blocks').select('blockedId').where('blockerId', '=', userId),
+    );
 }
 
 export async function listMissedCalls(
@@ -19,18 +23,14 @@ export async function listMissedCalls(
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<MissedCall>> {
-  const query = missedBy(db, userId)
-    .innerJoin('profiles', 'profiles.userId', 'callerId')
-    .select(['origin', 'at', 'seen', ...CARD_COLUMNS]);
+  const query = missedBy(db, userId).select(['callerId as userId', 'origin', 'at', 'seen']);
   const { items, next } = await readPage(
     query,
     { columns: ['at', 'callerId'], keyOf: (row) => [row.at, row.userId] },
     cursor,
   );
-  return {
-    items: items.map((row) => ({ ...row, partner: toCard(row), seen: row.seen === 1 })),
-    next,
-  };
+  const calls = await withCardsAsSeen(db, items);
+  return { items: calls.map((row) => ({ ...row, partner: row.card, seen: row.seen === 1 })), next };
 }
 
 /** When each caller whose ring the member hasn't seen yet last rang. */

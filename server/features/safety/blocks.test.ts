@@ -1,8 +1,10 @@
 import { DAY, REMATCH_MS } from '@voicematch/protocol';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { callingPair, previewingPair, search } from '../../testing/matchmaking';
 import { report } from '../../testing/safety';
 import { serverForTest } from '../../testing/serverForTest';
+import { say, write } from '../../testing/social';
 
 test('a block ends a call before it is acknowledged, and looks like a hang-up', async () => {
   const { a, b, proposalId } = await callingPair(await serverForTest());
@@ -31,33 +33,89 @@ test('blocked people are never matched, and count as absent, until neither block
 
 const ask = (from, to) => from.request('POST /friend-requests', { toId: to.id });
 
-/** All that Ben can learn of Ada after their call, with the ids and times left out. */
-async function viewAfter(leave) {
+const ring = (from, to) =>
+  from.socket.send('call.ring', { id: randomUUID(), toId: to.id, postId: to.inviteId });
+const leave = (member) => member.socket.send('activity.end', {});
+
+/** How Ada and Ben come together, and how she would ordinarily leave. */
+const meetings = {
+  'a call': [(ada, ben) => ring(ada, ben).then(() => ring(ben, ada)), leave],
+  'a preview': [(ada, ben) => search(ada.socket).then(() => search(ben.socket)), leave],
+  'her ring': [ring, leave],
+  'his ring': [(ada, ben) => ring(ben, ada), leave],
+  'a friendship': [
+    (ada, ben) => ask(ada, ben).then(() => ask(ben, ada)),
+    (ada, ben) => ada.request(`DELETE /friends/${ben.id}`),
+  ],
+};
+
+/** All that Ben can learn of Ada, bar her posts, with the ids, times and relay settings left out. */
+async function viewAfter(meet, part) {
   const server = await serverForTest();
-  const { a: ada, b: ben, proposalId } = await callingPair(server);
-  await leave(ada, ben, proposalId);
+  const thread = await write(await server.member(), 'A thread');
+  const [ada, ben] = await Promise.all(
+    ['Ada', 'Ben'].map(async (nickname) => {
+      const member = await server.member({ nickname });
+      await write(member, 'Hello', thread);
+      const invite = await member.request('POST /posts', { kind: 'invite', text: 'Ring me' });
+      return {
+        ...member,
+        inviteId: invite.body.id,
+        socket: await member.connect({ notices: false }),
+      };
+    }),
+  );
+  await meet(ada, ben);
   server.clock.advance(1);
-  await ada.request('PUT /me/profile', { nickname: 'Renamed', gender: 'other' });
+  await part(ada, ben);
+  server.clock.advance(1);
+  await ada.request('PATCH /me/profile', { nickname: 'Renamed' });
+
   const view = [];
-  const look = async (route) => view.push((await ben.request(route)).body);
-  for (const path of ['/calls', '/encounters', `/encounters/${ada.id}`, `/relations/${ada.id}`])
-    await look(`GET ${path}`);
-  view.push((await ask(ben, ada)).status, (await ask(ben, ada)).body);
-  await look(`GET /relations/${ada.id}`);
-  await look(`PUT /blocks/${ada.id}`);
-  await look('GET /blocks');
-  const text = JSON.stringify(view).replace(/[\da-f-]{36}|\d{13}/g, '0');
-  return { text, ada };
+  const look = async (...routes) => {
+    for (const route of routes) view.push(route, (await ben.request(route)).body);
+  };
+  await look('GET /calls', 'GET /missed-calls', 'GET /friends', 'GET /inbox', 'GET /encounters');
+  await look(...['encounters', 'friends', 'relations'].map((list) => `GET /${list}/${ada.id}`));
+  view.push(
+    await say(ben, ada, 'Hello?'),
+    (await ask(ben, ada)).status,
+    (await ask(ben, ada)).body,
+  );
+  await look(`GET /relations/${ada.id}`, 'GET /me/data');
+  await ben.socket.activity();
+  const text = JSON.stringify(
+    [view, ben.socket.received],
+    (name, value) => (['ice', 'username'].includes(name) ? undefined : value),
+    1,
+  );
+  return { text: text.replace(/[\da-f-]{36}|\d{13}|[\d-]{10}T[\d:.]+Z/g, '0'), ada };
 }
 
-test('to the blocked member, a block is an ordinary hang-up and an unanswered request', async () => {
-  const ordinary = await viewAfter((ada, _, callId) => ada.socket.send('call.hangup', { callId }));
-  const blocked = await viewAfter((ada, ben) => ada.request(`PUT /blocks/${ben.id}`));
-  expect(blocked.text).toBe(ordinary.text);
-  expect(blocked.text).toMatch(/"Ada".*may_ask.*asked.*"Ada"/);
-  expect(blocked.text).not.toContain('Renamed');
-  expect(ordinary.ada.socket.all('friend.request')).toHaveLength(1);
-  expect(blocked.ada.socket.all('friend.request')).toEqual([]);
+test.each(Object.keys(meetings))(
+  'to the blocked member, a block during %s is an ordinary ending and an unanswered request',
+  async (meeting) => {
+    const [meet, part] = meetings[meeting];
+    const ordinary = await viewAfter(meet, part);
+    const blocked = await viewAfter(meet, (ada, ben) => ada.request(`PUT /blocks/${ben.id}`));
+    expect(blocked.text).toBe(ordinary.text);
+    expect(blocked.text).toMatch(/"Ada".*may_ask.*asked/s);
+    expect(blocked.text).not.toContain('Renamed');
+    for (const { ada } of [ordinary, blocked]) await ada.socket.activity();
+    expect(ordinary.ada.socket.all('friend.request')).toHaveLength(1);
+    expect(blocked.ada.socket.all('friend.request')).toEqual([]);
+  },
+);
+
+test('blocking back shows the nickname that was last seen', async () => {
+  const server = await serverForTest();
+  const { a: ada, b: ben } = await callingPair(server);
+  await write(ada, 'Hello');
+  await ada.request(`PUT /blocks/${ben.id}`);
+  server.clock.advance(1);
+  await ada.request('PATCH /me/profile', { nickname: 'Renamed' });
+  await ben.request(`PUT /blocks/${ada.id}`);
+  expect((await ben.request('GET /blocks')).body.items).toEqual([{ id: ada.id, nickname: 'Ada' }]);
 });
 
 test('a request that is answered with a block stays unanswered to its sender', async () => {

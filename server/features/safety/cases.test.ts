@@ -53,6 +53,33 @@ test('a verdict closes the reports about the same thing, and a ban all of them',
   expect(await waiting()).toBe(0);
 });
 
+test('a verdict on a member’s age removes only what its own report is about', async () => {
+  const { server, moderator, waiting } = await moderated();
+  const [author, ada] = [await server.member({ nickname: 'Theo' }), await server.member()];
+  const underage = { reason: 'underage' };
+  const filed = await report(ada, 'post', await write(author, 'Judged'), underage);
+  await report(ada, 'post', await write(author, 'Not judged'), underage);
+  await report(ada, 'user', author.id, underage);
+  await moderator.resolve(filed, 'remove');
+  expect(await waiting()).toBe(0);
+  expect((await ada.request('GET /posts?kind=post')).body.items).toMatchObject([
+    { text: 'Not judged', author: { nickname: 'Theo' } },
+  ]);
+});
+
+test('deleting a post, and then the account, while a report is being written dodges nothing', async () => {
+  const { server, moderator } = await moderated();
+  const rowdy = await signUp(server, 'rowdy');
+  const postId = await write(rowdy, 'Rude');
+  await rowdy.request(`DELETE /posts/${postId}`);
+  await rowdy.request('DELETE /me');
+  const filed = await report(await server.member(), 'post', postId, { note: 'It was rude' });
+  const { note, evidence } = await moderator.read(filed);
+  expect([note, evidence.text]).toEqual(['It was rude', undefined]);
+  await moderator.resolve(filed, 'ban');
+  expect((await trySignIn(server, 'rowdy')).body.code).toBe('name_unavailable');
+});
+
 test('a member is told once of a removal, and never of one that did not happen', async () => {
   const { server, moderator } = await moderated();
   const { a: ada, b: ben } = await connectedFriends(server);
@@ -98,6 +125,7 @@ test('a case is found by the number on its notice, and undoing it leaves the oth
   expect((await undo('123')).status).toBe(400);
   expect((await undo(caseNumber)).body).toMatchObject({ status: 'suspended' });
   expect(await notice()).toEqual(suspension);
+  expect((await moderator.read(first)).earlier).toMatchObject([{ action: 'ban', undone: true }]);
   await undo(suspension.caseNumber);
   expect((await trySignIn(server, 'rowdy')).status).toBe(200);
 });
@@ -163,4 +191,21 @@ test('`voicematch ban` ends a call on the running server, and its case can be un
   expect(await readTexts(a, '/posts?kind=post')).toEqual([]);
   expect(await waiting()).toBe(0);
   expect((await undo(caseNumber)).body).toMatchObject({ status: 'active', reportId: null });
+});
+
+test('`voicematch ban` and `unban` reach a deleted account, and a repeat changes nothing', async () => {
+  const { server } = await moderated();
+  const run = async (command) =>
+    (await runCommand([command, ' Rowdy '], { env: server.database.env })).stdout;
+  const signInCode = async () => (await trySignIn(server, 'rowdy')).body.code;
+  const rowdy = await signUp(server, 'rowdy');
+  await write(rowdy, 'Rude');
+  await rowdy.request('DELETE /me');
+
+  const [caseNumber] = (await run('ban')).match(/\d{4}-\d{4}/);
+  expect(await run('ban')).toMatch(new RegExp(`already banned.*${caseNumber}`));
+  expect(await signInCode()).toBe('name_unavailable');
+  expect(await run('unban')).toContain('free again');
+  expect(await signInCode()).toBeUndefined();
+  expect(await run('unban')).toContain('was not banned');
 });

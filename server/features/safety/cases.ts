@@ -1,13 +1,13 @@
 // A case is one decision against a member. Its number is on their notice, for an appeal.
-import { caseNumberSchema, type Case, type Page, type Removal } from '@voicematch/protocol';
+import { caseNumberSchema, type Case } from '@voicematch/protocol';
 import type { Insertable } from 'kysely';
 import { randomInt } from 'node:crypto';
-import { readPage } from '../../db/paging';
 import type { Db, Tables } from '../../db/tables';
 import { statusAt } from '../../members/standing';
 import { Refusal } from '../../utils/refusal';
 import { changeMembers } from '../changeMembers';
 import type { Context } from '../context';
+import { friendsChangedAround } from '../friends/friendships';
 import { applySanctions } from './sanctions';
 
 /** Resolves to the case's number. It is random, so that a mistyped one finds nobody else's case. */
@@ -50,7 +50,7 @@ export async function undoCase(
   number: string,
 ): Promise<Case> {
   const { userId } = await findCase(context, moderatorId, number);
-  await changeMembers(context, [userId], async ({ db }) => {
+  await changeMembers(context, [userId], async ({ db, events }) => {
     const now = context.clock.now();
     await db
       .updateTable('cases')
@@ -59,38 +59,7 @@ export async function undoCase(
       .where('undoneAt', 'is', null)
       .execute();
     await applySanctions(db, userId, now);
+    events.push(...(await friendsChangedAround(db, userId)));
   });
   return findCase(context, moderatorId, number);
-}
-
-export async function listUnseenRemovals(
-  { db, settings }: Context,
-  userId: string,
-  cursor: string | undefined,
-): Promise<Page<Removal>> {
-  const query = db
-    .selectFrom('cases')
-    .select(['number as caseNumber', 'removed as kind', 'reason', 'decidedAt'])
-    .where('userId', '=', userId)
-    .where('removed', 'is not', null)
-    .where('seenAt', 'is', null)
-    .$narrowType<{ kind: Removal['kind'] }>();
-  const { items, next } = await readPage(
-    query,
-    { columns: ['decidedAt', 'number'], keyOf: (row) => [row.decidedAt, row.caseNumber] },
-    cursor,
-  );
-  return { items: items.map((row) => ({ ...row, contact: settings.operator.contact })), next };
-}
-
-export async function markRemovalSeen(
-  { db, clock }: Context,
-  userId: string,
-  number: string,
-): Promise<void> {
-  await db
-    .updateTable('cases')
-    .set({ seenAt: clock.now() })
-    .where((is) => is.and({ userId, number, seenAt: null }))
-    .execute();
 }

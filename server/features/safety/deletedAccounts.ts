@@ -1,6 +1,6 @@
 // Deleting an account must not dodge a sanction. While the account can still be reported or
 // judged, a keyed hash of its username is kept, and a sanction follows that username.
-import { REPORTABLE_MS, type SanctionReach } from '@voicematch/protocol';
+import { MINUTE, REPORTABLE_MS, type SanctionReach } from '@voicematch/protocol';
 import type { Db } from '../../db/tables';
 import { readAccount } from '../../members/accounts';
 import { erasePastCards, keepCard } from '../../members/cardHistory';
@@ -8,18 +8,26 @@ import { statusAt } from '../../members/standing';
 import { heldNameId } from '../../members/usernames';
 import { wasMetLately } from './encounters';
 
-/** Runs before a deletion. Of an account that nobody met or reported, it keeps nothing. */
+/** Runs before a deletion. Of an account that nobody can report, it keeps nothing. */
 export async function keepAnswerable(db: Db, userId: string, now: number): Promise<void> {
   const user = await readAccount(db, userId);
   const met = await wasMetLately(db, userId, now);
-  await (met ? keepCard(db, userId, now) : erasePastCards(db, userId));
+  // The deletion ends friendships and previews a moment from now, and those last showed this card.
+  await (met ? keepCard(db, userId, now + MINUTE) : erasePastCards(db, userId));
 
   const reported = await db
     .selectFrom('reports')
     .select('id')
     .where((is) => is.and({ targetUserId: userId, state: 'open' }))
     .executeTakeFirst();
-  if (!user.username || !(met || reported || statusAt(user, now) !== 'active')) return;
+  const posted = await db
+    .selectFrom('posts')
+    .select('id')
+    .where('authorId', '=', userId)
+    .where('createdAt', '>', now - REPORTABLE_MS)
+    .limit(1)
+    .executeTakeFirst();
+  if (!user.username || !(met || posted || reported || statusAt(user, now) !== 'active')) return;
   await db
     .insertInto('deletedAccounts')
     .values({ userId, nameHash: await heldNameId(db, user.username), deletedAt: now })

@@ -57,6 +57,19 @@ test('a reporter may name the card that they saw, but not invent one', async () 
   expect([await evidenceFor('Rude'), await evidenceFor('Invented')]).toEqual(['Rude', 'Polite']);
 });
 
+test('another photo is another card, for a repeated report and for a verdict', async () => {
+  const server = await serverForTest();
+  const moderator = await moderatorOf(server);
+  const { a: ada, b: ben } = await connectedFriends(server);
+  const filed = [];
+  for (const colour of ['teal', 'maroon']) {
+    await setPhoto(server, ben, colour);
+    filed.push(await report(ada, 'user', ben.id));
+  }
+  await moderator.resolve(filed[0], 'dismiss');
+  expect(await moderator.read(filed[1])).toMatchObject({ action: null });
+});
+
 test.skipIf(onPostgres)('what was kept for reporting leaves the files after a week', async () => {
   const server = await serverForTest();
   const { a: ada, b: ben } = await connectedFriends(server);

@@ -1,5 +1,5 @@
 import { DAY, type Evidence, type ReportDraft } from '@voicematch/protocol';
-import type { Db } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 import { photoOf, versionsSince } from '../../members/cardHistory';
 import { toCard } from '../../members/cards';
 import type { Target } from './targets';
@@ -23,11 +23,21 @@ export async function gatherEvidence(
         one.bio === seen.bio &&
         toCard(one).avatarUrl === seen.avatarUrl,
     ) ?? versions.find(({ replacedAt = Infinity }) => replacedAt > seenAt);
-  const { nickname = 'Deleted member', bio = '' } = version ?? {};
+  const { nickname = 'Deleted member', bio = '', avatarId } = version ?? {};
+  const words: Evidence = { nickname, bio, text };
   return {
-    evidence: JSON.stringify({ nickname, bio, text } satisfies Evidence),
+    // With the photo's id, so that comparing two copies compares their photos too.
+    evidence: JSON.stringify({ ...words, avatarId }),
     avatar: version ? await photoOf(db, version) : null,
   };
+}
+
+export type Subject = Pick<Tables['reports'], 'targetKind' | 'targetId' | 'evidence'>;
+
+/** Whether two reports are about one post, message, call or version of a card. */
+export function isSameSubject(a: Subject, b: Subject): boolean {
+  if (a.targetKind !== b.targetKind || a.targetId !== b.targetId) return false;
+  return a.targetKind !== 'user' || a.evidence === b.evidence;
 }
 
 /** Resolves to whether there was any. */

@@ -1,8 +1,9 @@
 import { watchOperatorChanges } from '../../operations/operatorChanges';
 import type { Feature } from '../registry';
-import { findCase, listUnseenRemovals, markRemovalSeen, undoCase } from './cases';
+import { findCase, undoCase } from './cases';
 import { announceBans } from './operator';
 import { countOpenReports, listOpenReports } from './queue';
+import { listUnseenRemovals, markRemovalSeen } from './removals';
 import { describeReport } from './reportDetail';
 import { resolveReport } from './verdicts';
 

@@ -51,5 +51,6 @@ export async function announceBans(context: Context): Promise<void> {
       .set({ announced: 1 })
       .where('number', '=', number)
       .execute();
+    await context.scrub();
   }
 }

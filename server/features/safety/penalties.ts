@@ -56,7 +56,7 @@ async function removeReported(
     await clearProfile(db, userId, { nickname: 'Member' });
     return kind;
   }
-  if (!(await findTarget[kind](db, reporterId, id, now))) return null;
+  if (!(await findTarget[kind](db, reporterId, id, now))?.text) return null;
   await (kind === 'post' ? removePost(db, id) : removeMessage(db, { id, senderId: userId }));
   return kind;
 }

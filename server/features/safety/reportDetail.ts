@@ -24,6 +24,9 @@ export async function describeReport(
   const aboutTarget = db.selectFrom('reports').where('targetUserId', '=', target.id);
   const earlier = await aboutTarget
     .select(['id', 'reason', 'note', 'action', 'createdAt', 'targetKind', 'targetId', 'evidence'])
+    .select(({ selectFrom }) =>
+      selectFrom('cases').select('undoneAt').whereRef('number', '=', 'caseNumber').as('undoneAt'),
+    )
     .where('id', '!=', id)
     .orderBy('createdAt', 'desc')
     .limit(PAGE_SIZE)
@@ -43,6 +46,7 @@ export async function describeReport(
     refusedBefore: target.refusedBefore === 1,
     earlier: earlier.map((other) => ({
       ...other,
+      undone: other.undoneAt !== null,
       alike: report.action === null && other.action === null && isAlike(report, other),
     })),
   };

@@ -5,7 +5,7 @@ import { Refusal } from '../../utils/refusal';
 import { changeMembers } from '../changeMembers';
 import type { Context } from '../context';
 import { block } from './blocks';
-import { gatherEvidence } from './evidence';
+import { gatherEvidence, isSameSubject } from './evidence';
 import { moderatorsFor } from './queue';
 import { updateReview } from './review';
 import { findTarget } from './targets';
@@ -32,22 +32,19 @@ export async function fileReport(
     requireAccount(statuses.get(reporterId));
     const alike = await db
       .selectFrom('reports')
-      .select(['id', 'note'])
+      .select(['id', 'note', 'targetKind', 'targetId', 'evidence'])
       .where((is) => is.and(what))
       .execute();
-    const same = alike.find((report) => report.note === note);
+    const copy = await gatherEvidence(db, target, draft.seen);
+    const report = { id: randomUUID(), ...what, note, ...copy, createdAt: now };
+    const same = alike.find((other) => other.note === note && isSameSubject(report, other));
     if (same) return same.id;
 
-    const id = randomUUID();
-    const copy = await gatherEvidence(db, target, draft.seen);
-    await db
-      .insertInto('reports')
-      .values({ id, ...what, note, ...copy, createdAt: now })
-      .execute();
+    await db.insertInto('reports').values(report).execute();
     await updateReview(change, targetUserId);
     for (const to of await moderatorsFor(db, targetUserId))
-      events.push({ to, event: 'report.new', payload: { id } });
-    return id;
+      events.push({ to, event: 'report.new', payload: { id: report.id } });
+    return report.id;
   });
   if (draft.block) await block(context, reporterId, targetUserId);
   return id;

@@ -9,6 +9,7 @@ export interface Target {
   userId: string;
   /** When the reporter saw the member's card. */
   seenAt: number;
+  /** Of a post or message, unless it has been erased. */
   text?: string;
 }
 
@@ -32,14 +33,14 @@ export const findTarget: Record<TargetKind, Finder> = {
     return (await everSaw(db, reporterId, userId)) ? { userId, seenAt: now } : undefined;
   },
 
+  // Also one that was deleted while the report was being written.
   async post(db, _, id, now) {
     const post = await db
       .selectFrom('posts')
-      .select(['authorId as userId', 'text'])
+      .select(['authorId', 'text'])
       .where('id', '=', id)
-      .where('state', '=', 'visible')
       .executeTakeFirst();
-    return post && { ...post, seenAt: now };
+    return post && { userId: post.authorId, text: post.text || undefined, seenAt: now };
   },
 
   async message(db, reporterId, id) {

@@ -1,26 +1,26 @@
 import type { Verdict } from '@voicematch/protocol';
 import type { Db } from '../../db/tables';
+import { accountChanged } from '../../members/outboundEvents';
 import { sessionEnded } from '../../members/sessions';
 import { Refusal } from '../../utils/refusal';
 import { changeMembers, type MemberChange } from '../changeMembers';
 import type { Context } from '../context';
 import { friendsChanged, friendsChangedAround } from '../friends/friendships';
 import { findAnswerable } from './deletedAccounts';
+import { isSameSubject, type Subject } from './evidence';
 import { penalise, type Decision, type Reported, type Result } from './penalties';
 import { findReport, moderatorsFor, type Report } from './queue';
 import { updateReview } from './review';
 
-type Subject = Pick<Report, 'targetKind' | 'targetId' | 'reason' | 'evidence'>;
-type OpenReport = Subject & Reported & { id: string };
+type Complaint = Subject & Pick<Report, 'reason'>;
+type OpenReport = Complaint & Reported & { id: string };
 
 /**
  * Whether a verdict on one report answers another about the same member. Their age is one question,
- * wherever it was raised, and only a verdict on that closes it. Each version of a card is its own.
+ * wherever it was raised, and only a verdict on that closes it.
  */
-export function isAlike(report: Subject, other: Subject): boolean {
-  if (other.reason === 'underage') return report.reason === 'underage';
-  if (report.targetKind !== other.targetKind || report.targetId !== other.targetId) return false;
-  return report.targetKind !== 'user' || report.evidence === other.evidence;
+export function isAlike(report: Complaint, other: Complaint): boolean {
+  return other.reason === 'underage' ? report.reason === 'underage' : isSameSubject(report, other);
 }
 
 export function openReportsAbout(db: Db, userId: string): Promise<OpenReport[]> {
@@ -38,10 +38,12 @@ export async function decide(
   reports: OpenReport[],
 ): Promise<Result> {
   const { db } = change;
+  // Reports that a verdict closes along with its own can be about content that nobody has judged.
+  const judged = reports.filter(({ id }) => action === 'ban' || id === decision.reportId);
   const result: Result =
     action === 'none'
       ? { outcome: 'dismissed', caseNumber: null }
-      : await penalise(db, { ...decision, action }, reports);
+      : await penalise(db, { ...decision, action }, judged);
   const state = action === 'none' ? 'dismissed' : 'actioned';
   const { decidedBy: resolvedBy, decidedAt: resolvedAt } = decision;
   for (const { id } of reports) {
@@ -82,9 +84,7 @@ export async function resolveReport(
     );
     if (verdict !== 'dismiss') {
       const concerned = [...new Set([userId, ...answered.map(({ reporterId }) => reporterId)])];
-      events.push(...friendsChanged(concerned));
-      for (const userId of concerned)
-        events.push({ to: { userId }, event: 'content.removed', payload: {} });
+      events.push(accountChanged(userId), ...friendsChanged(concerned));
     }
     if (verdict === 'suspend' || verdict === 'ban') events.push(sessionEnded(answerable.userId));
     if (verdict === 'ban') events.push(...(await friendsChangedAround(db, answerable.userId)));
@@ -93,6 +93,6 @@ export async function resolveReport(
     const decided = { reportId: id, decidedBy: moderatorId, decidedAt: context.clock.now() };
     return decide(change, { userId, action, reason, ...decided }, answered);
   });
-  if (verdict === 'ban') await context.scrub();
+  if (verdict !== 'dismiss') await context.scrub();
   return result;
 }
