@@ -1,7 +1,16 @@
 import { REMATCH_MS } from '@voicematch/protocol';
 import { writeFile } from 'node:fs/promises';
 import { ALLOCATION_IP } from '../server/relay/trialRelay';
-import { bothCall, button, expect, expectToHear, heardPitch, mediaSummary, meet } from './support';
+import {
+  bothCall,
+  button,
+  checkScreen,
+  expect,
+  expectToHear,
+  heardPitch,
+  mediaSummary,
+  meet,
+} from './support';
 import { expectToHearEachOther, test } from './support/callers';
 import { chromiumOptions } from './support/chromium';
 import { hasCoturn, startCoturn } from './support/coturn';
@@ -53,6 +62,18 @@ test('the pair connect in silence, speak once both agree, and learn no address',
   await expectToHear(ada.page, ben.tone);
   await ada.page.getByRole('switch', { name: 'Mute' }).click();
   await expectToHear(ben.page, ada.tone);
+
+  await test.step('an open report form stops the sound both ways', async () => {
+    await button(ada.page, 'Report').click();
+    for (const { page } of [ada, ben]) await expectToHear(page, null);
+    await checkScreen(ada.page, 'report-in-call');
+    await button(ada.page, 'Close').click();
+    await expectToHearEachOther(ada, ben);
+    await button(ada.page, 'Report').click();
+    await button(ada.page, 'Hang up now').click();
+    await expect(ben.page.getByRole('heading', { name: 'Call ended' })).toBeVisible();
+    await expect(button(ada.page, 'Send report')).toBeVisible();
+  });
 });
 
 /** A client that offers sound at once, and sends it whatever the answer says. */

@@ -5,13 +5,33 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { MINUTE, type QueuedReport, type ReportDetail, type Verdict } from '@voicematch/protocol';
+import {
+  MINUTE,
+  type Case,
+  type QueuedReport,
+  type ReportDetail,
+  type Verdict,
+  type VerdictOutcome,
+} from '@voicematch/protocol';
 import { request, type ApiError } from './http';
+import { useMe } from './me';
 import { paging, queryClient, type PagedQuery } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 // The time left is the server's, and other moderators work the same queue.
 const current = { refetchInterval: MINUTE };
+
+/** How many reports wait for this member: none, unless they are a moderator. */
+export function useOpenReportCount(): number {
+  const enabled = useMe().user.role === 'moderator';
+  const { data } = useQuery({
+    ...current,
+    enabled,
+    queryKey: queryKeys.openReportCount,
+    queryFn: () => request('GET /moderation/summary'),
+  });
+  return enabled && data ? data.open : 0;
+}
 
 export function useReportQueue(): PagedQuery<QueuedReport> {
   return useInfiniteQuery({
@@ -32,12 +52,26 @@ export function useReportDetail(id: string): UseQueryResult<ReportDetail> {
   });
 }
 
-export function useVerdict(id: string): UseMutationResult<unknown, ApiError, Verdict> {
+export function useVerdict(
+  id: string,
+): UseMutationResult<{ outcome: VerdictOutcome }, ApiError, Verdict> {
   return useMutation({
     mutationFn: (verdict: Verdict) =>
       request('POST /moderation/reports/:id/resolve', { params: { id }, body: { verdict } }),
     // Removed content can be in any list, and a refusal may mean that someone else was first.
     onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+export function useFindCase(): UseMutationResult<Case, ApiError, { number: string }> {
+  return useMutation({
+    mutationFn: (params) => request('GET /moderation/cases/:number', { params }),
+  });
+}
+
+export function useUndoCase(number: string): UseMutationResult<Case, ApiError, void> {
+  return useMutation({
+    mutationFn: () => request('POST /moderation/cases/:number/undo', { params: { number } }),
   });
 }
 

@@ -35,7 +35,12 @@ export const queryKeys = {
   chat: (userId: string) => ['chat', userId],
 
   blocks: ['blocks'],
+  encounters: ['encounters'],
+  acquaintance: (userId: string) => ['encounters', userId],
+  receivedMessages: (userId: string) => ['encounters', userId, 'messages'],
+  removals: ['removals'],
   moderation: ['moderation'],
+  openReportCount: ['moderation', 'count'],
   reportQueue: ['moderation', 'queue'],
   report: (id: string) => ['moderation', id],
 } as const;

@@ -3,7 +3,6 @@ import { ADULT_AGE } from '@voicematch/protocol';
 import { readBirthDate } from '../utils/calendar';
 import { deviceTimeZone } from '../utils/timeZone';
 import { endSessionBecause } from './accountNotices';
-import { wasUnanswered } from './ApiError';
 import { holdDevice, isDeviceHeld, liftHold, wasRefusedBefore } from './deviceHold';
 import { request, type ApiError } from './http';
 import { refreshMe } from './me';
@@ -40,9 +39,10 @@ async function register(registration: Registration): Promise<void> {
   const error = await send(registration);
 
   if (error?.code === 'under_age') return endSessionBecause('under_age');
-  if (error && wasUnanswered(error)) await Promise.all([refreshMe(), isDeviceHeld()]);
-  // The server's calendar decides, and this device's was wrong.
-  else if (holding && error?.code !== 'unauthorized') await liftHold();
+  // The server's calendar decides: it found an adult, or a date that hasn't come yet.
+  const cleared = !error || error.code === 'terms_outdated' || error.code === 'invalid';
+  if (!cleared) await Promise.all([refreshMe(), isDeviceHeld()]);
+  else if (holding) await liftHold();
   if (error) throw error;
 }
 

@@ -4,10 +4,12 @@ import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
 import { queryKeys } from './queryKeys';
 
+/** A member who is blocked or unblocked can be in any list. */
+const refreshLists = (): void => void queryClient.invalidateQueries();
+
 export async function sendBlock(userId: string): Promise<void> {
   await request('PUT /blocks/:userId', { params: { userId } });
-  // The blocked member can be in any list.
-  void queryClient.invalidateQueries();
+  refreshLists();
 }
 
 export function useBlock(): UseMutationResult<void, ApiError, string> {
@@ -15,13 +17,16 @@ export function useBlock(): UseMutationResult<void, ApiError, string> {
 }
 
 export function useReport(): UseMutationResult<unknown, ApiError, ReportDraft> {
-  return useMutation({ mutationFn: (body: ReportDraft) => request('POST /reports', { body }) });
+  return useMutation({
+    mutationFn: (body: ReportDraft) => request('POST /reports', { body }),
+    onSuccess: (_, { block }) => block && refreshLists(),
+  });
 }
 
 export function useUnblock(): UseMutationResult<void, ApiError, string> {
   return useMutation({
     mutationFn: (userId: string) => request('DELETE /blocks/:userId', { params: { userId } }),
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: refreshLists,
   });
 }
 

@@ -41,8 +41,10 @@ export type StackRoutes = {
   // Safety and premium
   Premium: undefined;
   Blocked: undefined;
+  Encounters: undefined;
   Reports: undefined;
   Report: { id: string };
+  FindCase: undefined;
 
   // Account
   NewTerms: undefined;

@@ -6,8 +6,8 @@ import { onServerEvent } from '../api/socket';
 
 function refreshAccount(): void {
   void refreshMe();
-  for (const queryKey of [queryKeys.subscription, queryKeys.quizResults, queryKeys.acceptances]) {
-    void queryClient.invalidateQueries({ queryKey });
+  for (const name of ['subscription', 'quizResults', 'acceptances', 'removals'] as const) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys[name] });
   }
 }
 

@@ -29,6 +29,7 @@ export function useServerEvents(): void {
         void refreshReports();
         showToast('A new report is waiting');
       }),
+      onServerEvent('report.resolved', refreshReports),
       onServerEvent('friends.changed', () => {
         void refreshFriends();
         void queryClient.invalidateQueries({ queryKey: queryKeys.chats });

@@ -7,6 +7,7 @@ import { clockNow } from '../utils/clock';
 import { CallEngine, FIRST_STATUS } from '../voice/engine';
 import type { CallStatus, SoundTime } from '../voice/types';
 import { channelOf } from './activity';
+import { useReportForms } from './reportForm';
 import { SoundReports } from './soundReports';
 
 /** How the call on this device is going. */
@@ -22,7 +23,7 @@ export interface VoiceFailureHandlers {
 const MUTED_KEY = 'voicematch.mutedCall';
 
 /** The partner sees each of these as "muted". */
-const SILENCERS: (keyof CallStatus)[] = ['muted', 'interrupted', 'microphoneDeadline'];
+const SILENCERS: (keyof CallStatus)[] = ['muted', 'interrupted', 'paused', 'microphoneDeadline'];
 
 let engine: CallEngine | null = null;
 let soundReports: SoundReports | null = null;
@@ -52,6 +53,14 @@ async function restoreMute({ channelName, sound }: CallEngine): Promise<void> {
   if (muted === channelName && engine?.sound === sound) sound.setMuted(true);
 }
 
+/** A report form that was opened in this preview or call stops its sound both ways. */
+function pauseWhileReporting(): void {
+  const { drafts } = useReportForms.getState();
+  const paused = drafts.some(({ channelName }) => channelName === engine?.channelName);
+  if (paused !== useCall.getState().paused) engine?.sound.setPaused(paused);
+}
+useReportForms.subscribe(pauseWhileReporting);
+
 /** Of the current call. */
 export function soundTime(): SoundTime {
   return engine?.soundTime ?? { talkedMs: 0, flowing: false };
@@ -74,6 +83,7 @@ export async function syncVoice(
   if (!channel || !isOwn(activity)) return;
   if (!engine) {
     engine = createEngine(channel, onFailure);
+    pauseWhileReporting();
     muteRestored = activity.state === 'in_call' ? restoreMute(engine) : null;
   }
   if (activity.state === 'previewing') {

@@ -1,4 +1,4 @@
-import type { Card, ReportDraft } from '@voicematch/protocol';
+import type { Acquaintance, Card, ReportDraft } from '@voicematch/protocol';
 import { create } from 'zustand';
 import { onSessionEnd } from '../api/session';
 import { channelOf, useActivity } from './activity';
@@ -10,13 +10,17 @@ export interface ReportTarget {
 
 /** Whom a menu, a block or a report is about. */
 export interface Subject {
-  /** Their card as it is on screen, or as much of it as the screen has. */
-  partner: Pick<Card, 'id' | 'nickname'> & Partial<Card>;
+  /** Their card as it is on screen, which is a report's evidence. */
+  partner: Card;
   /** A report is about this call, or this post or message, or else the member's card. */
   callId?: string;
   content?: ReportTarget;
   /** They are blocked already, or their account is deleted. */
   unreachable?: boolean;
+}
+
+export function subjectOf({ card, blocked, deleted }: Acquaintance): Subject {
+  return { partner: card, unreachable: blocked || deleted };
 }
 
 export interface OpenReport {

@@ -1,11 +1,12 @@
 import type { ErrorBody } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRecheckSanction } from '../../api/account';
 import { useAccountNotices } from '../../api/accountNotices';
 import { signOut } from '../../api/me';
-import { LabelledValue } from '../../components/LabelledValue';
-import { Button, Card, EmptyState, ErrorNotice, Screen } from '../../components/ui';
-import { formatDateTime } from '../../utils/calendar';
+import { CaseCard } from '../../components/safety/CaseCard';
+import { Button, EmptyState, ErrorNotice, Screen } from '../../components/ui';
+import { space } from '../../constants';
 
 export function Sanction({ sanction: { code, notice } }: { sanction: ErrorBody }): ReactElement {
   const recheck = useRecheckSanction();
@@ -15,14 +16,27 @@ export function Sanction({ sanction: { code, notice } }: { sanction: ErrorBody }
       footer={
         <>
           <ErrorNotice error={recheck.error} />
-          {suspended && (
+          <Button
+            label="Check again"
+            loading={recheck.isPending}
+            onPress={() => recheck.mutate()}
+          />
+          <View style={styles.row}>
             <Button
-              label="Check again"
-              loading={recheck.isPending}
-              onPress={() => recheck.mutate()}
+              compact
+              style={styles.grow}
+              variant="secondary"
+              label="Sign out"
+              onPress={signOut}
             />
-          )}
-          <Button variant="secondary" label="Sign out" onPress={signOut} />
+            <Button
+              compact
+              style={styles.grow}
+              variant="dangerSoft"
+              label="Delete account"
+              onPress={() => useAccountNotices.setState({ deleting: true })}
+            />
+          </View>
         </>
       }
     >
@@ -32,20 +46,12 @@ export function Sanction({ sanction: { code, notice } }: { sanction: ErrorBody }
         title={suspended ? 'Your account is suspended' : 'Your account is banned'}
         message={`You can’t match, call, post or message${suspended ? ' until it ends' : ''}.`}
       />
-      {notice && (
-        <Card>
-          <LabelledValue name="Reason" value={notice.reason} />
-          {notice.until !== null && (
-            <LabelledValue name="Ends" value={formatDateTime(notice.until)} />
-          )}
-          <LabelledValue name="If this is a mistake, write to" value={notice.contact} />
-        </Card>
-      )}
-      <Button
-        variant="dangerSoft"
-        label="Delete account"
-        onPress={() => useAccountNotices.setState({ deleting: true })}
-      />
+      {notice && <CaseCard {...notice} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});

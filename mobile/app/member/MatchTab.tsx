@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { type TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
+import { useMe } from '../../api/me';
 import { FilterForm } from '../../components/match/FilterForm';
 import { MatchHeader } from '../../components/match/MatchHeader';
+import { UnderReview } from '../../components/safety/UnderReview';
 import { Button, EmptyState, ErrorNotice, Screen } from '../../components/ui';
 import { useStartSearch } from '../../hooks/useStartSearch';
 import { endElsewhere, expandSearch } from '../../stores/actions';
@@ -50,6 +52,7 @@ export function MatchTab(): ReactElement {
   const activity = useActivity((state) => state.activity);
   const minimised = useActivity(selectMinimisedTicket);
   const { start, starting, obstacle, error } = useStartSearch();
+  if (useMe().user.underReview) return <UnderReview />;
   if (activity.state !== 'idle' && activity.elsewhere)
     return <Elsewhere calling={activity.state === 'in_call'} id={activity.activityId} />;
   if (minimised) return <SearchRunning ticket={minimised} />;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Navigation, Stack, stackOptions } from '../../components/Navigation';
+import { RemovalNotice } from '../../components/safety/RemovalNotice';
 import { guardScreen } from '../../components/ui';
 import { ChangePassword } from '../account/ChangePassword';
 import { DeleteAccount } from '../account/DeleteAccount';
@@ -12,8 +13,10 @@ import { Blocked } from './Blocked';
 import { Compose } from './board/Compose';
 import { Thread } from './board/Thread';
 import { EditProfile } from './EditProfile';
+import { Encounters } from './Encounters';
 import { Chat } from './friends/Chat';
 import { LiveShell } from './live/LiveShell';
+import { FindCase } from './moderation/FindCase';
 import { Report } from './moderation/Report';
 import { Reports } from './moderation/Reports';
 import { Notifications } from './Notifications';
@@ -67,8 +70,14 @@ export function MemberNavigator(): ReactElement {
 
           {/* Safety and premium */}
           <Stack.Screen name="Blocked" component={Blocked} options={{ title: 'Blocked members' }} />
+          <Stack.Screen
+            name="Encounters"
+            component={Encounters}
+            options={{ title: 'Report someone' }}
+          />
           <Stack.Screen name="Reports" component={Reports} options={{ title: 'Reports' }} />
           <Stack.Screen name="Report" component={Report} options={{ title: 'Report' }} />
+          <Stack.Screen name="FindCase" component={FindCase} options={{ title: 'Find a case' }} />
           <Stack.Screen name="Premium" component={Premium} options={{ title: 'Premium' }} />
 
           {/* Account */}
@@ -105,6 +114,7 @@ export function MemberNavigator(): ReactElement {
           />
         </Stack.Navigator>
         <TermsReminder />
+        <RemovalNotice />
       </LiveShell>
     </Navigation>
   );

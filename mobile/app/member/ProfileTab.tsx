@@ -4,6 +4,7 @@ import { signOut, useMe, useOwnProfile } from '../../api/me';
 import { PremiumRow } from '../../components/billing/PremiumRow';
 import { MenuSection } from '../../components/profile/MenuSection';
 import { OwnCard } from '../../components/profile/OwnCard';
+import { ModerationRow } from '../../components/safety/ModerationRow';
 import { Button, ConfirmSheet, MenuRow, Screen } from '../../components/ui';
 
 export function ProfileTab(): ReactElement {
@@ -14,6 +15,7 @@ export function ProfileTab(): ReactElement {
   return (
     <Screen>
       <OwnCard profile={useOwnProfile()} />
+      {me.user.role === 'moderator' && <ModerationRow />}
 
       <MenuSection title="You">
         <MenuRow
@@ -37,20 +39,21 @@ export function ProfileTab(): ReactElement {
       </MenuSection>
 
       <MenuSection title="Settings">
-        {me.user.role === 'moderator' && (
-          <MenuRow
-            icon="flag-outline"
-            title="Moderation"
-            hint="Open reports"
-            onPress={() => navigate('Reports')}
-          />
-        )}
         <PremiumRow />
         <MenuRow
           icon="notifications-outline"
           title="Notifications"
           hint="Messages, requests and calls"
           onPress={() => navigate('Notifications')}
+        />
+      </MenuSection>
+
+      <MenuSection title="Safety">
+        <MenuRow
+          icon="flag-outline"
+          title="Report someone"
+          hint="Anyone you met in the last 7 days"
+          onPress={() => navigate('Encounters')}
         />
         <MenuRow
           icon="ban-outline"

@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInbox } from '../../api/friends';
+import { useOpenReportCount } from '../../api/moderation';
 import { AdBanner } from '../../components/billing/AdBanner';
 import { RecentCallsButton } from '../../components/match/RecentCallsButton';
 import { guardScreen, Icon } from '../../components/ui';
@@ -41,6 +42,7 @@ export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const inbox = useInbox().data;
   const waiting = inbox && inbox.requests + inbox.unreadChats;
+  const openReports = useOpenReportCount();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -56,6 +58,7 @@ export function Tabs(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typeScale.caption, fontWeight: '600' },
         tabBarStyle: { height: 56 + insets.bottom },
+        tabBarBadgeStyle: { backgroundColor: palette.danger, color: palette.onDanger },
         tabBarIcon: ({ focused, color }) => (
           <Icon
             name={focused ? icons[route.name] : `${icons[route.name]}-outline`}
@@ -81,13 +84,14 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="Friends"
         component={FriendsTab}
-        options={{
-          tabBarBadge: waiting || undefined,
-          tabBarBadgeStyle: { backgroundColor: palette.danger, color: palette.onDanger },
-        }}
+        options={{ tabBarBadge: waiting || undefined }}
       />
 
-      <Tab.Screen name="Profile" component={ProfileTab} options={{ headerShown: false }} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileTab}
+        options={{ headerShown: false, tabBarBadge: openReports || undefined }}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Friend } from '@voicematch/protocol';
+import type { Card, Friend } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../api/connection';
@@ -7,6 +7,7 @@ import { space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { useRing } from '../../hooks/useRing';
 import { UnfriendSheet } from '../friends/UnfriendSheet';
+import { NameLine } from '../NameLine';
 import { openMemberSheet } from '../safety/MemberSheets';
 import { Avatar, IconButton, Text } from '../ui';
 
@@ -43,12 +44,23 @@ function About({ friend }: { friend: Friend }): ReactElement {
   );
 }
 
-export function ChatHeader({ friend }: { friend: Friend | undefined }): ReactElement {
+interface Props {
+  friend?: Friend;
+  /** For a closed chat, whom it was with. */
+  former?: Card;
+}
+
+export function ChatHeader({ friend, former }: Props): ReactElement {
   const { goBack } = useNavigation();
   return (
     <View style={[styles.header, { borderColor: usePalette().hairline }]}>
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       {friend && <About friend={friend} />}
+      {former && (
+        <View style={styles.words}>
+          <NameLine card={former} />
+        </View>
+      )}
     </View>
   );
 }

@@ -5,7 +5,8 @@ import { useConnection } from '../../api/connection';
 import { useAnswerRequest, useFriendRequests } from '../../api/friends';
 import { space } from '../../constants';
 import { NameLine } from '../NameLine';
-import { Avatar, Button, Card, ErrorNotice, Text } from '../ui';
+import { openMemberSheet } from '../safety/MemberSheets';
+import { Avatar, Button, Card, ErrorNotice, IconButton, Text } from '../ui';
 
 function Request({ id, from }: FriendRequest): ReactElement {
   const { mutate, isPending, error } = useAnswerRequest();
@@ -20,6 +21,11 @@ function Request({ id, from }: FriendRequest): ReactElement {
             wants to be friends
           </Text>
         </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Block or report ${from.nickname}`}
+          onPress={() => openMemberSheet('menu', { partner: from })}
+        />
       </View>
       <ErrorNotice error={error} />
       <View style={styles.row}>

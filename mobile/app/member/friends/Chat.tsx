@@ -9,10 +9,11 @@ import { useFriend } from '../../../api/friends';
 import { markMissedCallsSeen } from '../../../api/missedCalls';
 import { Bubble } from '../../../components/chat/Bubble';
 import { ChatHeader } from '../../../components/chat/ChatHeader';
+import { ClosedChat } from '../../../components/chat/ClosedChat';
 import { Composer } from '../../../components/Composer';
 import { NewestButton } from '../../../components/NewestButton';
 import { openMemberSheet } from '../../../components/safety/MemberSheets';
-import { Covered, EmptyState, PagedList, Screen } from '../../../components/ui';
+import { Covered, PagedList, Screen } from '../../../components/ui';
 import { space } from '../../../constants';
 import type { ScreenProps } from '../../../constants/routes';
 import { useNewestInView } from '../../../hooks/useNewestInView';
@@ -53,17 +54,8 @@ export function Chat({ route }: ScreenProps<'Chat'>): ReactElement {
     if (visible && missedCallAt) markMissedCallsSeen(userId);
   }, [visible, missedCallAt, userId]);
 
-  if (error?.code === 'not_friends' || error?.code === 'not_found') {
-    return (
-      <Screen header={<ChatHeader friend={undefined} />}>
-        <EmptyState
-          icon="people-outline"
-          title="This chat has closed"
-          message="You can only message friends."
-        />
-      </Screen>
-    );
-  }
+  if (error?.code === 'not_friends' || error?.code === 'not_found')
+    return <ClosedChat userId={userId} />;
   return (
     <Screen
       scroll={false}

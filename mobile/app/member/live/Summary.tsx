@@ -6,8 +6,8 @@ import { CallAgain } from '../../../components/live/CallAgain';
 import { usePortraitSize } from '../../../components/live/Rings';
 import { MatchAgain } from '../../../components/match/MatchAgain';
 import { Identity } from '../../../components/profile/Identity';
-import { openMemberSheet } from '../../../components/safety/MemberSheets';
-import { Avatar, Button, IconButton, Screen, Text } from '../../../components/ui';
+import { BlockOrReport } from '../../../components/safety/BlockOrReport';
+import { Avatar, IconButton, Screen, Text } from '../../../components/ui';
 import { space } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
@@ -45,22 +45,7 @@ export function Summary({ call }: { call: EndedCall }): ReactElement {
       </View>
       {record && <CallAgain call={record} />}
       {call.origin !== 'friend' && <FriendButton userId={partner.id} />}
-      <View style={styles.row}>
-        <Button
-          compact
-          variant="quiet"
-          icon="ban"
-          label="Block"
-          onPress={() => openMemberSheet('block', call)}
-        />
-        <Button
-          compact
-          variant="quiet"
-          icon="flag-outline"
-          label="Report"
-          onPress={() => openMemberSheet('report', call)}
-        />
-      </View>
+      <BlockOrReport subject={call} />
     </Screen>
   );
 }
@@ -73,5 +58,4 @@ const styles = StyleSheet.create({
     marginRight: -space.sm,
   },
   partner: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: space.lg },
 });

@@ -1,10 +1,10 @@
 import type { QueuedReport } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReportQueue } from '../../../api/moderation';
 import { ReportHeading } from '../../../components/safety/ReportHeading';
 import { targetLabels } from '../../../components/safety/reportLabels';
-import { PagedList, Screen, Text, Touchable } from '../../../components/ui';
+import { Badge, Button, PagedList, Screen, Text, Touchable } from '../../../components/ui';
 import { space } from '../../../constants';
 import type { ScreenProps } from '../../../constants/routes';
 
@@ -18,6 +18,7 @@ function Row({ report, onPress }: { report: QueuedReport; onPress: () => void })
         {targetLabels[targetKind]} · {evidence?.nickname}
       </Text>
       {excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
+      {report.pausing && <Badge label="Account paused" />}
     </Touchable>
   );
 }
@@ -27,9 +28,18 @@ export function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
     <Screen
       scroll={false}
       header={
-        <Text variant="small" tone="quiet">
-          Oldest first. The target is 24 hours.
-        </Text>
+        <View style={styles.header}>
+          <Text variant="small" tone="quiet" style={styles.order}>
+            The target is 24 hours.
+          </Text>
+          <Button
+            compact
+            variant="secondary"
+            icon="search"
+            label="Find a case"
+            onPress={() => navigation.navigate('FindCase')}
+          />
+        </View>
       }
     >
       <PagedList
@@ -50,4 +60,8 @@ export function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: space.lg, gap: space.xs } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  order: { flex: 1 },
+  row: { padding: space.lg, gap: space.xs },
+});

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR, MINUTE, type ReportDetail } from '@voicematch/protocol';
 import { formatTimeLeft } from '../../../components/safety/reportLabels';
+import { useToast } from '../../../stores/toast';
 import { renderScreen } from '../../../testing/renderScreen';
 import { refusal, stubServer } from '../../../testing/stubServer';
 import { Blocked } from '../Blocked';
@@ -65,6 +66,25 @@ test('a call offers nothing to remove, and a verdict that fails can be sent agai
   expect(screen.getByText('Suspend this member?')).toBeOnTheScreen();
   expect(received.flatMap(({ body }) => body ?? [])).toEqual([{ verdict: 'suspend' }]);
   expect(goBack).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['successor', /may be someone else’s/, /The new one with its username is banned/],
+  ['nothing', /only closes the report/, /nobody was banned/],
+] as const)('a ban that falls on %s says so before and after', async (reach, before, after) => {
+  stubServer({
+    'GET /moderation/reports/:id': () => ({ ...onCall, targetStatus: 'deleted', reach }),
+    'POST /moderation/reports/:id/resolve': () => ({ outcome: reach, caseNumber: null }),
+  });
+  const goBack = jest.fn();
+  await renderScreen(
+    <Report navigation={{ goBack } as never} route={{ params: { id: onCall.id } } as never} />,
+  );
+  await fireEvent.press(await screen.findByText('Ban'));
+  expect(screen.getByText(before)).toBeOnTheScreen();
+  await fireEvent.press(screen.getAllByText('Ban').at(-1)!);
+  await waitFor(() => expect(goBack).toHaveBeenCalledTimes(1));
+  expect(useToast.getState().toast?.message).toMatch(after);
 });
 
 test('unblocking asks first, then empties the list', async () => {
