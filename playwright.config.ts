@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
-import { chromiumOptions } from './e2e/support/chromium';
+import { testChromiumOptions } from './e2e/support/chromium';
 
 const cores = availableParallelism();
 /** Files named `*.audio.spec.ts`, and single tests tagged `@audio`. */
@@ -27,7 +27,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: testChromiumOptions(),
     viewport: { width: 390, height: 844 },
     // Without a GPU, the searching and call animations cost a core each. Check 4 keeps them on.
     contextOptions: { reducedMotion: 'reduce' },

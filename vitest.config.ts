@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
-const patience = {
+const shared = {
+  // Files share their imports, which otherwise take longer to load than the tests take to run.
+  isolate: false,
   testTimeout: 60_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 15_000 } },
@@ -19,9 +21,9 @@ export default defineConfig({
     globalSetup: 'scripts/bundleForTests.ts',
     projects: [
       {
-        test: { ...patience, name: 'sqlite', include: ['{protocol,scripts,server}/**/*.test.ts'] },
+        test: { ...shared, name: 'sqlite', include: ['{protocol,scripts,server}/**/*.test.ts'] },
       },
-      ...(process.env.TEST_POSTGRES_URL ? [{ test: { ...patience, ...postgres } }] : []),
+      ...(process.env.TEST_POSTGRES_URL ? [{ test: { ...shared, ...postgres } }] : []),
     ],
   },
 });

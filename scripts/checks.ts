@@ -1,7 +1,8 @@
 import { globSync } from 'node:fs';
+import { findProgram } from '../e2e/support/programs';
 import { installPackage } from './installPackage';
 import { provideChromium } from './provideChromium';
-import { findProgram, root, succeeds } from './run';
+import { root, succeeds } from './run';
 import { startThrowawayPostgres } from './throwawayPostgres';
 
 interface CheckContext {
@@ -14,6 +15,7 @@ interface CheckContext {
 }
 
 export type Check = (context: CheckContext) => Promise<boolean>;
+export type Checks = Record<string, Check>;
 
 function commands(...lines: string[]): Check {
   return async ({ run }) => {
@@ -26,14 +28,13 @@ function commands(...lines: string[]): Check {
 let prepared: Promise<boolean> | undefined;
 
 /** Installs Chromium and builds, once for the two checks that need both. */
-function prepareBrowserTests(): Promise<boolean> {
+export function prepareBrowserTests(): Promise<boolean> {
   return (prepared ??= provideChromium().then(
     (found) => found && succeeds('tsx scripts/build.ts'),
   ));
 }
 
-/** In the order in which they start: the longest first. */
-export const checks: Record<string, Check> = {
+export const browserTests: Checks = {
   async browser({ run, toolArguments, skip }) {
     if (!findProgram(['turnserver'])) skip('the calls through coturn. Install coturn.');
     if (!findProgram(['firefox-esr', 'firefox'])) skip('the calls from Firefox. Install Firefox.');
@@ -42,6 +43,16 @@ export const checks: Record<string, Check> = {
       run(`playwright test ${toolArguments} --project audio screens`)
     );
   },
+  async package({ run }) {
+    if (!(await prepareBrowserTests())) return false;
+    await using installed = await installPackage();
+    return await run('playwright test --project package', {
+      VOICEMATCH_COMMAND: installed.command,
+    });
+  },
+};
+
+export const nodeTests: Checks = {
   async server({ run, toolArguments, skip }) {
     const given = process.env.TEST_POSTGRES_URL;
     await using postgres = given ? undefined : await startThrowawayPostgres();
@@ -54,19 +65,15 @@ export const checks: Record<string, Check> = {
     return await run(`vitest run ${toolArguments}`, { TEST_POSTGRES_URL: url });
   },
   app: ({ run, toolArguments }) => run(`npm test --silent -w mobile -- ${toolArguments}`),
+};
+
+export const staticChecks: Checks = {
   lint: commands('eslint . --max-warnings 0', 'prettier --check .'),
-  types: commands(...globSync('*/tsconfig.json', { cwd: root }).map((file) => `tsc -p ${file}`)),
+  types: commands(...globSync('{,*/}tsconfig.json', { cwd: root }).map((file) => `tsc -p ${file}`)),
   phones({ run, skip }) {
     const compiler = process.platform !== 'linux' || process.arch === 'x64';
     if (!compiler) skip('the phones’ bytecode. On Linux, Hermes ships its compiler for x64 only.');
     return run(`npm run --silent build:phones -w mobile -- ${compiler ? '' : '--no-bytecode'}`);
-  },
-  async package({ run }) {
-    if (!(await prepareBrowserTests())) return false;
-    await using installed = await installPackage();
-    return await run('playwright test --project package', {
-      VOICEMATCH_COMMAND: installed.command,
-    });
   },
   layers: commands('depcruise protocol server mobile'),
   unused: commands('knip'),

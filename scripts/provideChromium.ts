@@ -1,7 +1,8 @@
 import { chromium } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { findChromium } from '../e2e/support/chromium';
-import { findProgram, succeeds } from './run';
+import { findProgram } from '../e2e/support/programs';
+import { succeeds } from './run';
 
 /** Installs Chromium unless there is one: Debian's where that is allowed, or else Playwright's. */
 export async function provideChromium(): Promise<boolean> {

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { chownSync, globSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { findProgram } from '../e2e/support/programs';
 import { freePort } from '../server/testing/freePort';
-import { findProgram } from './run';
 
 /** PostgreSQL refuses to run as root. */
 function unprivileged(): { uid: number; gid: number } | undefined {

@@ -3,7 +3,7 @@ import { findProgram } from './programs';
 
 /** `CHROMIUM_PATH`, or one on the `PATH`. Without either, Playwright uses its own download. */
 export function findChromium(): string | undefined {
-  return process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser');
+  return process.env.CHROMIUM_PATH || findProgram(['chromium', 'chromium-browser']);
 }
 
 /** Chromium heeds only the last such list, so this repeats what we need of Playwright's own. */
@@ -32,4 +32,11 @@ export function chromiumOptions(soundFile?: string): LaunchOptions {
       ...(soundFile ? [`--use-file-for-fake-audio-capture=${soundFile}`] : []),
     ],
   };
+}
+
+/** The same without V8's optimising compilers, which cost a short-lived page more than they save. */
+export function testChromiumOptions(soundFile?: string): LaunchOptions {
+  const { args = [], ...options } = chromiumOptions(soundFile);
+  const flags = '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=32';
+  return { ...options, args: [...args, flags] };
 }

@@ -2,7 +2,7 @@ import { launch, type Browser, type Page } from 'puppeteer-core';
 import { findProgram } from './programs';
 
 /** `FIREFOX_PATH`, or one on the `PATH`. */
-export const firefoxPath = process.env.FIREFOX_PATH || findProgram('firefox-esr', 'firefox');
+export const firefoxPath = process.env.FIREFOX_PATH || findProgram(['firefox-esr', 'firefox']);
 
 /**
  * A Firefox whose microphone plays `tone`, and which reaches only this computer. Its rules for

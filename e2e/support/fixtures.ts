@@ -8,7 +8,7 @@ import {
   type TestMember,
   type TestServerOptions,
 } from '../../server/testing/testServer';
-import { chromiumOptions } from './chromium';
+import { testChromiumOptions } from './chromium';
 import { signedIn, type Account } from './session';
 import { toneWav } from './tone';
 
@@ -62,7 +62,7 @@ export const test = base.extend<Fixtures>({
       if (tone) {
         const file = testInfo.outputPath(`${tone}.wav`);
         await writeFile(file, toneWav(tone));
-        browser = opened.use(await playwright.chromium.launch(chromiumOptions(file)));
+        browser = opened.use(await playwright.chromium.launch(testChromiumOptions(file)));
       }
       const context = await browser.newContext({
         permissions: ['microphone'],
