@@ -1,29 +1,35 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
-const shared = {
-  // Files share their imports, which otherwise take longer to load than the tests take to run.
-  isolate: false,
+const common = {
   testTimeout: 60_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 15_000 } },
+  restoreMocks: true,
 };
 
-// Files named *.unit.test.ts touch no database, so they run once.
-const postgres = {
-  name: 'postgres',
-  include: ['server/**/*.test.ts'],
-  exclude: ['**/*.unit.test.ts', '**/node_modules/**'],
-  env: { TEST_DATABASE: 'postgres' },
+const unit = {
+  ...common,
+  include: ['protocol/**/*.test.ts', '{scripts,server}/**/*.unit.test.ts'],
 };
+
+const onEachDatabase = {
+  ...common,
+  include: ['server/**/*.test.ts'],
+  exclude: ['**/*.unit.test.ts', ...defaultExclude],
+  // The server takes longer to import than a file's tests take to run, so these files share their
+  // modules. A test that mocks one must be a unit test.
+  isolate: false,
+};
+
+const postgres = { ...onEachDatabase, name: 'postgres', env: { TEST_DATABASE: 'postgres' } };
 
 export default defineConfig({
   test: {
     globalSetup: 'scripts/bundleForTests.ts',
     projects: [
-      {
-        test: { ...shared, name: 'sqlite', include: ['{protocol,scripts,server}/**/*.test.ts'] },
-      },
-      ...(process.env.TEST_POSTGRES_URL ? [{ test: { ...shared, ...postgres } }] : []),
+      { test: { ...unit, name: 'unit' } },
+      { test: { ...onEachDatabase, name: 'sqlite' } },
+      ...(process.env.TEST_POSTGRES_URL ? [{ test: postgres }] : []),
     ],
   },
 });
