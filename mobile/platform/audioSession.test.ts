@@ -1,5 +1,6 @@
 // The library's own JavaScript runs here, over a stand-in for its native module.
 import { RING_MS } from '@voicematch/protocol';
+import { dismissNotificationAsync } from 'expo-notifications';
 import { AppState, DeviceEventEmitter, Platform, Vibration } from 'react-native';
 import { QUIET_PHONE } from '../testing/native/inCallModule';
 import { startAudioSession } from './audioSession';
@@ -62,7 +63,9 @@ test('a ring sounds and buzzes in front, and is left to its notification in the 
   setAppState('background');
   const stop = startRinging('incoming');
   expect(phone.ringtone).toBeNull();
+  expect(dismissNotificationAsync).not.toHaveBeenCalled();
   setAppState('active');
+  expect(dismissNotificationAsync).toHaveBeenCalledWith('ring');
   expect(phone.ringtone).toEqual({
     sound: '_BUNDLE_',
     ...(android && { seconds: RING_MS / 1000, vibrates: true }),

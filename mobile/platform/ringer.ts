@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { CHIME, type Ringing } from '../constants/tunes';
 import { holdInCallMode, isInCallMode } from './inCallMode';
+import { push } from './push';
 
 // Played by the library that owns the call's audio session, so that no second one can silence it.
 
@@ -34,6 +35,8 @@ function ringWhileInFront(): () => void {
   function follow(): void {
     stop?.();
     const inFront = AppState.currentState === 'active';
+    // Its sound would otherwise go on under ours.
+    if (inFront) push.dismiss('ring').catch(() => {});
     stop = inFront && !isInCallMode() ? chime(RING_MS, BUZZES) : undefined;
   }
   const subscription = AppState.addEventListener('change', follow);

@@ -43,7 +43,7 @@ jest.mock('expo-notifications', () => ({
   AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(async () => {}),
   requestPermissionsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
