@@ -71,6 +71,14 @@ for (const [system, phoneOffers] of [
       });
     });
 
+    await test.step('a report form stops the sound both ways', async () => {
+      const { partner, callId } = (await run('state')).activity.call;
+      await run('openReportForm', { partner, callId });
+      await Promise.all([expectToHear(phone, null), expectToHear(web, null)]);
+      await run('closeReportForm', callId);
+      await hearEachOther();
+    });
+
     await test.step('mute holds through a cut in the network', async () => {
       await run('setMuted', true);
       await expectToHear(web, null);

@@ -3,6 +3,7 @@ import { restoreSession } from '../../api/session';
 import { decide, hangUp, startSearch } from '../../stores/actions';
 import { useActivity } from '../../stores/activity';
 import { setMuted, setSpeaker, useCall } from '../../stores/call';
+import { closeReportForm, openReportForm } from '../../stores/reportForm';
 import { startServerSync } from '../../stores/serverSync';
 import { sendEvent } from './bridge';
 import { foregroundService, phoneAudio } from './reactNative';
@@ -14,6 +15,8 @@ const phone = {
   hangUp,
   setMuted,
   setSpeaker,
+  openReportForm,
+  closeReportForm,
   sendEvent,
   state: () => ({
     activity: useActivity.getState().activity,
