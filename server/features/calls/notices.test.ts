@@ -1,4 +1,4 @@
-import { DAY, INTERRUPTION_GAP_MS } from '@voicematch/protocol';
+import { DAY, INTERRUPTION_GAP_MS, MINUTE, SECOND } from '@voicematch/protocol';
 import { expect, test } from 'vitest';
 import { issueToken } from '../../members/sessions';
 import { WAVES } from '../../switchboard/steps/audience';
@@ -6,6 +6,7 @@ import { connectedMember, previewingPair, search, searcher } from '../../testing
 import { answersFor } from '../../testing/quizAnswers';
 import { serverForTest } from '../../testing/serverForTest';
 
+const [FIRST_WAVE_MS] = WAVES.gapsMs;
 const INTERRUPTION = { waiting: true, interrupt: true };
 const QUIET = { waiting: true, interrupt: false };
 const WITHDRAWN = { waiting: false, interrupt: false };
@@ -16,6 +17,10 @@ async function heard({ socket }) {
   await socket.activity();
   return socket.all('match.waiting');
 }
+
+/** How many of the members have heard anything so far. */
+const countTold = async (members) =>
+  (await Promise.all(members.map(heard))).filter(({ length }) => length).length;
 
 const several = (server, length) =>
   Promise.all(Array.from({ length }, () => connectedMember(server)));
@@ -28,7 +33,7 @@ test('an idle member hears that someone is waiting, and a Start finds them', asy
     (await waiter.socket.send('ticket.outlook', { id: waiter.ticketId })).told;
   expect([await heard(idle), await told()]).toEqual([[], false]);
 
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   expect(await idle.socket.next('match.waiting')).toEqual(INTERRUPTION);
   expect(await told()).toBe(true);
   const latecomer = await connectedMember(server);
@@ -45,16 +50,16 @@ test('a notice is withdrawn while the ticket is held, and interrupts once in ten
   const server = await serverForTest();
   const idle = await connectedMember(server);
   const { socket } = await searcher(server);
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   await heard(idle);
   await socket.send('presence', { state: 'away' });
   await socket.send('presence', { state: 'active' });
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   expect(await heard(idle)).toEqual([INTERRUPTION, WITHDRAWN, QUIET]);
 
   server.clock.advance(INTERRUPTION_GAP_MS);
   await search(socket);
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   expect((await heard(idle)).slice(3)).toEqual([WITHDRAWN, INTERRUPTION]);
 });
 
@@ -68,7 +73,7 @@ test('no notice crosses a filter or a block, and both are followed as they chang
   );
   const waiter = await searcher(server, {}, { types: ['ENFP'], gender: 'female' });
   await blocker.request(`PUT /blocks/${waiter.id}`);
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   for (const member of [blocker, otherType, otherGender, untyped])
     expect(await heard(member)).toEqual([]);
 
@@ -90,28 +95,54 @@ test('nobody hears of a partner of the last 24 hours, also after a restart', asy
   for (const { socket } of [a, b]) await socket.send('activity.end', {});
   await server.restart();
   const [waiter, idle] = [{ socket: await a.connect() }, { socket: await b.connect() }];
-  server.clock.advance(DAY - 2 * WAVES.firstAfterMs);
+  server.clock.advance(DAY - 2 * FIRST_WAVE_MS);
   await search(waiter.socket);
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   expect(await heard(idle)).toEqual([]);
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   expect(await heard(idle)).toEqual([INTERRUPTION]);
 });
 
 test('each wave tells a few more, those who are looking first, and then they stop', async () => {
-  const { firstAfterMs, everyMs, size, count } = WAVES;
+  const { gapsMs, size } = WAVES;
   const server = await serverForTest();
+  const crowd = await several(server, size * gapsMs.length + 1);
   const hidden = { socket: await (await server.member()).connect({ hidden: true }) };
-  const crowd = await several(server, size * count + 1);
-  const told = async () =>
-    (await Promise.all(crowd.map(heard))).filter(({ length }) => length).length;
   await searcher(server);
-  server.clock.advance(firstAfterMs);
-  for (let wave = 1; wave <= count + 1; wave++) {
-    expect(await told()).toBe(size * Math.min(wave, count));
-    server.clock.advance(everyMs);
+  for (const [index, gapMs] of [...gapsMs, MINUTE].entries()) {
+    server.clock.advance(gapMs);
+    expect(await countTold(crowd)).toBe(size * Math.min(index + 1, gapsMs.length));
   }
   expect(await heard(hidden)).toEqual([]);
+});
+
+test('eight idle members have all heard within five seconds', async () => {
+  const server = await serverForTest();
+  const crowd = await several(server, 8);
+  await searcher(server);
+  let told = 0;
+  for (let second = 1; second < 5; second++) {
+    server.clock.advance(SECOND);
+    told = await countTold(crowd);
+  }
+  expect(told).toBe(crowd.length);
+});
+
+test('whoever has just come to the app is told first, and whoever was last told waits', async () => {
+  const server = await serverForTest();
+  const returning = await connectedMember(server);
+  const leftOpen = await several(server, 3 * WAVES.size);
+  const waiter = await searcher(server);
+  server.clock.advance(FIRST_WAVE_MS);
+  expect(await countTold(leftOpen)).toBe(WAVES.size);
+  await waiter.socket.send('ticket.cancel', { id: waiter.ticketId });
+
+  const newcomer = await connectedMember(server);
+  for (const state of ['hidden', 'active']) await returning.socket.send('presence', { state });
+  await search(waiter.socket);
+  server.clock.advance(FIRST_WAVE_MS);
+  expect(await countTold([newcomer, returning])).toBe(2);
+  expect(await countTold(leftOpen)).toBe(2 * WAVES.size - 2);
 });
 
 test('one device is interrupted, and each can turn notices off', async () => {
@@ -122,7 +153,7 @@ test('one device is interrupted, and each can turn notices off', async () => {
   });
   const [inPocket, off] = [await device({ away: true }), await device({ notices: false })];
   await searcher(server);
-  server.clock.advance(WAVES.firstAfterMs);
+  server.clock.advance(FIRST_WAVE_MS);
   expect(await Promise.all([member, inPocket, off].map(heard))).toEqual([
     [INTERRUPTION],
     [QUIET],

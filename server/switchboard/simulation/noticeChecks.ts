@@ -26,7 +26,7 @@ export function checkInterruption(person: Person, now: number): void {
  */
 export function checkNotices(state: SwitchboardState, people: People): void {
   const { now, members, rules } = state;
-  const { firstAfterMs, size, count } = rules.waves;
+  const { gapsMs, size } = rules.waves;
   const waiting = whoIsWaiting(state, people);
   const fits = (waiter: Asking, idle: Person): boolean =>
     fitEachOther(waiter.asked, { ...idle, wants: ANYONE }) && mayMeet(waiter, idle, now);
@@ -44,9 +44,9 @@ export function checkNotices(state: SwitchboardState, people: People): void {
     for (const device of person.devices)
       assert.equal(device.showsNotice, wantsNotices(device), 'a notice is on the wrong devices');
   }
-  assert.ok(told.length <= waiting.length * size * count, 'a notice was broadcast');
+  assert.ok(told.length <= waiting.length * size * gapsMs.length, 'a notice was broadcast');
   for (const waiter of waiting) {
-    if (now - (waiter.asked.waitingSince ?? now) < firstAfterMs) continue;
+    if (now - (waiter.asked.waitingSince ?? now) < gapsMs[0]) continue;
     const fitting = listening.filter((person) => fits(waiter, person));
     const reached = fitting.filter((person) => told.includes(person));
     assert.ok(reached.length >= Math.min(size, fitting.length), 'a notice is missing');

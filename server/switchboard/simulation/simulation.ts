@@ -42,7 +42,7 @@ export class Simulation {
       relay: { urls: [], secret: 'simulated' },
       directFriendCalls: true,
       // Small and quick, so that so few people fill them.
-      waves: { firstAfterMs: SECOND, everyMs: 2 * SECOND, size: 1, count: 2 },
+      waves: { gapsMs: [SECOND, 2 * SECOND], size: 1 },
       newId,
     };
     this.#people = new Map(people.map((person) => [person.id, person]));

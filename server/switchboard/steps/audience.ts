@@ -4,16 +4,17 @@ import { Pool, type PoolItem } from './pool';
 
 /** How a waiting ticket's audience grows. */
 export interface Waves {
-  /** A ticket that is matched or cancelled sooner than this tells nobody. */
-  firstAfterMs: number;
-  everyMs: number;
+  /** The wait before each wave. A ticket that is matched or cancelled in the first tells nobody. */
+  gapsMs: readonly [number, ...number[]];
   /** How many more idle members each wave tells. */
   size: number;
-  count: number;
 }
 
-/** Tuned with the `community` benchmark. */
-export const WAVES: Waves = { firstAfterMs: 2 * SECOND, everyMs: 15 * SECOND, size: 4, count: 6 };
+/** Tuned with the `community` benchmark. In a small community, everyone has heard within 5 s. */
+export const WAVES: Waves = {
+  gapsMs: [2 * SECOND, 2 * SECOND, 11 * SECOND, 15 * SECOND, 15 * SECOND, 15 * SECOND],
+  size: 4,
+};
 
 /** The little that is kept of a connected member's snapshot while they are idle. */
 export interface Summary {
@@ -51,7 +52,7 @@ export class Audience {
   readonly listeners = new Map<string, Listener>();
   /** By the id of the member who is waiting. */
   readonly notices = new Map<string, Notice>();
-  /** Listeners without a notice, in the order in which they came to be so. */
+  /** Listeners without a notice, in the order in which they will be given one. */
   readonly freeLooking = new Pool<Listener>();
   readonly freeInBackground = new Pool<Listener>();
   /** Notices with fewer listeners than their capacity. */
@@ -66,9 +67,10 @@ export class Audience {
     return looking ? this.freeLooking : this.freeInBackground;
   }
 
-  /** Puts a listener at the back of the queue for a notice. */
-  enqueue(listener: Listener): void {
-    listener.rank = ++this.lastRank;
+  /** Puts a listener in the queue for a notice. */
+  enqueue(listener: Listener, end: 'front' | 'back'): void {
+    this.lastRank++;
+    listener.rank = end === 'front' ? -this.lastRank : this.lastRank;
     this.freeListeners(listener).add(listener);
   }
 

@@ -17,8 +17,8 @@ function reviewTicket(state: SwitchboardState, member: Member, toFill: Set<Notic
     for (const listener of notice.listeners) audience.detach(listener);
     return;
   }
-  const { firstAfterMs, everyMs, size, count } = rules.waves;
-  member.nextWaveAt ??= now + firstAfterMs;
+  const { gapsMs, size } = rules.waves;
+  member.nextWaveAt ??= now + gapsMs[0];
   if (member.nextWaveAt <= now) {
     const { type, gender, wants, rank } = ticket;
     notice ??= {
@@ -33,7 +33,7 @@ function reviewTicket(state: SwitchboardState, member: Member, toFill: Set<Notic
     };
     audience.notices.set(member.id, notice);
     notice.capacity += size;
-    member.nextWaveAt = notice.capacity < size * count ? now + everyMs : Infinity;
+    member.nextWaveAt = now + (gapsMs[notice.capacity / size] ?? Infinity);
   }
   if (!notice) return;
   if (notice.wants !== ticket.wants) {
@@ -84,11 +84,13 @@ function reviewListener(
     listener = undefined;
   }
   if (!listens || !type || !gender) return undefined;
+  // Whoever has just arrived or touched the app is likelier to answer than a tab left open for hours.
+  const justSeen = listener?.looking !== looking;
   listener ??= { userId, type, gender, wants: ANYONE, rank: 0, place: null, looking, notice: null };
   audience.listeners.set(userId, listener);
-  if (listener.looking !== looking) audience.freeListeners(listener).remove(listener);
+  if (justSeen) audience.freeListeners(listener).remove(listener);
   listener.looking = looking;
-  if (!listener.notice && !listener.place) audience.enqueue(listener);
+  if (!listener.notice && !listener.place) audience.enqueue(listener, justSeen ? 'front' : 'back');
   return listener;
 }
 

@@ -16,8 +16,8 @@ export interface Reads {
 const LISTENERS_PER_BATCH = 200;
 
 /** Idle members are read only once there is someone to tell them of. */
-function needsListeners({ audience }: SwitchboardState): boolean {
-  return audience.unread.size > 0 && audience.notices.size > 0;
+function needsListeners({ audience, pool }: SwitchboardState): boolean {
+  return audience.unread.size > 0 && pool.size > 0;
 }
 
 function hasHistory({ members, histories }: SwitchboardState, userId: string): boolean {
