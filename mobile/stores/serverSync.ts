@@ -1,13 +1,13 @@
 import type { Handshake } from '@voicematch/protocol';
-import { onConnected, openSocket, sendOnce } from '../api/socket';
+import { openSocket } from '../api/socket';
 import { ticketIdOf, useActivity } from './activity';
 import { startActivitySync } from './activitySync';
 import { useAlertChoices } from './alertChoices';
-import { memberPresence, watchMemberPresence } from './presence';
+import { presenceForHandshake, startPresenceSync } from './presence';
 import { startWaitingSync } from './waiting';
 
 function describeDevice(): Partial<Handshake> {
-  const presence = memberPresence();
+  const presence = presenceForHandshake();
   return {
     away: presence === 'away',
     hidden: presence === 'hidden',
@@ -21,12 +21,7 @@ export function startServerSync(): () => void {
   const stops = [
     startActivitySync(),
     startWaitingSync(),
-    watchMemberPresence((state) => sendOnce('presence', { state })),
-    // Either may have changed since the handshake was written.
-    onConnected(() => {
-      sendOnce('presence', { state: memberPresence() });
-      sendOnce('match.notices', { enabled: useAlertChoices.getState().waiting });
-    }),
+    startPresenceSync(),
     openSocket(describeDevice),
   ];
   return () => stops.forEach((stop) => stop());

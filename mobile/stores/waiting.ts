@@ -1,7 +1,7 @@
 import type { ServerEvents } from '@voicematch/protocol';
 import { create } from 'zustand';
 import { useConnection } from '../api/connection';
-import { onServerEvent, sendOnce } from '../api/socket';
+import { onConnected, onServerEvent, sendOnce } from '../api/socket';
 import { useActivity } from './activity';
 import { useAlertChoices } from './alertChoices';
 
@@ -22,7 +22,11 @@ export function dismissWaitingBanner(): void {
 /** Follows the server's notices, until the returned function is called. */
 export function startWaitingSync(): () => void {
   const clear = (): void => useWaiting.setState(NOBODY);
+  const tellChoice = (): void =>
+    sendOnce('match.notices', { enabled: useAlertChoices.getState().waiting });
   const unsubscribes = [
+    // It may have changed since the handshake was written.
+    onConnected(tellChoice),
     onServerEvent('match.waiting', (notice) => {
       // A notice can cross the member's turning them off.
       if (useAlertChoices.getState().waiting) useWaiting.setState(notice);
@@ -30,9 +34,9 @@ export function startWaitingSync(): () => void {
     // Without a socket, the server could not withdraw it.
     useConnection.subscribe(({ online }) => online || clear()),
     useActivity.subscribe(({ activity }) => activity.state === 'idle' || clear()),
-    useAlertChoices.subscribe(({ waiting: enabled }, before) => {
-      if (enabled === before.waiting) return;
-      sendOnce('match.notices', { enabled });
+    useAlertChoices.subscribe(({ waiting }, before) => {
+      if (waiting === before.waiting) return;
+      tellChoice();
       clear();
     }),
   ];
