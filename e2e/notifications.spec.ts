@@ -22,7 +22,9 @@ async function openSettings(page: Page) {
 
 test('a message raises a notification that opens its chat', async ({ server, openMember }) => {
   const context = { permissions: ['notifications'] };
-  const { page, ...ada } = await openMember({}, { context, prepare: watchNotifications });
+  // The app is served at any address that isn't a route's.
+  const url = `${server.url}/index.html`;
+  const { page, ...ada } = await openMember({}, { url, context, prepare: watchNotifications });
   const ben = await connectedMember(server, { nickname: 'Ben' });
   await seedFriendship(server.context, ada.id, ben.id);
   await openSettings(page);
@@ -76,6 +78,12 @@ test('a hidden tab hears of a waiting member and of a match, for as long as they
   await button(page, 'Skip').click();
   await expect.poll(() => notifications(page)).toEqual([]);
   await expect(page).toHaveTitle('Searching… · Voice Match');
+
+  // A page that is gone could never withdraw it.
+  await searcher(server);
+  await expect.poll(() => notifications(page)).toHaveLength(1);
+  await page.goto(`${server.url}/healthz`);
+  await expect.poll(() => notifications(page)).toEqual([]);
 });
 
 test('a waiting search asks for the permission, and the app can be installed', async ({

@@ -9,6 +9,8 @@ export interface Alert {
   title: string;
   body: string;
   silent: boolean;
+  /** Set if it is true only for the moment, and so must not outlive the page that raised it. */
+  fleeting?: boolean;
 }
 
 /** The token of the local version, which no push vendor has issued. */

@@ -14,7 +14,7 @@ export function isInFront(): boolean {
   return AppState.currentState === 'active';
 }
 
-/** Calls `changed` whenever `devicePresence` may have. Returns a function that stops. */
+/** Calls `changed` whenever either of those may have. Returns a function that stops. */
 export function watchPresence(changed: () => void): () => void {
   const subscription = AppState.addEventListener('change', changed);
   return () => subscription.remove();

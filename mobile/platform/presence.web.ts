@@ -17,6 +17,7 @@ function setPage(state: typeof page): void {
 }
 
 document.addEventListener('visibilitychange', () => changes.emit());
+window.addEventListener('focus', () => changes.emit());
 document.addEventListener('freeze', () => setPage('frozen'));
 document.addEventListener('resume', () => setPage('running'));
 window.addEventListener('pagehide', ({ persisted }) => setPage(persisted ? 'frozen' : 'closing'));

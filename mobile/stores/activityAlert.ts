@@ -12,7 +12,7 @@ export interface ActivityAlert extends Alert {
 }
 
 function proposalAlert({ proposalId, role, partner }: ProposalView): ActivityAlert | null {
-  const alert = { key: proposalId, silent: false };
+  const alert = { key: proposalId, silent: false, fleeting: true };
   if (role === 'caller') return null;
   if (role === 'callee')
     return {
@@ -31,7 +31,13 @@ const SEARCH = { kind: 'matches', topic: 'search', silent: false } as const;
 function holdAlert({ hold, expiresInMs }: TicketView): ActivityAlert | null {
   if (!hold) return null;
   if (hold === 'unanswered')
-    return { ...SEARCH, key: hold, title: 'Still there?', body: 'Your search is paused for now.' };
+    return {
+      ...SEARCH,
+      key: hold,
+      title: 'Still there?',
+      body: 'Your search is paused for now.',
+      fleeting: true,
+    };
   // It names the time, because a suspended app can't take it down when the search runs out.
   const body = `It goes on if you’re back before ${formatTimestamp(Date.now() + expiresInMs)}.`;
   return { ...SEARCH, key: hold, title: 'Your search is paused', body, silent: true };

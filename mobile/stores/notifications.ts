@@ -69,6 +69,7 @@ export function startNotifications(ownId: string, onScreen: () => Topic | undefi
         topic: 'waiting',
         title: SOMEONE_WAITING,
         body: 'Start a search to meet them.',
+        fleeting: true,
       });
     }),
     // The screen says what became of the search.
