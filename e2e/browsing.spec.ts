@@ -71,6 +71,8 @@ test('two unanswered previews ask “Still there?”, and one tap goes on', asyn
   await button(page, 'Keep browsing').click();
   await missTwoPreviews('Dev', 'Eli');
   await checkScreen(page, 'bar-still-there');
+  await openTab(page, 'Match');
+  await expect(page.getByText(/so your search is paused/)).toBeVisible();
   await button(page, 'I’m here').click();
   await expect(page.getByText('Searching', { exact: true })).toBeVisible();
   await button(page, 'Cancel search').click();
@@ -97,12 +99,14 @@ test('an idle member hears that someone is waiting, until it stops being true', 
 
   // Within ten minutes of the banner, only the Match tab tells of the next person.
   const ben = await searcher(server);
-  await expect(page.getByText('Someone is waiting to talk')).toBeAttached();
-  await expect(button(page, 'Not now')).toBeHidden();
   await openTab(page, 'Match');
   await expect(notice).toContainText('Starts without filters');
   await expect(page.getByText('5 of 5 left today')).toBeVisible();
   await checkScreen(page, 'waiting-match');
+  await openTab(page, 'Board');
+  await expect(page.getByText('Someone is waiting to talk')).toHaveCount(0);
+  await openTab(page, 'Match');
+  await expect(notice).toBeVisible();
   await ben.socket.send('ticket.cancel', { id: ben.ticketId });
   await expect(notice).toBeHidden();
 
@@ -111,7 +115,10 @@ test('an idle member hears that someone is waiting, until it stops being true', 
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: /^Notifications/ }).click();
   await page.getByRole('checkbox', { name: /someone is waiting/ }).click();
-  await expect(page.getByText('Someone is waiting to talk', { exact: true })).toHaveCount(0);
+  await button(page, 'Back').click();
+  await openTab(page, 'Match');
+  await expect(button(page, 'Start')).toBeVisible();
+  await expect(notice).toBeHidden();
   const told = async () => {
     const { ticket } = (await ben.socket.activity()) as { ticket: { id: string } };
     return ben.socket.send('ticket.outlook', { id: ticket.id });

@@ -1,7 +1,7 @@
 import { DAY, SECOND } from '@voicematch/protocol';
 import { issueToken } from '../server/members/sessions';
 import { search, searcher } from '../server/testing/matchmaking';
-import { button, checkScreen, expect, expectSearching, test } from './support';
+import { button, checkScreen, expect, openTab, screenshot, test } from './support';
 
 test('a filtered search can be widened in steps, and “Match again” names its cost', async ({
   server,
@@ -24,7 +24,15 @@ test('a filtered search can be widened in steps, and “Match again” names its
   await expect(page.getByText('Others are searching, but for someone else')).toBeVisible();
   await button(page, 'Any type').click();
   await expect(page.getByText('Searching for Female')).toBeVisible();
+
+  // Someone who is browsing is offered the same.
+  await button(page, 'Keep browsing').click();
+  await expect(page.getByText('Wider filters may help')).toBeVisible();
+  await openTab(page, 'Match');
+  await expect(page.getByText('Others are searching')).toBeVisible();
+  await checkScreen(page, 'bar-widening');
   await button(page, 'Search for anyone').click();
+  await expect(page.getByText('Wider filters may help')).toBeHidden();
   await expect(page.getByText('Searching for anyone')).toBeVisible();
   await expect(button(page, 'Search for anyone')).toBeHidden();
 
@@ -40,8 +48,14 @@ test('a filtered search can be widened in steps, and “Match again” names its
   await expect(page.getByText('You can match again once you’re back online.')).toBeVisible();
   await expect(button(page, 'Match again')).toBeDisabled();
   await page.context().setOffline(false);
+
+  await searcher(server, { gender: 'male' });
+  await expect(button(page, 'Start a search for anyone')).toBeEnabled();
+  await checkScreen(page, 'waiting-summary');
   await button(page, 'Match again').click();
-  await expectSearching(page);
+  await button(page, 'Keep browsing').click();
+  await expect(page.getByText('Widen to find someone now')).toBeVisible();
+  await screenshot(page, 'bar-widen-now');
 });
 
 test('the gender counter follows another device, and midnight', async ({ server, openMember }) => {

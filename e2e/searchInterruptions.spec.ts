@@ -3,7 +3,15 @@ import { HOUR, RECONNECT_MS, TICKET_MS } from '@voicematch/protocol';
 import { FaultProxy } from '../server/testing/faultProxy';
 import { searcher } from '../server/testing/matchmaking';
 import type { TestMember, TestServer } from '../server/testing/testServer';
-import { button, checkScreen, expect, expectSearching, setHidden, test } from './support';
+import {
+  button,
+  checkScreen,
+  expect,
+  expectSearching,
+  screenshot,
+  setHidden,
+  test,
+} from './support';
 
 /** Takes the page's network away, and waits until the server knows. */
 async function cut(server: TestServer, network: FaultProxy, { id }: TestMember) {
@@ -28,6 +36,7 @@ test('an outage says only what became of the search', async ({ server, openMembe
   await startSearching(page);
   await cut(server, network, member);
   await expect(page.getByText('Nobody can be found until the connection is back')).toBeVisible();
+  await expect(page).toHaveTitle(/^Reconnecting/);
   network.restore();
   await expectSearching(page);
   await expect(page.getByText(/search ended/)).toHaveCount(0);
@@ -43,6 +52,8 @@ test('an outage says only what became of the search', async ({ server, openMembe
   await expect(button(page, 'Start')).toBeEnabled();
   await expect(ended).toBeVisible();
   await checkScreen(page, 'search-dropped');
+  await button(page, 'Dismiss').click();
+  await expect(page).toHaveTitle('Match · Voice Match');
 });
 
 test('a phone’s browser is warned of pauses, and a frozen page keeps its search', async ({
@@ -56,7 +67,8 @@ test('a phone’s browser is warned of pauses, and a frozen page keeps its searc
   const lifecycle = (event: string) =>
     page.evaluate((event) => document.dispatchEvent(new Event(event)), event);
   await startSearching(page);
-  await expect(page.getByText(/Locking your phone .* can pause the search/)).toBeVisible();
+  const warning = page.getByText(/Locking your phone .* can pause the search/);
+  await expect(warning).toBeVisible();
 
   // Chromium says that it is about to freeze a page.
   await lifecycle('freeze');
@@ -64,6 +76,8 @@ test('a phone’s browser is warned of pauses, and a frozen page keeps its searc
   await checkScreen(page, 'search-paused');
   await lifecycle('resume');
   await expect(page.getByText('Your search was paused, and is running again.')).toBeVisible();
+  await expect(warning).toBeVisible();
+  await screenshot(page, 'search-resumed');
 
   // Safari says nothing: the hidden page just falls silent.
   async function fallSilentFor(ms: number) {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useConnection } from '../api/connection';
 import { useIsOnMatchTab } from '../hooks/useIsOnMatchTab';
@@ -6,23 +6,31 @@ import { selectMinimisedTicket, useActivity } from '../stores/activity';
 import { IdleBanner } from './match/IdleBanner';
 import { SearchBar } from './match/SearchBar';
 import { OfflineBanner } from './OfflineBanner';
+import { Covered } from './ui';
 
-function Banner(): ReactElement | null {
+function AnyBanner(): ReactElement | null {
   const ticket = useActivity(selectMinimisedTicket);
   const online = useConnection((connection) => connection.online);
   const onMatchTab = useIsOnMatchTab();
+  const covered = use(Covered);
   // The search bar says by itself that the connection is down.
   if (ticket) return <SearchBar ticket={ticket} />;
   if (!online) return <OfflineBanner />;
   // The Match tab says the same things beside its Start button.
-  return onMatchTab ? null : <IdleBanner />;
+  return onMatchTab || covered ? null : <IdleBanner minimised />;
+}
+
+interface Props {
+  /** By default, whichever strip matters most. */
+  banner?: ReactElement;
+  children: ReactNode;
 }
 
 /** Puts one strip at most above the member's screens. */
-export function TopBanners({ children }: { children: ReactNode }): ReactElement {
+export function TopBanners({ banner = <AnyBanner />, children }: Props): ReactElement {
   return (
     <>
-      <Banner />
+      {banner}
       {/* Measures the insets again, because a strip takes the top one. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { Filters } from '@voicematch/protocol';
+import { ANYONE, type Filters } from '@voicematch/protocol';
 import { usePlan } from '../api/billing';
 import { useConnection } from '../api/connection';
 import { ApiError } from '../api/http';
@@ -8,7 +8,6 @@ import { refreshMe, useOwnProfile } from '../api/me';
 import { dismissLastCall, startSearch, minimiseSearch } from '../stores/actions';
 import { useActivity } from '../stores/activity';
 import { toFilters, useFilters } from '../stores/filters';
-import { NO_FILTERS } from '../utils/describeFilters';
 import { useGenderLimitNotice } from './useGenderLimitNotice';
 
 /** Why a search can't be started. */
@@ -34,7 +33,7 @@ export function useStartSearch({ forAnyone, minimised }: Options = {}): SearchSt
   const navigation = useNavigation();
   const { type } = useOwnProfile();
   const choices = useFilters();
-  const filters = forAnyone ? NO_FILTERS : toFilters(choices, type);
+  const filters = forAnyone ? ANYONE : toFilters(choices, type);
   const online = useConnection((connection) => connection.online);
   const elsewhere = useActivity(({ activity }) => activity.state !== 'idle' && activity.elsewhere);
   const onSale = usePlan().data !== null;

@@ -1,8 +1,6 @@
 import type { Filters } from '@voicematch/protocol';
 import { genderOptions } from './gender';
 
-export const NO_FILTERS: Filters = { types: [], gender: null };
-
 export const hasFilter = ({ types, gender }: Filters): boolean =>
   types.length > 0 || gender !== null;
 

@@ -1,15 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { type TicketView } from '@voicematch/protocol';
+import type { TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { useMe } from '../../api/me';
 import { FilterForm } from '../../components/match/FilterForm';
 import { MatchHeader } from '../../components/match/MatchHeader';
 import { UnderReview } from '../../components/safety/UnderReview';
-import { Button, EmptyState, ErrorNotice, Screen } from '../../components/ui';
+import { SearchDetails } from '../../components/match/SearchDetails';
+import { Button, EmptyState, ErrorNotice, IconDisc, Screen } from '../../components/ui';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useStartSearch } from '../../hooks/useStartSearch';
 import { endElsewhere, expandSearch } from '../../stores/actions';
 import { useActivity, selectMinimisedTicket } from '../../stores/activity';
-import { describeFilters } from '../../utils/describeFilters';
 
 function Elsewhere({ calling, id }: { calling: boolean; id: string }): ReactElement {
   const end = useMutation({ mutationFn: () => endElsewhere(id) });
@@ -37,13 +39,16 @@ function Elsewhere({ calling, id }: { calling: boolean; id: string }): ReactElem
 }
 
 function SearchRunning({ ticket }: { ticket: TicketView }): ReactElement {
+  // The tab stays mounted behind the others, where it should ask the server nothing.
+  const focused = useIsFocused();
+  const short = useIsShortScreen();
   return (
-    <Screen footer={<Button label="Back to your search" onPress={expandSearch} />}>
-      <EmptyState
-        icon="search"
-        title={`Searching for ${describeFilters(ticket)}`}
-        message="Read the board or write to a friend. A match comes to the front by itself."
-      />
+    <Screen
+      contentStyle={{ alignItems: 'center', justifyContent: 'center' }}
+      footer={<Button label="Back to your search" onPress={expandSearch} />}
+    >
+      {!short && <IconDisc name="search" />}
+      {focused && <SearchDetails ticket={ticket} />}
     </Screen>
   );
 }

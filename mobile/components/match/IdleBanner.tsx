@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
-import { dismissCause } from '../../stores/actions';
 import { useActivity } from '../../stores/activity';
 import { selectEndingMessage } from '../../stores/searchEnding';
 import { dismissWaitingBanner, useWaiting } from '../../stores/waiting';
-import { IconButton, Strip, StripMessage } from '../ui';
+import { IconButton, Strip } from '../ui';
+import { SearchEnded } from './SearchEnded';
 import { WaitingOffer } from './WaitingOffer';
 
-/** Tells a member who is on another screen that someone is waiting, or that their search ended. */
-export function IdleBanner(): ReactElement | null {
+/**
+ * Tells a member who isn't on the Match tab that someone is waiting, or that their search ended.
+ * With `minimised`, its Start leaves them on the screen that they are on.
+ */
+export function IdleBanner({ minimised }: { minimised?: boolean }): ReactElement | null {
   const interrupt = useWaiting((notice) => notice.interrupt);
   const ending = useActivity(selectEndingMessage);
   if (interrupt) {
     return (
       <Strip ground="successTint">
-        <WaitingOffer minimised />
+        <WaitingOffer minimised={minimised} />
         <IconButton icon="close" label="Not now" onPress={dismissWaitingBanner} />
       </Strip>
     );
@@ -21,8 +24,7 @@ export function IdleBanner(): ReactElement | null {
   if (!ending) return null;
   return (
     <Strip ground="accentTint">
-      <StripMessage icon="search" tone="accent" message={ending} />
-      <IconButton icon="close" label="Dismiss" onPress={dismissCause} />
+      <SearchEnded message={ending} />
     </Strip>
   );
 }

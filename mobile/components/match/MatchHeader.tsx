@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../api/connection';
 import { radius, space } from '../../constants';
@@ -7,33 +8,41 @@ import { usePalette } from '../../hooks/usePalette';
 import { useActivity } from '../../stores/activity';
 import { selectEndingMessage } from '../../stores/searchEnding';
 import { useWaiting } from '../../stores/waiting';
-import { Notice } from '../ui';
+import { Covered } from '../ui';
+import { SearchEnded } from './SearchEnded';
 import { TypeCircle } from './TypeCircle';
 import { WaitingOffer } from './WaitingOffer';
 
-/** The top of the Match tab: who is waiting, why the last search ended, and the member's type. */
+/** The top of the Match tab: who is waiting or why the last search ended, and the member's type. */
 export function MatchHeader(): ReactElement {
   const waiting = useWaiting((notice) => notice.waiting);
   const ending = useActivity(selectEndingMessage);
   const online = useConnection((connection) => connection.online);
-  // On a small phone, a notice or the offline banner takes the room of the type's card.
+  const { successTint, accentTint } = usePalette();
+  // The tab stays mounted out of sight, where a screen reader would still speak each new row.
+  const covered = use(Covered);
+  const inView = useIsFocused() && !covered;
+  // On a small phone, a row or the offline banner takes the room of the type's card.
   const crowded = useIsShortScreen() && (waiting || ending !== null || !online);
-  const { successTint } = usePalette();
   return (
     <>
-      {waiting && (
-        <View style={[styles.waiting, { backgroundColor: successTint }]}>
+      {inView && waiting && (
+        <View style={[styles.row, { backgroundColor: successTint }]}>
           <WaitingOffer />
         </View>
       )}
-      {ending && <Notice tone="accent" icon="search" message={ending} />}
+      {inView && ending && (
+        <View style={[styles.row, { backgroundColor: accentTint }]}>
+          <SearchEnded message={ending} />
+        </View>
+      )}
       {!crowded && <TypeCircle />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  waiting: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.md,

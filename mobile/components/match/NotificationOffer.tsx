@@ -1,28 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants';
-import { usePushPermission } from '../../hooks/usePushPermission';
 import { pausesInBackground } from '../../platform/presence';
-import { useAlertChoices } from '../../stores/alertChoices';
 import { Button, Text } from '../ui';
 
-// A phone app's search is held in the background, so no match can reach it there.
-const reason =
-  pausesInBackground === 'always'
-    ? 'Get notified if your search pauses, or a friend calls.'
-    : 'Get notified of a match, so you can look away.';
+const reasons: Record<typeof pausesInBackground, string> = {
+  // A phone app's search is held in the background, so no match can reach it there.
+  always: 'Get notified if your search pauses, or a friend calls.',
+  sometimes: 'Get notified of a match before it runs out.',
+  rarely: 'Get notified of a match, so you can look away.',
+};
 
-/** Asks for the permission at the moment when it is of use, and says why. */
-export function NotificationOffer(): ReactElement | null {
-  const { permission, ask } = usePushPermission();
-  const wanted = useAlertChoices((choices) => choices.matches);
-  if (permission.data !== 'unasked' || !wanted) return null;
+/** Says why notifications are of use, before the system asks for the permission. */
+export function NotificationOffer({ onAccept }: { onAccept: () => void }): ReactElement {
   return (
     <View style={styles.row}>
       <Text variant="small" style={styles.words}>
-        {reason}
+        {reasons[pausesInBackground]}
       </Text>
-      <Button compact variant="secondary" icon="notifications" label="Notify me" onPress={ask} />
+      <Button
+        compact
+        variant="secondary"
+        icon="notifications"
+        label="Notify me"
+        onPress={onAccept}
+      />
     </View>
   );
 }

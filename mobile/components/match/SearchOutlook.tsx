@@ -1,14 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { SECOND, type Outlook, type TicketView } from '@voicematch/protocol';
+import { useMutation } from '@tanstack/react-query';
+import type { Outlook, TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queryKeys } from '../../api/queryKeys';
 import { space } from '../../constants';
-import { fetchOutlook, widenSearch } from '../../stores/actions';
+import { useOutlook } from '../../hooks/useOutlook';
+import { widenSearch } from '../../stores/actions';
 import { hasFilter } from '../../utils/describeFilters';
 import { LatestCallAgain } from '../live/CallAgain';
 import { Button, Card, ErrorNotice, Text } from '../ui';
-import { NotificationOffer } from './NotificationOffer';
 
 const outlooks: Record<Outlook, string> = {
   alone: 'Nobody else is searching right now.',
@@ -56,29 +55,21 @@ function Widening({
 
 /** Why a running search has found nobody yet, and what the member can do about it. */
 export function SearchOutlook({ ticket }: { ticket: TicketView }): ReactElement {
-  const { data } = useQuery({
-    queryKey: queryKeys.outlook(ticket.id, ticket),
-    queryFn: () => fetchOutlook(ticket.id),
-    refetchInterval: 4 * SECOND,
-    gcTime: 0,
-  });
+  const data = useOutlook(ticket);
   const words = data
     ? [outlooks[data.outlook], ...(data.told ? [TOLD] : [])].join(' ')
     : 'You’ll see who it is first, and can call or skip.';
 
   return (
-    <>
-      <Card style={styles.card}>
-        <Text aria-live="polite" variant="small" center>
-          {words}
-        </Text>
-        {hasFilter(ticket) && (
-          <Widening ticket={ticket} wouldMatch={data?.outlook === 'wider_filters'} />
-        )}
-        {data?.outlook === 'met_everyone' && <LatestCallAgain />}
-      </Card>
-      <NotificationOffer />
-    </>
+    <Card style={styles.card}>
+      <Text aria-live="polite" variant="small" center>
+        {words}
+      </Text>
+      {hasFilter(ticket) && (
+        <Widening ticket={ticket} wouldMatch={data?.outlook === 'wider_filters'} />
+      )}
+      {data?.outlook === 'met_everyone' && <LatestCallAgain />}
+    </Card>
   );
 }
 

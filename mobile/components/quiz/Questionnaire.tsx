@@ -1,8 +1,9 @@
 import type { Statement } from '@voicematch/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStatements } from '../../api/quiz';
 import { minTarget, space } from '../../constants';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useQuizSteps, type QuizCallbacks } from '../../hooks/useQuizSteps';
 import { useQuiz } from '../../stores/quiz';
 import {
@@ -47,7 +48,7 @@ function Pages({
   const steps = useQuizSteps(statements.length, callbacks);
   const { sending } = steps;
   const [restarting, setRestarting] = useState(false);
-  const short = useWindowDimensions().height < 700;
+  const short = useIsShortScreen();
   const statement = statements[page]?.text;
   const last = page === statements.length - 1;
 

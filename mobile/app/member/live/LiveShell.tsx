@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
 import { ProposalAnnouncer } from '../../../components/live/ProposalAnnouncer';
+import { IdleBanner } from '../../../components/match/IdleBanner';
 import { MemberSheets } from '../../../components/safety/MemberSheets';
 import { TopBanners } from '../../../components/TopBanners';
 import { CallTheme, ErrorBoundary, Overlay } from '../../../components/ui';
@@ -39,7 +40,11 @@ export function LiveShell({ children }: { children: ReactNode }): ReactElement {
   const cover = liveScreen ? (
     <CallTheme>{liveScreen}</CallTheme>
   ) : (
-    lastCall && <Summary call={lastCall} />
+    lastCall && (
+      <TopBanners banner={<IdleBanner />}>
+        <Summary call={lastCall} />
+      </TopBanners>
+    )
   );
   const covering = liveScreen ? activity.state : lastCall && 'summary';
   const exit = liveScreen

@@ -3,40 +3,32 @@ import { useMutation } from '@tanstack/react-query';
 import type { TicketView } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConnection } from '../../../api/connection';
 import { useOwnProfile } from '../../../api/me';
 import { ClockText, LiveFrame } from '../../../components/live/LiveFrame';
 import { SearchRing, usePortraitSize } from '../../../components/live/Rings';
-import { SearchOutlook } from '../../../components/match/SearchOutlook';
-import { Avatar, Button, Card, ErrorNotice, Text } from '../../../components/ui';
+import { NotificationOffer } from '../../../components/match/NotificationOffer';
+import { SearchDetails } from '../../../components/match/SearchDetails';
+import { Avatar, Button, ErrorNotice, Text } from '../../../components/ui';
 import { space } from '../../../constants';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnMatchTab } from '../../../hooks/useIsOnMatchTab';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { usePushPermission } from '../../../hooks/usePushPermission';
 import { useSearchElapsed } from '../../../hooks/useSearchElapsed';
+import { useSearchPhase, type SearchPhase } from '../../../hooks/useSearchPhase';
 import { useStayAwake } from '../../../hooks/useStayAwake';
 import { useTapGuard } from '../../../hooks/useTapGuard';
 import { pausesInBackground } from '../../../platform/presence';
 import { cancelSearch, minimiseSearch, resumeSearch } from '../../../stores/actions';
 import { useActivity } from '../../../stores/activity';
-import { describeFilters, hasFilter } from '../../../utils/describeFilters';
-import { searchPhase, type SearchPhase } from '../../../utils/searchPhase';
+import { useAlertChoices } from '../../../stores/alertChoices';
+import { hasFilter } from '../../../utils/describeFilters';
 
-const phases: Record<SearchPhase, { status: string; explanation?: string }> = {
-  searching: { status: 'Looking for someone' },
-  offline: {
-    status: 'Reconnecting…',
-    explanation: 'Nobody can be found until the connection is back.',
-  },
-  away: {
-    status: 'Search paused',
-    explanation: 'It waits while you’re away, writing a report or fixing your microphone.',
-  },
-  unanswered: {
-    status: 'Still there?',
-    explanation:
-      'You missed two previews in a row, so your search is paused. You’ve kept your place.',
-  },
+const statuses: Record<SearchPhase, string> = {
+  searching: 'Looking for someone',
+  offline: 'Reconnecting…',
+  away: 'Search paused',
+  unanswered: 'Still there?',
 };
 
 const backgroundHints: Record<typeof pausesInBackground, string> = {
@@ -61,7 +53,7 @@ function MainButton({ phase, disabled }: { phase: SearchPhase; disabled: boolean
   const resume = useMutation({ mutationFn: resumeSearch });
 
   function keepBrowsing(): void {
-    // The Match tab has nothing to offer during a search.
+    // The Match tab has nothing to browse.
     if (onMatchTab) navigate('Tabs', { screen: 'Board' });
     minimiseSearch();
   }
@@ -84,24 +76,27 @@ export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
   useStayAwake();
   const { nickname, avatarUrl } = useOwnProfile();
   const size = usePortraitSize();
-  const online = useConnection((connection) => connection.online);
   const resumedAfter = useActivity((state) => state.resumedAfter);
   const tapsBlocked = useTapGuard();
-  const phase = searchPhase(ticket, online);
-  const { status, explanation } = phases[phase];
-  const mayOffer = usePushPermission().permission.data === 'unasked';
-  // On a small phone, the offer of notifications and the widening buttons leave the ring no room.
-  const crowded = useIsShortScreen() && !explanation && mayOffer && hasFilter(ticket);
+  const phase = useSearchPhase(ticket);
+  useAnnouncement(statuses[phase]);
+  const running = phase === 'searching';
+  const { permission, ask } = usePushPermission();
+  const offersAlerts =
+    useAlertChoices((choices) => choices.matches) && permission.data === 'unasked';
+  // A small phone has room for the ring beside only one of these.
+  const extras = [offersAlerts, hasFilter(ticket), resumedAfter].filter(Boolean).length;
+  const crowded = useIsShortScreen() && running && extras > 1;
 
   return (
     <LiveFrame
-      status={status}
+      status={statuses[phase]}
       clock={<Elapsed />}
       footer={
         <>
-          {phase === 'searching' && (
-            <Text aria-live="polite" variant="small" tone="quiet" center>
-              {resumedAfter ? resumedHints[resumedAfter] : backgroundHints[pausesInBackground]}
+          {running && (
+            <Text variant="small" tone="quiet" center>
+              {backgroundHints[pausesInBackground]}
             </Text>
           )}
           <View style={styles.buttons}>
@@ -116,31 +111,23 @@ export function Searching({ ticket }: { ticket: TicketView }): ReactElement {
         </>
       }
     >
+      {running && resumedAfter && (
+        <Text aria-live="polite" variant="small" tone="accent" center>
+          {resumedHints[resumedAfter]}
+        </Text>
+      )}
       {!crowded && (
-        <SearchRing size={size} paused={phase !== 'searching'}>
+        <SearchRing size={size} paused={!running}>
           <Avatar nickname={nickname} url={avatarUrl} size={size} />
         </SearchRing>
       )}
-      {explanation ? (
-        <Card style={styles.card}>
-          <Text aria-live="polite" center>
-            {explanation}
-          </Text>
-        </Card>
-      ) : (
-        <>
-          <Text variant="subtitle" center>
-            Searching for {describeFilters(ticket)}
-          </Text>
-          <SearchOutlook ticket={ticket} />
-        </>
-      )}
+      <SearchDetails ticket={ticket} />
+      {running && offersAlerts && <NotificationOffer onAccept={ask} />}
     </LiveFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch' },
   buttons: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   main: { flex: 1, gap: space.sm },
 });
