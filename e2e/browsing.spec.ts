@@ -104,7 +104,8 @@ test('an idle member hears that someone is waiting, until it stops being true', 
   await expect(page.getByText('5 of 5 left today')).toBeVisible();
   await checkScreen(page, 'waiting-match');
   await openTab(page, 'Board');
-  await expect(page.getByText('Someone is waiting to talk')).toHaveCount(0);
+  await expect(page.getByText('No invites yet')).toBeVisible();
+  await expect(button(page, 'Not now')).toBeHidden();
   await openTab(page, 'Match');
   await expect(notice).toBeVisible();
   await ben.socket.send('ticket.cancel', { id: ben.ticketId });

@@ -21,7 +21,7 @@ async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const importance = Notifications.AndroidImportance.HIGH;
   await Notifications.setNotificationChannelAsync('audible', {
-    name: 'Messages and friend requests',
+    name: 'Messages, friend requests and people waiting',
     importance,
   });
   await Notifications.setNotificationChannelAsync('rings', {

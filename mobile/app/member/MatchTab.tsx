@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { useMe } from '../../api/me';
 import { FilterForm } from '../../components/match/FilterForm';
 import { MatchHeader } from '../../components/match/MatchHeader';
-import { UnderReview } from '../../components/safety/UnderReview';
 import { SearchDetails } from '../../components/match/SearchDetails';
+import { UnderReview } from '../../components/safety/UnderReview';
 import { Button, EmptyState, ErrorNotice, IconDisc, Screen } from '../../components/ui';
+import { space } from '../../constants';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useStartSearch } from '../../hooks/useStartSearch';
 import { endElsewhere, expandSearch } from '../../stores/actions';
@@ -57,6 +58,7 @@ export function MatchTab(): ReactElement {
   const activity = useActivity((state) => state.activity);
   const minimised = useActivity(selectMinimisedTicket);
   const { start, starting, obstacle, error } = useStartSearch();
+  const short = useIsShortScreen();
   if (useMe().user.underReview) return <UnderReview />;
   if (activity.state !== 'idle' && activity.elsewhere)
     return <Elsewhere calling={activity.state === 'in_call'} id={activity.activityId} />;
@@ -64,6 +66,7 @@ export function MatchTab(): ReactElement {
 
   return (
     <Screen
+      contentStyle={short && { paddingVertical: 0, gap: space.sm }}
       footer={
         <>
           <ErrorNotice error={error} />

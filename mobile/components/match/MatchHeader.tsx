@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../api/connection';
 import { radius, space } from '../../constants';
@@ -8,7 +7,6 @@ import { usePalette } from '../../hooks/usePalette';
 import { useActivity } from '../../stores/activity';
 import { selectEndingMessage } from '../../stores/searchEnding';
 import { useWaiting } from '../../stores/waiting';
-import { Covered } from '../ui';
 import { SearchEnded } from './SearchEnded';
 import { TypeCircle } from './TypeCircle';
 import { WaitingOffer } from './WaitingOffer';
@@ -19,19 +17,16 @@ export function MatchHeader(): ReactElement {
   const ending = useActivity(selectEndingMessage);
   const online = useConnection((connection) => connection.online);
   const { successTint, accentTint } = usePalette();
-  // The tab stays mounted out of sight, where a screen reader would still speak each new row.
-  const covered = use(Covered);
-  const inView = useIsFocused() && !covered;
   // On a small phone, a row or the offline banner takes the room of the type's card.
   const crowded = useIsShortScreen() && (waiting || ending !== null || !online);
   return (
     <>
-      {inView && waiting && (
+      {waiting && (
         <View style={[styles.row, { backgroundColor: successTint }]}>
           <WaitingOffer />
         </View>
       )}
-      {inView && ending && (
+      {ending && (
         <View style={[styles.row, { backgroundColor: accentTint }]}>
           <SearchEnded message={ending} />
         </View>

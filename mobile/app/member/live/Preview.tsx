@@ -44,8 +44,9 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
   useRinging(saidCall || role === 'caller' ? 'outgoing' : yes.isIdle ? arrival : null);
 
   const firstLine = partner.bio.split('\n')[0];
+  const short = useIsShortScreen();
   // On a small phone, what the partner wrote comes before the letters that the two share.
-  const crowded = useIsShortScreen() && Boolean(firstLine);
+  const crowded = short && Boolean(firstLine);
 
   return (
     <LiveFrame
@@ -96,7 +97,7 @@ export function Preview({ proposal }: { proposal: ProposalView }): ReactElement 
       )}
       {firstLine ? (
         <Card style={{ alignSelf: 'stretch', paddingVertical: space.md }}>
-          <Text center numberOfLines={2}>
+          <Text center variant={short ? 'small' : 'body'} numberOfLines={short ? 3 : 4}>
             {firstLine}
           </Text>
         </Card>
