@@ -1,16 +1,17 @@
 import { RING_MS } from '@voicematch/protocol';
 import { randomUUID } from 'node:crypto';
 import { connectedMember } from '../server/testing/matchmaking';
+import { moderatorOf, report } from '../server/testing/safety';
 import { seedFriendship } from '../server/testing/seed';
 import { button, checkScreen, expect, openTab, test } from './support';
 
-test('an invite shows whether its author can be rung, and goes when it is deleted', async ({
+test('an invite shows whether its author can be rung, and goes with a deletion or a suspension', async ({
   server,
   openMember,
 }) => {
   const ada = await connectedMember(server, { nickname: 'Ada' });
   const ben = await server.member({ nickname: 'Ben' });
-  await ben.request('POST /posts', { kind: 'invite', text: 'Anyone for chess?' });
+  const chess = await ben.request('POST /posts', { kind: 'invite', text: 'Anyone for chess?' });
   const { body } = await ada.request('POST /posts', { kind: 'invite', text: 'Talk trains?' });
   const { page } = await openMember({}, { prepare: (page) => page.clock.install() });
   const invite = (text: string) => page.getByRole('article').filter({ hasText: text });
@@ -25,6 +26,11 @@ test('an invite shows whether its author can be rung, and goes when it is delete
   await page.clock.fastForward(RING_MS);
   await expect(button(page, 'Call Ben')).toBeEnabled();
   await expect(invite('trains')).toBeHidden();
+
+  const moderator = await moderatorOf(server);
+  await moderator.resolve(await report(ada, 'post', chess.body.id), 'suspend');
+  await page.clock.fastForward(RING_MS);
+  await expect(invite('chess')).toBeHidden();
 });
 
 test('a missed call shows on the friend’s row and in Recent calls, until it is seen', async ({
