@@ -66,7 +66,7 @@ export function MatchTab(): ReactElement {
 
   return (
     <Screen
-      contentStyle={short && { paddingVertical: 0, gap: space.sm }}
+      contentStyle={short && { paddingTop: 0, paddingBottom: space.sm, gap: space.sm }}
       footer={
         <>
           <ErrorNotice error={error} />
