@@ -1,5 +1,7 @@
+import { sql, type RawBuilder } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
+import type { Db, Tables } from './tables';
 
 /** Rows that SQLite changes in a few milliseconds. */
 export const BATCH_ROWS = 200;
@@ -23,4 +25,27 @@ export async function inBatches(
     return full;
   }
   while (await oneAtATime(runBatch));
+}
+
+/** The keys of the tables from which very many rows can be due to go at once. */
+const KEYS = {
+  messages: ['id', 'senderId'],
+  proposals: ['id'],
+  quizResults: ['id'],
+  tickets: ['userId', 'id'],
+} as const satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
+
+/** Deletes at most `limit` of the rows for which `which` holds, and resolves to how many. */
+export async function deleteSome(
+  db: Db,
+  name: keyof typeof KEYS,
+  which: RawBuilder<unknown>,
+  limit: number,
+): Promise<number> {
+  const table = sql.table(name);
+  const key = sql.join(KEYS[name].map((column) => sql.ref(column)));
+  const { numAffectedRows } = await sql`
+    delete from ${table} where (${key}) in
+      (select ${key} from ${table} where ${which} limit ${limit})`.execute(db);
+  return Number(numAffectedRows);
 }

@@ -70,7 +70,7 @@ export const callsFeature: Feature = ({ event, route, job, onDeletion }, context
   );
 
   route('GET /calls', ({ caller, query }) => recentCalls(context, caller.userId, query.cursor));
-  job(() => forgetOldSearches(context));
+  job((signal) => forgetOldSearches(context, signal));
 
-  onDeletion({ finish: (userId, { db }) => eraseSearches(db, userId) });
+  onDeletion({ finish: (userId, { db, limit }) => eraseSearches(db, userId, limit) });
 };

@@ -1,16 +1,10 @@
 import { REPORTABLE_MS } from '@voicematch/protocol';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import { deleteSome } from '../../db/batches';
 import type { Db } from '../../db/tables';
 
 /** Written as the index `messages_recipient` has it, so that the index is used. */
 export const recipient = sql<string>`replace(replace("conversationId", "senderId", ''), ':', '')`;
-
-async function eraseWhere(db: Db, which: RawBuilder<unknown>, limit: number): Promise<number> {
-  const { numAffectedRows } = await sql`
-    delete from messages where (id, "senderId") in
-      (select id, "senderId" from messages where ${which} limit ${limit})`.execute(db);
-  return Number(numAffectedRows);
-}
 
 /**
  * Erases some of a deleted member's messages, received and sent, and resolves to how many. A sent
@@ -21,7 +15,7 @@ export async function eraseMessages(
   userId: string,
   { now, limit }: { now: number; limit: number },
 ): Promise<number> {
-  const received = await eraseWhere(db, sql`${recipient} = ${userId}`, limit);
+  const received = await deleteSome(db, 'messages', sql`${recipient} = ${userId}`, limit);
   const lapsed = sql`"senderId" = ${userId} and "sentAt" <= ${now - REPORTABLE_MS}`;
-  return received + (await eraseWhere(db, lapsed, limit - received));
+  return received + (await deleteSome(db, 'messages', lapsed, limit - received));
 }

@@ -1,5 +1,7 @@
 import { HOUR, scoreQuiz, STATEMENTS, type Scores } from '@voicematch/protocol';
+import { sql } from 'kysely';
 import { hash, randomUUID } from 'node:crypto';
+import { deleteSome } from '../../db/batches';
 import { readPage } from '../../db/paging';
 import { requireAccount } from '../../members/accounts';
 import { editCard } from '../../members/cardHistory';
@@ -55,8 +57,7 @@ export const quizFeature: Feature = ({ route, onDeletion }, context) => {
   });
 
   onDeletion({
-    async erase(userId, { db }) {
-      await db.deleteFrom('quizResults').where('userId', '=', userId).execute();
-    },
+    finish: (userId, { db, limit }) =>
+      deleteSome(db, 'quizResults', sql`"userId" = ${userId}`, limit),
   });
 };
