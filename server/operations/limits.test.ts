@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { Manager } from 'socket.io-client';
+import { expect, onTestFinished, test } from 'vitest';
 import { issueToken } from '../members/sessions';
 import { serverForTest } from '../testing/serverForTest';
 
@@ -39,4 +40,24 @@ test("an account's eleventh device is refused", async () => {
   const connect = async () => server.connect({ token: await issueToken(server.context, id) });
   for (let device = 0; device < 10; device++) await connect();
   await expect(connect()).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+test('a connection that leaves Socket.IO is closed, so it evades no limit on sockets', async () => {
+  const server = await serverForTest();
+  const { engine } = (await (await server.member()).connect()).raw.io;
+  engine.write('1');
+  await expect.poll(() => engine.readyState).toBe('closed');
+});
+
+test('a connection gets one handshake', async () => {
+  const server = await serverForTest();
+  const manager = new Manager(server.url, { transports: ['websocket'], reconnection: false });
+  await new Promise((resolve) => manager.once('open', resolve));
+  const { engine } = manager;
+  onTestFinished(() => void engine.close());
+  const replies = [];
+  engine.on('data', (reply) => replies.push(reply));
+  for (let count = 0; count < 100; count++) engine.write('0{"token":"unknown"}');
+  await expect.poll(() => engine.readyState === 'closed' || replies.length > 1).toBe(true);
+  expect(replies.length).toBeLessThanOrEqual(1);
 });

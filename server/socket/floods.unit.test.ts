@@ -62,6 +62,14 @@ test.each([
   await expectBystandersToMatch();
 });
 
+test('a flood of empty events is cut off, although they add up to few bytes', async () => {
+  const { member, expectBystandersToMatch } = await smallServer();
+  const { socket, ws } = await member();
+  for (let count = 0; count < 30_000; count++) ws.send('42[""]');
+  await expect(socket.activity()).rejects.toThrow('disconnected');
+  await expectBystandersToMatch();
+});
+
 test('a member who stops reading is closed, however much their partner signals', async () => {
   const { connect, pair, expectBystandersToMatch } = await smallServer();
   const { both, proposal } = await pair('INFP');

@@ -9,6 +9,7 @@ import type { Connection } from '../switchboard/steps/commands';
 import type { Switchboard } from '../switchboard/switchboard';
 import { checked, ignoreIfTransient, toErrorBody } from '../utils/errors';
 import { Refusal } from '../utils/refusal';
+import type { EngineSocket } from './engineSocket';
 import type { EventTable } from './events';
 import { guardAgainstFloods } from './floodGuard';
 import { joinWrites } from './joinWrites';
@@ -79,7 +80,11 @@ export function guardSockets(
     };
   }
 
+  const greeted = new WeakSet<EngineSocket>();
   io.use((socket, next) => {
+    // Socket.IO would take any number of handshakes on one connection, until one has succeeded.
+    if (greeted.has(socket.conn)) return void socket.conn.close();
+    greeted.add(socket.conn);
     identify(socket).then(
       () => next(),
       (error: unknown) => {
@@ -96,7 +101,9 @@ export function guardSockets(
     localSockets.add(socket);
     switchboard.send({ kind: 'connect', userId, connection, ticketId }).catch(close);
     socket.onAny((event: unknown, ...args: unknown[]) => void events.answer(socket, event, args));
-    socket.on('disconnect', () => {
+    socket.on('disconnect', (reason) => {
+      // A connection that has left Socket.IO would stay open for good, and count towards no limit.
+      if (reason === 'client namespace disconnect') close();
       localSockets.remove(socket);
       switchboard.send({ kind: 'disconnect', userId, socketId: connection.socketId }).catch(close);
     });
