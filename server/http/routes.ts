@@ -8,6 +8,7 @@ import {
 } from '@voicematch/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../members/sessions';
+import { createUploadTurns } from './uploadTurns';
 
 type RouteRequest<R extends Route> = CheckedInput<R> & {
   /** The client's address. */
@@ -28,6 +29,7 @@ export type AddRoute = <R extends Route>(
 ) => void;
 
 export function routeAdder(http: FastifyInstance): AddRoute {
+  const takeUploadTurn = createUploadTurns();
   return (route, handle, beforeBody) => {
     const [method = '', url = ''] = route.split(' ');
     const { summary, access, params, query, body, file, reply }: RouteSpec = routes[route];
@@ -37,6 +39,7 @@ export function routeAdder(http: FastifyInstance): AddRoute {
       config: { access, tooLarge: file?.tooLarge },
       bodyLimit: file?.maxBytes,
       onRequest: beforeBody && (({ caller }) => beforeBody(caller)),
+      preParsing: file && ((_, response) => takeUploadTurn(response.raw)),
       schema: {
         summary,
         ...(params && { params }),

@@ -3,13 +3,14 @@ import { dictionary } from '@zxcvbn-ts/language-common';
 import { argon2, randomBytes, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
+import { heavyWork } from '../../utils/heavyWork';
 import { Refusal } from '../../utils/refusal';
 
 /** OWASP's cost for Argon2id. Each hash records its own, so this can rise later. */
 const COST = { memory: 19_456, passes: 2 };
 const COMMON = new Set(dictionary['passwords-common']);
 
-/** Node has four worker threads. Hashing gets two, so that files and images never wait behind it. */
+/** Hashes queue here, so that a photo waits behind two of them at most. */
 const hashing = pLimit(2);
 /** About as many as can be served before a client gives up. */
 const MAX_PENDING_HASHES = 500;
@@ -19,7 +20,7 @@ function derive(message: string, nonce: Buffer, cost: typeof COST): Promise<Buff
     throw new Refusal('try_again', undefined, { retryAfterMs: 5 * SECOND });
   }
   const parameters = { message, nonce, parallelism: 1, tagLength: 32, ...cost };
-  return hashing(() => promisify(argon2)('argon2id', parameters));
+  return hashing(() => heavyWork(() => promisify(argon2)('argon2id', parameters)));
 }
 
 export function refuseWeakPassword(password: string, username: string): void {

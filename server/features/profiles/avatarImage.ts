@@ -1,6 +1,7 @@
 import { AVATAR_PIXELS, AVATAR_WRONG_KIND, photoTypeOf } from '@voicematch/protocol';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
+import { heavyWork } from '../../utils/heavyWork';
 import { Refusal } from '../../utils/refusal';
 
 /** A small file can unpack to gigabytes. */
@@ -22,7 +23,7 @@ function decodingBytes({
   return width * channels * sampleBytes * (isProgressive ? height : Math.min(height, ROWS_HELD));
 }
 
-/** One at a time, so that a burst of uploads leaves a core for matching. */
+/** One at a time, so that the bound on memory holds for all uploads together. */
 const decoding = pLimit(1);
 
 /** An upload as it is stored: upright, square, and without the camera's metadata. */
@@ -47,5 +48,5 @@ export async function toAvatarImage(file: Uint8Array): Promise<Buffer> {
     );
   }
   photo.resize(AVATAR_PIXELS, AVATAR_PIXELS).flatten({ background: 'white' }).jpeg({ quality: 82 });
-  return decoding(() => photo.toBuffer()).catch(damaged);
+  return decoding(() => heavyWork(() => photo.toBuffer())).catch(damaged);
 }
