@@ -5,6 +5,9 @@ import type { Command, CommandKind, Outcome } from '../switchboard/steps/command
 /** Longer than it takes to replace a leader. */
 const TIMEOUT_MS = 6 * SECOND;
 
+/** How long commands gather, at most, while the leader is busy with the ones before them. */
+const GATHER_MS = 20;
+
 /** A new leader can't tell that it is a repeat: a second `end` could end a later search. */
 const AT_MOST_ONCE = new Set<CommandKind>(['signal', 'end']);
 
@@ -21,6 +24,8 @@ interface Pending {
 export class LeaderClient {
   #send: SendCommands | null = null;
   #flush: NodeJS.Immediate | null = null;
+  /** Set while the last message is unanswered. Each message costs the leader more than a command. */
+  #gathering: NodeJS.Timeout | undefined;
   readonly #pending = new Set<Pending>();
 
   run(command: Command): Promise<Outcome> {
@@ -39,7 +44,7 @@ export class LeaderClient {
       const pending = { command, sent: false, finish };
       this.#pending.add(pending);
       // The commands of one turn of the event loop travel together.
-      this.#flush ??= setImmediate(() => this.#sendUnsent());
+      if (!this.#gathering) this.#flush ??= setImmediate(() => this.#sendUnsent());
     });
   }
 
@@ -55,13 +60,19 @@ export class LeaderClient {
 
   #sendUnsent(): void {
     this.#flush = null;
+    clearTimeout(this.#gathering);
+    this.#gathering = undefined;
     if (!this.#send) return;
     const batch = [...this.#pending].filter(({ sent }) => !sent);
     if (batch.length === 0) return;
     for (const pending of batch) pending.sent = true;
+    this.#gathering = setTimeout(() => this.#sendUnsent(), GATHER_MS);
     this.#send(
       batch.map(({ command }) => command),
-      (outcomes) => batch.forEach(({ finish }, index) => finish(outcomes[index] as Outcome)),
+      (outcomes) => {
+        batch.forEach(({ finish }, index) => finish(outcomes[index] as Outcome));
+        this.#sendUnsent();
+      },
     );
   }
 }

@@ -39,3 +39,21 @@ test('a command is refused after a few seconds, but a block still reaches the le
   expect(await Promise.all(outcomes)).toEqual([FAILED, FAILED]);
   expect(newLeader()).toEqual(['membersChanged']);
 });
+
+test('commands gather while the leader is busy, but not for long', () => {
+  const { client } = following();
+  const messages = [];
+  client.sendTo((commands, answer) => messages.push({ size: commands.length, answer }));
+  const runApart = (count) => {
+    for (let number = 0; number < count; number++) {
+      void client.run({ kind: 'start' });
+      vi.advanceTimersByTime(1);
+    }
+  };
+  runApart(4);
+  messages[0].answer([{ answer: {} }]);
+  runApart(2);
+  expect(messages.map(({ size }) => size)).toEqual([1, 3]);
+  vi.advanceTimersByTime(20);
+  expect(messages.map(({ size }) => size)).toEqual([1, 3, 2]);
+});

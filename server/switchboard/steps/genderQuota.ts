@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { FREE_GENDER_SEARCHES } from '@voicematch/protocol';
 import { addDays, startOfDay } from 'date-fns';
+import { LRUCache } from 'lru-cache';
 
 /** A free member's gender searches in the day that ends at `resetsAt`. */
 export interface GenderQuota {
@@ -9,8 +10,15 @@ export interface GenderQuota {
   timeZone: string;
 }
 
+/** The last answer for each zone, which takes longer to work out than the rest of a Start. */
+const known = new LRUCache<string, { after: number; midnight: number }>({ max: 1000 });
+
 function nextMidnight(after: number, timeZone: string): number {
-  return startOfDay(addDays(after, 1, { in: tz(timeZone) })).getTime();
+  const last = known.get(timeZone);
+  if (last && last.after <= after && after < last.midnight) return last.midnight;
+  const midnight = startOfDay(addDays(after, 1, { in: tz(timeZone) })).getTime();
+  known.set(timeZone, { after, midnight });
+  return midnight;
 }
 
 export function genderSearchesLeft(quota: GenderQuota | null | undefined, now: number): number {

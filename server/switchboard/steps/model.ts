@@ -5,6 +5,7 @@ import {
   type EndReason,
   type Gender,
   type Hold,
+  type IceSettings,
   type Origin,
   type SearchEnding,
 } from '@voicematch/protocol';
@@ -109,6 +110,7 @@ export interface Participant {
   muted: boolean;
   /** Digests of the signals that this participant's socket was last sent. */
   delivered: { socketId: string; digests: string[] } | null;
+  lastIce: { at: number; direct: boolean; settings: IceSettings } | null;
 }
 
 type Joining = Pick<Participant, 'member' | 'deviceId' | 'decision'>;
@@ -134,6 +136,7 @@ export function createSession(
         decision,
         muted: false,
         delivered: null,
+        lastIce: null,
       }),
   ) as CallSession['participants'];
   return session;

@@ -31,8 +31,15 @@ export function mayGoDirect({ rules }: SwitchboardState, session: CallSession): 
   return caller.member.snapshot.friends.has(callee.member.id);
 }
 
-export function iceFor(state: SwitchboardState, { member, session }: Participant): IceSettings {
-  return iceSettings(state.rules.relay, member.id, state.now, mayGoDirect(state, session));
+/** Signed once for all the events of a step. */
+export function iceFor(state: SwitchboardState, participant: Participant): IceSettings {
+  const { now, rules } = state;
+  const { member, session, lastIce } = participant;
+  const direct = mayGoDirect(state, session);
+  if (lastIce?.at === now && lastIce.direct === direct) return lastIce.settings;
+  const settings = iceSettings(rules.relay, member.id, now, direct);
+  participant.lastIce = { at: now, direct, settings };
+  return settings;
 }
 
 function channelView(state: SwitchboardState, participant: Participant): ChannelView {
