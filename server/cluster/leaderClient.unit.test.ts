@@ -23,7 +23,7 @@ test('a new leader gets what is unanswered, in order, but no signal or end twice
   const { client, newLeader } = following();
   const outcomes = ['mute', 'end', 'start', 'signal', 'decide'].map((kind) => {
     const outcome = client.run({ kind });
-    vi.advanceTimersByTime(1);
+    vi.advanceTimersByTime(100);
     return outcome;
   });
   client.sendTo(null);

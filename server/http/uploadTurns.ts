@@ -15,7 +15,7 @@ export function createUploadTurns(): (response: ServerResponse) => Promise<void>
     new Promise((begin) => {
       void oneAtATime(async () => {
         begin();
-        const overdue = Promise.withResolvers<void>();
+        const overdue = Promise.withResolvers();
         const timer = setTimeout(overdue.resolve, TURN_MS);
         await Promise.race([Promise.allSettled([finished(response)]), overdue.promise]);
         clearTimeout(timer);

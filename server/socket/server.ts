@@ -26,7 +26,12 @@ export function createSocketServer(http: HttpServer): SocketServer {
     maxHttpBufferSize: FRAME_BYTES,
     connectTimeout: 10_000,
   });
-  io.engine.on('connection', guardAgainstFloods).on('connection', joinWrites);
+  io.engine.on('connection', (engineSocket: EngineSocket) => {
+    guardAgainstFloods(engineSocket);
+    joinWrites(engineSocket);
+    // As Socket.IO's guide to tuning advises: it would keep the request as long as the socket.
+    Object.assign(engineSocket, { request: null });
+  });
   return io;
 }
 

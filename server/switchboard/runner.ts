@@ -31,7 +31,7 @@ interface Queued {
 const BATCH_SIZE = 500;
 /** After a batch of this many, the next gathers for a few milliseconds: a commit is the main cost. */
 const BUSY_BATCH = 6;
-const GATHER_MS = 5;
+const GATHER_MS = 2;
 const RETRY_MS = SECOND / 2;
 export const FAILED: Outcome = { refused: new Refusal('try_again').body };
 

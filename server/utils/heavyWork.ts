@@ -1,4 +1,18 @@
 import pLimit from 'p-limit';
 
-/** Runs password hashes and image decodings, two at a time in all, so that matching keeps a core. */
-export const heavyWork = pLimit(2);
+const limit = pLimit(2);
+const BUSY_SHARE = 0.5;
+
+/**
+ * Runs a password hash or an image decoding. Two run at a time in all, and only one while the main
+ * thread is busy, which would otherwise have to share its core.
+ */
+export function heavyWork<Result>(work: () => Promise<Result>): Promise<Result> {
+  return limit(() => {
+    const before = performance.eventLoopUtilization();
+    return work().finally(() => {
+      const { utilization } = performance.eventLoopUtilization(before);
+      limit.concurrency = utilization > BUSY_SHARE ? 1 : 2;
+    });
+  });
+}
