@@ -1,6 +1,6 @@
 import { InfiniteQueryObserver, type InfiniteData } from '@tanstack/react-query';
 import type { Friend, Page } from '@voicematch/protocol';
-import { someMember, stubServer } from '../testing/stubServer';
+import { refusal, someMember, stubServer } from '../testing/stubServer';
 import { applyMessage, applyPresence, applyRead } from './cachePatches';
 import { catchUp } from './catchUp';
 import { request } from './http';
@@ -62,6 +62,18 @@ test('a message moves its friend to the top, unread until the mark reaches it', 
 test('a message from a friend on a page that was never loaded fetches the list', () => {
   receive('cy', 1);
   expect(queryClient.isFetching({ queryKey })).toBe(1);
+});
+
+test('a banned friend going offline does not reopen their chat', async () => {
+  stubServer({ 'GET /friends/:userId': () => refusal('not_friends') });
+  const queryKey = queryKeys.friend('ada');
+  queryClient.setQueryData(queryKey, friend('ada', { online: true }));
+  await queryClient.prefetchQuery({
+    queryKey,
+    queryFn: () => request('GET /friends/:userId', { params: { userId: 'ada' } }),
+  });
+  applyPresence({ userId: 'ada', online: false });
+  expect(queryClient.getQueryState(queryKey)?.error?.code).toBe('not_friends');
 });
 
 test('a snapshot that an event has overtaken is not used', async () => {

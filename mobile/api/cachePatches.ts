@@ -9,6 +9,8 @@ type Pages<Item> = InfiniteData<Page<Item>>;
 export const messageKey = ({ senderId, id }: Message): string => `${senderId} ${id}`;
 
 function patch<Data>(queryKey: QueryKey, change: (data: Data) => Data): void {
+  // Writing clears a query's error, and this one is what keeps a chat closed.
+  if (queryClient.getQueryState(queryKey)?.error?.code === 'not_friends') return;
   queryClient.setQueryData<Data>(queryKey, (data) => data && change(data));
   // A reply on its way may predate the change, and would undo it.
   if (queryClient.isFetching({ queryKey }) === 0) return;
