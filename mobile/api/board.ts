@@ -5,7 +5,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { SECOND, type Post, type PostKind, type RouteInput } from '@voicematch/protocol';
+import { SECOND, type Page, type Post, type PostKind, type RouteInput } from '@voicematch/protocol';
+import { useRef } from 'react';
 import { request, type ApiError } from './http';
 import { paging, queryClient, type PagedQuery } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -42,15 +43,36 @@ export function usePost(id: string, onScreen: boolean): UseQueryResult<Post> {
   });
 }
 
+function fetchReplies(id: string, cursor?: string): Promise<Page<Post>> {
+  return request('GET /posts/:id/replies', { params: { id }, query: { cursor } });
+}
+
+/** A thread's newest replies, as far back as `first` reached, so that arrivals push none out. */
+async function fetchRepliesBackTo(id: string, first: Page<Post>): Promise<Page<Post>> {
+  const since = (first.next && first.items.at(-1)?.createdAt) || 0;
+  let { items, next } = await fetchReplies(id);
+  while (next && items.every(({ createdAt }) => createdAt > since)) {
+    const older = await fetchReplies(id, next);
+    items = [...items, ...older.items];
+    next = older.next;
+  }
+  return { items: items.filter(({ createdAt }) => createdAt >= since), next: first.next };
+}
+
 export function useReplies(id: string, onScreen: boolean): PagedQuery<Post> {
+  const firstPages = useRef<Record<string, Page<Post>>>({});
   return useInfiniteQuery({
     ...paging,
     meta,
     queryKey: queryKeys.replies(id),
     refetchInterval: ({ state }) =>
       onScreen && state.error?.code !== 'not_found' && REPLIES_REFRESH_MS,
-    queryFn: ({ pageParam }) =>
-      request('GET /posts/:id/replies', { params: { id }, query: { cursor: pageParam } }),
+    async queryFn({ pageParam }) {
+      if (pageParam) return fetchReplies(id, pageParam);
+      const first = firstPages.current[id];
+      if (first) return fetchRepliesBackTo(id, first);
+      return (firstPages.current[id] = await fetchReplies(id));
+    },
   });
 }
 
