@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { ERRORS } from '@voicematch/protocol';
 import { readFileSync } from 'node:fs';
-import { button, checkScreen, expect, openTab, test } from './support';
+import { button, checkScreen, expect, loseNextReply, openTab, test } from './support';
 import { choosePhoto } from './support/photo';
 
 const photo = readFileSync(new URL('../mobile/assets/icon.png', import.meta.url));
@@ -78,6 +78,9 @@ test('an edit shows on Profile at once, and leaving unsaved asks first', async (
   await expect(button(page, 'Keep editing')).toBeInViewport();
   await checkScreen(page, 'profile-discard');
   await button(page, 'Keep editing').click();
+  await loseNextReply(page, '**/me/profile');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('may already be saved');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: '<i>June</i>' })).toBeVisible();
   await expect(avatar.last()).toHaveJSProperty('naturalWidth', 512);

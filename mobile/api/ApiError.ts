@@ -37,6 +37,14 @@ export function wasUnanswered({ code }: ApiError): boolean {
   return code === 'offline' || code === 'timeout' || code === 'try_again';
 }
 
+/** For a request that may have worked although no answer came: adds what that would mean. */
+export function explainIfUnanswered(advice: string): (error: ApiError) => never {
+  return (error) => {
+    if (!wasUnanswered(error)) throw error;
+    throw new ApiError({ code: error.code, message: `${error.message} ${advice}` });
+  };
+}
+
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;

@@ -2,21 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { RouteInput } from '@voicematch/protocol';
 import { saveFile } from '../platform/saveFile';
 import { endSessionBecause, useAccountNotices } from './accountNotices';
-import { wasUnanswered } from './ApiError';
-import { ApiError, request } from './http';
+import { explainIfUnanswered, wasUnanswered } from './ApiError';
+import { request, type ApiError } from './http';
 import { refreshMe, signIn, updateMe, updateUser } from './me';
 import { endSession, useSession } from './session';
 
 type Body<R extends 'PUT /me/password' | 'POST /me/recovery-code' | 'POST /auth/recovery'> =
   RouteInput<R>['body'];
-
-/** For a request that may have worked although no answer came: adds what that would mean. */
-function explainIfUnanswered(advice: string): (error: ApiError) => never {
-  return (error) => {
-    if (!wasUnanswered(error)) throw error;
-    throw new ApiError({ code: error.code, message: `${error.message} ${advice}` });
-  };
-}
 
 const passwordInDoubt = explainIfUnanswered(
   'The new password may already be set. Sending it again is safe.',
@@ -61,8 +53,7 @@ export function useRecover(
   });
 }
 
-const NOT_DELETED =
-  'Your account has not been deleted, because your sign-in had ended.';
+const NOT_DELETED = 'Your account has not been deleted, because your sign-in had ended.';
 
 export function useDeleteAccount(): UseMutationResult<void, ApiError, void> {
   return useMutation({

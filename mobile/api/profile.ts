@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Profile, RouteInput } from '@voicematch/protocol';
+import { explainIfUnanswered } from './ApiError';
 import { uploadAvatar } from './avatar';
 import { ApiError, request } from './http';
 import { updateMe } from './me';
@@ -21,6 +22,8 @@ async function apply(reply: Promise<Profile>): Promise<void> {
   await updateMe((me) => ({ ...me, profile }));
 }
 
+const inDoubt = explainIfUnanswered('Your changes may already be saved.');
+
 /** The fields are saved before the photo. If only the photo fails, the error says so. */
 async function saveProfile({
   created,
@@ -28,8 +31,8 @@ async function saveProfile({
   onFieldsSaved,
   avatar,
 }: ProfileChange): Promise<void> {
-  if (created) await apply(request('PUT /me/profile', { body: created }));
-  if (edited) await apply(request('PATCH /me/profile', { body: edited }));
+  if (created) await apply(request('PUT /me/profile', { body: created })).catch(inDoubt);
+  if (edited) await apply(request('PATCH /me/profile', { body: edited })).catch(inDoubt);
   onFieldsSaved();
   if (avatar === undefined) return;
   await apply(avatar ? uploadAvatar(avatar) : request('DELETE /me/avatar')).catch(
