@@ -52,7 +52,7 @@ export function PostView({ post, reply, onOpen }: Props): ReactElement {
           />
         )}
       </View>
-      <FoldedText>{post.text}</FoldedText>
+      <FoldedText text={post.text}>{(shown) => <Text>{shown}</Text>}</FoldedText>
       {(onOpen || callable) && (
         <View style={styles.actions}>
           {onOpen && (

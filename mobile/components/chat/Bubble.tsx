@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants';
 import { usePalette } from '../../hooks/usePalette';
 import { formatTimestamp } from '../../utils/formatTimestamp';
-import { Text, Touchable } from '../ui';
+import { FoldedText, Text, Touchable } from '../ui';
 
 interface Props {
   message: Message;
@@ -12,8 +12,7 @@ interface Props {
   onOptions?: (messageId: string) => void;
 }
 
-/** Memoised, because a list draws all of its rows again whenever a page arrives. */
-export const Bubble = memo(function Bubble({ message, onOptions }: Props): ReactElement {
+function Body({ message, onOptions }: Props): ReactElement {
   const palette = usePalette();
   const words = (
     <>
@@ -36,6 +35,17 @@ export const Bubble = memo(function Bubble({ message, onOptions }: Props): React
       {words}
     </Touchable>
   );
+}
+
+/** Memoised, because a list draws all of its rows again whenever a page arrives. */
+export const Bubble = memo(function Bubble({ message, onOptions }: Props): ReactElement {
+  return (
+    <View style={{ alignItems: onOptions ? 'flex-start' : 'flex-end' }}>
+      <FoldedText text={message.text}>
+        {(text) => <Body message={{ ...message, text }} onOptions={onOptions} />}
+      </FoldedText>
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
@@ -46,7 +56,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.sheet,
   },
-  own: { alignSelf: 'flex-end', borderBottomRightRadius: space.xs },
-  theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: space.xs },
+  own: { borderBottomRightRadius: space.xs },
+  theirs: { borderBottomLeftRadius: space.xs },
   time: { alignSelf: 'flex-end' },
 });

@@ -24,7 +24,7 @@ function About({ friend }: { friend: Friend }): ReactElement {
     <>
       <Avatar nickname={friend.nickname} url={friend.avatarUrl} size={40} />
       <View style={styles.words}>
-        <Text role="heading" strong numberOfLines={1}>
+        <Text role="heading" strong numberOfLines={1} style={styles.name}>
           {friend.nickname}
         </Text>
         {connected && (
@@ -74,5 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  // A browser would move a name in Arabic or Hebrew away from its photo.
+  name: { textAlign: 'left' },
   words: { flex: 1, marginHorizontal: space.md },
 });

@@ -2,7 +2,7 @@ import type { Profile } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants';
-import { Avatar, FoldedText } from '../ui';
+import { Avatar, FoldedText, Text } from '../ui';
 import { Identity } from './Identity';
 
 export function OwnCard({ profile }: { profile: Profile }): ReactElement {
@@ -11,8 +11,12 @@ export function OwnCard({ profile }: { profile: Profile }): ReactElement {
       <Avatar nickname={profile.nickname} url={profile.avatarUrl} size={100} />
       <Identity card={profile} />
       {profile.bio ? (
-        <FoldedText center style={styles.bio}>
-          {profile.bio}
+        <FoldedText text={profile.bio}>
+          {(shown) => (
+            <Text center style={styles.bio}>
+              {shown}
+            </Text>
+          )}
         </FoldedText>
       ) : null}
     </View>

@@ -1,20 +1,22 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from './Button';
-import { Text } from './Text';
 
 const SHOWN_LINES = 12;
 
+interface Props {
+  text: string;
+  /** Draws as much of the text as is shown. */
+  children: (shown: string) => ReactElement;
+}
+
 /** A member's text, folded if it has so many line breaks that it would fill the screen. */
-export function FoldedText({
-  children,
-  ...text
-}: ComponentProps<typeof Text> & { children: string }): ReactElement {
+export function FoldedText({ text, children: draw }: Props): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
-  const lines = children.split('\n');
-  if (lines.length <= SHOWN_LINES) return <Text {...text}>{children}</Text>;
+  const lines = text.split('\n');
+  if (lines.length <= SHOWN_LINES) return draw(text);
   return (
     <>
-      <Text {...text}>{unfolded ? children : `${lines.slice(0, SHOWN_LINES).join('\n')}…`}</Text>
+      {draw(unfolded ? text : `${lines.slice(0, SHOWN_LINES).join('\n')}…`)}
       <Button
         compact
         variant="quiet"

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ClientPayload, Friend } from '@voicematch/protocol';
 import type { ComponentProps } from 'react';
 import { beginSession, endSession } from '../../../api/session';
+import { Bubble } from '../../../components/chat/Bubble';
 import { fakeSocket } from '../../../testing/fakeSocket';
 import { renderScreen } from '../../../testing/renderScreen';
 import { someMember, stubServer } from '../../../testing/stubServer';
@@ -71,6 +72,14 @@ test('a failed send keeps its text and its id, and the message shows once', asyn
   expect(await screen.findAllByText('Hello')).toHaveLength(1);
   const [first, second] = fakeSocket.sentAs('message.send');
   expect(second).toEqual(first);
+});
+
+test('a message of hundreds of lines is folded until it is asked for', async () => {
+  const text = `${'la\n'.repeat(300)}The end`;
+  await renderScreen(<Bubble message={{ id: 'song', senderId: 'theo', text, sentAt: 1 }} />);
+  expect(screen.queryByText(/The end/)).toBeNull();
+  await press('Show more');
+  expect(screen.getByText(/The end/)).toBeOnTheScreen();
 });
 
 test('a screen reader can unfriend without swiping', async () => {
