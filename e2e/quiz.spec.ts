@@ -4,6 +4,7 @@ import {
   button,
   checkScreen,
   expect,
+  leaveFirstResult,
   loseNextReply,
   openTab,
   screenshot,
@@ -25,7 +26,7 @@ test('check 3: the quiz gives the computed type, and Profile shows it', async ({
   }
   await checkScreen(page, 'quiz-result');
 
-  await button(page, 'Start matching').click();
+  await leaveFirstResult(page);
   await openTab(page, 'Profile');
   await expect(page.getByText('ENFP', { exact: true }).last()).toBeVisible();
   await expect(page.getByText(PERSONALITIES.ENFP.title, { exact: true }).last()).toBeVisible();

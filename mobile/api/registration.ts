@@ -6,7 +6,6 @@ import { endSessionBecause } from './accountNotices';
 import { holdDevice, isDeviceHeld, liftHold, wasRefusedBefore } from './deviceHold';
 import { request, type ApiError } from './http';
 import { refreshMe } from './me';
-import { useRecoveryOffer } from './recoveryOffer';
 import { applyAcceptance } from './terms';
 
 interface Registration {
@@ -34,8 +33,6 @@ async function register(registration: Registration): Promise<void> {
   // Held before sending, so that it makes no difference what becomes of the reply.
   const holding = tooYoung && !held;
   if (holding) await holdDevice();
-  // Due from now for the same reason. It is shown only once the quiz is done.
-  useRecoveryOffer.setState({ due: true });
   const error = await send(registration);
 
   if (error?.code === 'under_age') return endSessionBecause('under_age');

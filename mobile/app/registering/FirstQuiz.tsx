@@ -16,15 +16,15 @@ export function FirstQuiz(): ReactElement {
   );
 }
 
+function goOnToRecoveryOffer(): void {
+  useRecoveryOffer.setState({ due: true });
+  finishOnboarding();
+}
+
 export function FirstResult(): ReactElement {
   const result = useOnboarding((onboarding) => onboarding.result);
-  const offering = useRecoveryOffer((offer) => offer.due);
   return (
-    <Screen
-      footer={
-        <Button label={offering ? 'Continue' : 'Start matching'} onPress={finishOnboarding} />
-      }
-    >
+    <Screen footer={<Button label="Continue" onPress={goOnToRecoveryOffer} />}>
       {result && <ResultView result={result} />}
     </Screen>
   );
