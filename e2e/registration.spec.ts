@@ -290,7 +290,10 @@ test('an open app can agree only to the text on its screen, however often the te
   server,
   openMember,
 }) => {
-  const { page, request } = await openMember();
+  const { page, request } = await openMember(
+    {},
+    { context: { viewport: { width: 320, height: 568 } } },
+  );
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Terms and privacy' }).click();
   for (const owner of ['First Owners', 'Second Owners', 'Third Owners']) {
@@ -309,6 +312,7 @@ test('an open app can agree only to the text on its screen, however often the te
         .locator('iframe')
         .evaluate((frame: HTMLIFrameElement) => frame.contentDocument?.body.innerText),
     ).toContain(owner);
+    await expect(page.locator('iframe')).toBeInViewport({ ratio: 0.9 });
     await button(page, 'Continue').click();
     await expect(agreeBox(page)).toBeHidden();
     expect((await request('GET /me')).body.user.termsCurrent).toBe(true);

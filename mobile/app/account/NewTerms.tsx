@@ -4,7 +4,7 @@ import { useAccountNotices } from '../../api/accountNotices';
 import { signOut, useMe } from '../../api/me';
 import { useAcceptTerms } from '../../api/terms';
 import { TermsChanges } from '../../components/terms/TermsChanges';
-import { AgreeBox, TermsView } from '../../components/terms/TermsView';
+import { AgreementStatus, TermsView } from '../../components/terms/TermsView';
 import { Button, Screen, Sheet, Text } from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
 import { useAgreement } from '../../hooks/useAgreement';
@@ -33,7 +33,7 @@ export function NewTerms({ navigation }: ScreenProps<'NewTerms'>): ReactElement 
     <Screen
       footer={
         <>
-          <AgreeBox agreement={agreement} error={accept.error} />
+          <AgreementStatus agreement={agreement} error={accept.error} />
           <Button
             label="Continue"
             disabled={agreement.version === ''}

@@ -8,7 +8,7 @@ import { HoldNotice } from '../../components/account/HoldNotice';
 import { StepHeader } from '../../components/StepHeader';
 import { ConfirmBirthDate } from '../../components/terms/ConfirmBirthDate';
 import { DateField } from '../../components/terms/DateField';
-import { AgreeBox, TermsView } from '../../components/terms/TermsView';
+import { AgreementStatus, TermsView } from '../../components/terms/TermsView';
 import { Button, ErrorNotice, FieldError, Screen, Sheet, Text } from '../../components/ui';
 import { space } from '../../constants';
 import { useAgreement } from '../../hooks/useAgreement';
@@ -40,7 +40,7 @@ export function AgeAndTerms(): ReactElement {
       header={<StepHeader step={1} />}
       footer={
         <>
-          <AgreeBox agreement={agreement} error={register.error} />
+          <AgreementStatus agreement={agreement} error={register.error} />
           <Button
             label="Continue"
             disabled={!ready}

@@ -17,12 +17,7 @@ export function ConfirmBirthDate({ birthDate, onChange, onConfirm }: Props): Rea
         changed once you continue.
       </Text>
       <Button label="Change the date" onPress={onChange} />
-      <Button
-        variant="secondary"
-        label="Yes, that’s right"
-
-        onPress={onConfirm}
-      />
+      <Button variant="secondary" label="Yes, that’s right" onPress={onConfirm} />
     </>
   );
 }

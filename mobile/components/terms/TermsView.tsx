@@ -15,16 +15,20 @@ interface Props {
   Intro?: (props: { terms: Terms }) => ReactElement;
 }
 
+/** The terms and their box. It scrolls with the text, so it can't be reached with that out of sight. */
 export function TermsView({ agreement, Intro = TermsSummary }: Props): ReactElement {
   return (
-    <QueryState query={agreement.query}>
-      {(terms) => (
-        <>
-          <Intro terms={terms} />
-          <FullText key={terms.version} terms={terms} onShown={agreement.setShownVersion} />
-        </>
-      )}
-    </QueryState>
+    <>
+      <QueryState query={agreement.query}>
+        {(terms) => (
+          <>
+            <Intro terms={terms} />
+            <FullText key={terms.version} terms={terms} onShown={agreement.setShownVersion} />
+          </>
+        )}
+      </QueryState>
+      <AgreeBox agreement={agreement} />
+    </>
   );
 }
 
@@ -66,43 +70,51 @@ function FullText({
   );
 }
 
-/** The box, and what went wrong at the last try. It can't be ticked until the terms are shown. */
-export function AgreeBox({
-  agreement,
+function AgreeBox({ agreement }: { agreement: Agreement }): ReactElement {
+  const { query, shown, version, setAgreed } = agreement;
+  const { navigate } = useNavigation();
+  return (
+    <View style={styles.agree}>
+      <View style={styles.words}>
+        <Checkbox
+          label="I agree to the terms of use"
+          checked={version !== ''}
+          disabled={!shown}
+          onChange={setAgreed}
+        />
+      </View>
+      <Button
+        compact
+        variant="quiet"
+        icon="expand-outline"
+        label="Read"
+        aria-label="Read the terms full screen"
+        disabled={!query.data}
+        onPress={() => query.data && navigate('TermsText', { version: query.data.version })}
+      />
+    </View>
+  );
+}
+
+/** Stands above Continue: what went wrong at the last try, or else where the box is. */
+export function AgreementStatus({
+  agreement: { changed, version },
   error,
 }: {
   agreement: Agreement;
   error: ApiError | null;
 }): ReactElement {
-  const { query, shown, version, changed, setAgreed } = agreement;
-  const { navigate } = useNavigation();
+  if (changed)
+    return (
+      <Notice tone="accent" message="The terms have just changed. Please read the new text." />
+    );
+  if (error && error.code !== 'terms_outdated') return <ErrorNotice error={error} />;
   return (
-    <>
-      {changed ? (
-        <Notice tone="accent" message="The terms have just changed. Please read the new text." />
-      ) : (
-        error?.code !== 'terms_outdated' && <ErrorNotice error={error} />
-      )}
-      <View style={styles.agree}>
-        <View style={styles.words}>
-          <Checkbox
-            label="I agree to the terms of use"
-            checked={version !== ''}
-            disabled={!shown}
-            onChange={setAgreed}
-          />
-        </View>
-        <Button
-          compact
-          variant="quiet"
-          icon="expand-outline"
-          label="Read"
-          aria-label="Read the terms full screen"
-          disabled={!query.data}
-          onPress={() => query.data && navigate('TermsText', { version: query.data.version })}
-        />
-      </View>
-    </>
+    <Text variant="caption" tone="quiet" center>
+      {version
+        ? 'We keep a record of what you agree to.'
+        : 'Tick the box under the terms to agree.'}
+    </Text>
   );
 }
 
@@ -112,10 +124,15 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   frame: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 180,
     borderWidth: 1,
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  agree: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  agree: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -space.md,
+    marginVertical: -space.md,
+  },
 });

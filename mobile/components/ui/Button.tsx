@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: minTarget, paddingHorizontal: space.md },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, userSelect: 'none' },
 });
