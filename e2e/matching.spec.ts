@@ -1,11 +1,5 @@
 // "check N" is an acceptance check from the list in docs/development.md.
-import {
-  FREE_GENDER_SEARCHES,
-  HOUR,
-  PROPOSAL_MS,
-  REMATCH_MS,
-  TICKET_MS,
-} from '@voicematch/protocol';
+import { FREE_GENDER_SEARCHES, HOUR, REMATCH_MS, TICKET_MS } from '@voicematch/protocol';
 
 import {
   bothCall,

@@ -153,11 +153,12 @@ test('three partners’ reports pause a member, and their ban is undone by its c
   const member = await openApp({ account });
   const { page } = await openMember({ role: 'moderator' });
   await button(member, 'Start').click();
-  await expect(member.getByText('Looking for someone')).toBeVisible();
+  const census = () => server.context.switchboard.send({ kind: 'census' });
+  await expect.poll(census).toMatchObject({ online: 5, waiting: 1 });
   for (const { partner, id } of calls) await report(partner, 'call', id, 'underage');
   await expect(member.getByText('We’re looking at your account')).toBeVisible();
   await checkScreen(member, 'under-review');
-  expect(await server.context.switchboard.send({ kind: 'census' })).toMatchObject({ waiting: 0 });
+  expect(await census()).toMatchObject({ waiting: 0 });
 
   await expect(page.getByRole('tab', { name: 'Profile' })).toContainText('3');
   await openTab(page, 'Profile');

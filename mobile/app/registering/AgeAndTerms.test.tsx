@@ -94,6 +94,14 @@ test("a child's date holds the device even if it never arrives, and production o
   later.mockRestore();
 });
 
+test("a fault on the server doesn't lift the hold that a child's date began", async () => {
+  await open(refusal('internal'));
+  await pick(new Date().getFullYear() - 12);
+  await fireEvent.press(proceed());
+  await screen.findByText(/went wrong on our side/);
+  expect(screen.getByText(/can’t start a new account until/)).toBeOnTheScreen();
+});
+
 test('a device whose calendar runs behind is not held once the server admits its member', async () => {
   const sent = await open();
   await pick(new Date().getFullYear() - 12);
