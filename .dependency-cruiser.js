@@ -53,6 +53,24 @@ const LAYERS = {
     'plugins',
     'assets',
   ],
+  'mobile/app': ['Gate', 'signedOut', 'registering', 'member', 'account'],
+  'mobile/components': [
+    'welcome',
+    'match',
+    'live',
+    'chat',
+    'board',
+    'friends',
+    'safety',
+    'billing',
+    'quiz',
+    'profile',
+    'account',
+    'terms',
+    // The parts that several areas share, each a file of its own.
+    '[A-Z]\\w+',
+    'ui',
+  ],
 };
 
 const anyOf = (folder, parts) => `^${folder}/(${parts.join('|')})[/.]`;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { useConnection } from '../../api/connection';
 import { renderScreen } from '../../testing/renderScreen';
-import { TopBanners } from '../TopBanners';
+import { TopBanners } from '../match/TopBanners';
 import { Screen, Sheet, Text } from '.';
 
 test('under the offline banner, a footer is kept above the keyboard by measuring', async () => {

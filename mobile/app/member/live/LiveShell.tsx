@@ -5,7 +5,7 @@ import { MicrophoneSheet } from '../../../components/live/MicrophoneSheet';
 import { ProposalAnnouncer } from '../../../components/live/ProposalAnnouncer';
 import { IdleBanner } from '../../../components/match/IdleBanner';
 import { MemberSheets } from '../../../components/safety/MemberSheets';
-import { TopBanners } from '../../../components/TopBanners';
+import { TopBanners } from '../../../components/match/TopBanners';
 import { CallTheme, ErrorBoundary, Overlay } from '../../../components/ui';
 import { useAlerts } from '../../../hooks/useAlerts';
 import { useGenderCounter } from '../../../hooks/useGenderCounter';

@@ -1,12 +1,12 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useConnection } from '../api/connection';
-import { useIsOnMatchTab } from '../hooks/useIsOnMatchTab';
-import { selectMinimisedTicket, useActivity } from '../stores/activity';
-import { IdleBanner } from './match/IdleBanner';
-import { SearchBar } from './match/SearchBar';
-import { OfflineBanner } from './OfflineBanner';
-import { Covered } from './ui';
+import { useConnection } from '../../api/connection';
+import { useIsOnMatchTab } from '../../hooks/useIsOnMatchTab';
+import { selectMinimisedTicket, useActivity } from '../../stores/activity';
+import { IdleBanner } from './IdleBanner';
+import { SearchBar } from './SearchBar';
+import { OfflineBanner } from '../OfflineBanner';
+import { Covered } from '../ui';
 
 function AnyBanner(): ReactElement | null {
   const ticket = useActivity(selectMinimisedTicket);
