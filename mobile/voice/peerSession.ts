@@ -100,22 +100,11 @@ export class PeerSession {
     await this.peer.addIceCandidate(candidate).catch(() => {});
   }
 
-  /**
-   * Makes a settled connection two-way, with the given protection, without a round trip: this side
-   * replays the last exchange by itself, as though the partner had asked for those.
-   */
+  /** Makes a settled connection two-way, with the given protection, without a round trip. */
   async enableAudio(microphone: MediaStreamTrack, wanted: Protection): Promise<void> {
-    const { peer, remote } = this;
-    if (!remote) return;
-    await this.setDirection(microphone);
     this.protection = this.setJitterBuffer(wanted);
-    const sdp = tuneAudio(asTwoWay(remote.sdp), this.protection);
-    if (sdp === remote.sdp && isTwoWay(peer.localDescription?.sdp ?? '')) return;
-
-    this.remote = { type: remote.type, sdp: withSource(sdp, this.partnerSsrc) };
-    if (remote.type === 'answer') await peer.setLocalDescription();
-    await peer.setRemoteDescription(this.remote);
-    if (remote.type === 'offer') await peer.setLocalDescription();
+    // The connection runs its operations in order. Waiting for each would let drawing get between.
+    await Promise.all([this.setDirection(microphone), this.replayExchange()]);
   }
 
   async stats(): Promise<RTCStatsReport | null> {
@@ -152,17 +141,32 @@ export class PeerSession {
     return wanted;
   }
 
+  /** Applies the last offer and answer again, as though the partner had asked for what we want. */
+  private async replayExchange(): Promise<void> {
+    const { peer, remote } = this;
+    if (!remote) return;
+    const sdp = tuneAudio(asTwoWay(remote.sdp), this.protection);
+    if (sdp === remote.sdp && isTwoWay(peer.localDescription?.sdp ?? '')) return;
+
+    this.remote = { type: remote.type, sdp: withSource(sdp, this.partnerSsrc) };
+    await Promise.all(
+      remote.type === 'offer'
+        ? [peer.setRemoteDescription(this.remote), peer.setLocalDescription()]
+        : [peer.setLocalDescription(), peer.setRemoteDescription(this.remote)],
+    );
+  }
+
   /** `sendrecv` without a track would start a phone's microphone and play what the partner sends. */
   private async setDirection(microphone: MediaStreamTrack | null): Promise<void> {
-    for (const [index, transceiver] of this.peer.getTransceivers().entries()) {
-      const track = index === 0 ? microphone : null;
-      if (track && transceiver.sender.track !== track) {
-        await transceiver.sender.replaceTrack(track);
-        // react-native-webrtc swallows the error.
-        if (transceiver.sender.track !== track) throw new Error('The microphone was not attached');
-      }
-      transceiver.direction = track ? 'sendrecv' : 'inactive';
-    }
+    const transceivers = this.peer.getTransceivers();
+    for (const [index, transceiver] of transceivers.entries())
+      transceiver.direction = microphone && index === 0 ? 'sendrecv' : 'inactive';
+
+    const sender = transceivers[0]?.sender;
+    if (!microphone || !sender || sender.track === microphone) return;
+    await sender.replaceTrack(microphone);
+    // react-native-webrtc swallows the error.
+    if (sender.track !== microphone) throw new Error('The microphone was not attached');
   }
 
   /** Sent at once: candidates follow as they are found. */

@@ -55,13 +55,16 @@ function SearchRunning({ ticket }: { ticket: TicketView }): ReactElement {
 }
 
 export function MatchTab(): ReactElement {
-  const activity = useActivity((state) => state.activity);
+  // Only this, so that the tab isn't drawn again beneath a call that is starting its sound.
+  const elsewhere = useActivity(({ activity }) =>
+    activity.state !== 'idle' && activity.elsewhere ? activity : null,
+  );
   const minimised = useActivity(selectMinimisedTicket);
   const { start, starting, obstacle, error } = useStartSearch();
   const short = useIsShortScreen();
   if (useMe().user.underReview) return <UnderReview />;
-  if (activity.state !== 'idle' && activity.elsewhere)
-    return <Elsewhere calling={activity.state === 'in_call'} id={activity.activityId} />;
+  if (elsewhere)
+    return <Elsewhere calling={elsewhere.state === 'in_call'} id={elsewhere.activityId} />;
   if (minimised) return <SearchRunning ticket={minimised} />;
 
   return (
