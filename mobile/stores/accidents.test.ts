@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE, RECONNECT_MS, SECOND } from '@voicematch/protocol';
+import { reclaimSession } from '../api/socket';
 import { fakeSocket } from '../testing/fakeSocket';
 import { webrtc } from '../testing/fakeWebrtc';
 import { become, pass, preview, ready, reopenApp, talk, withLiveApp } from '../testing/liveScript';
@@ -26,6 +28,23 @@ test('a call that was hung up during a cut is not rejoined by the reopened app',
   expect(useActivity.getState().activity).toEqual({ state: 'idle' });
   expect(webrtc.tracks.size).toBe(0);
   expect(fakeSocket.sentAs('call.hangup').at(-1)).toEqual({ callId: 'one' });
+});
+
+test('nor by another tab that takes over', async () => {
+  await talk();
+  fakeSocket.cut();
+  hangUp();
+  await pass();
+  const savedByFirstTab = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+  fakeSocket.restore();
+  fakeSocket.emit('session.ended', { cause: 'replaced' });
+  await AsyncStorage.multiSet(savedByFirstTab as [string, string][]);
+  reclaimSession();
+  await pass();
+  await ready();
+  expect(useActivity.getState().activity).toEqual({ state: 'idle' });
+  expect(webrtc.tracks.size).toBe(0);
 });
 
 test('nor is a cancelled search, and the next one is', async () => {

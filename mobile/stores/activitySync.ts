@@ -81,17 +81,27 @@ function onActivityChanged(activity: Activity): void {
 function followActivity(): () => void {
   let restored = false;
   let waiting: Activity | null = null;
-  void restoreDeparture().then(() => {
+  async function restore(): Promise<void> {
+    restored = false;
+    await restoreDeparture();
     restored = true;
     if (waiting) onActivityChanged(waiting);
-  });
-  const unsubscribe = onServerEvent('activity.changed', (activity) => {
-    if (restored) onActivityChanged(activity);
-    else waiting = activity;
-  });
+    waiting = null;
+  }
+  void restore();
+  const unsubscribes = [
+    onServerEvent('activity.changed', (activity) => {
+      if (restored) onActivityChanged(activity);
+      else waiting = activity;
+    }),
+    // They may have left something in the tab that this one takes over from.
+    useConnection.subscribe(({ replaced }, before) => {
+      if (before.replaced && !replaced) void restore();
+    }),
+  ];
   return () => {
     waiting = null;
-    unsubscribe();
+    for (const unsubscribe of unsubscribes) unsubscribe();
   };
 }
 
