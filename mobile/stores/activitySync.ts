@@ -15,7 +15,7 @@ import { awakeTimeout } from '../utils/awakeTimeout';
 import { clockNow } from '../utils/clock';
 import { dispatch, useActivity } from './activity';
 import { channelOf, hasLeft, type ActivityEvent, type Times } from './activityReducer';
-import { receiveSignal, setVoiceOnline, soundTime, stopVoice, syncVoice } from './call';
+import { callReady, receiveSignal, setVoiceOnline, soundTime, stopVoice, syncVoice } from './call';
 import { restoreDeparture, saveDepartures } from './savedDeparture';
 
 /** The longest that the call screen waits for the call's sound. */
@@ -140,6 +140,7 @@ export function startActivitySync(): () => void {
   const unsubscribes = [
     saveDepartures(),
     followActivity(),
+    onServerEvent('call.ready', callReady),
     onServerEvent('call.signal', receiveSignal),
     onServerEvent('call.closed', ({ reason }) => dispatch({ type: 'callClosed', reason })),
     useConnection.subscribe(({ online, replaced }, before) => {

@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isOwn, type Activity, type ChannelView, type Signal } from '@voicematch/protocol';
+import {
+  isOwn,
+  type Activity,
+  type ChannelView,
+  type ServerEvents,
+  type Signal,
+} from '@voicematch/protocol';
 import { create } from 'zustand';
 import { command, sendOnce } from '../api/socket';
 import type { MicrophoneProblem } from '../platform/mediaTypes';
@@ -110,6 +116,11 @@ export async function openMicrophoneFor(channelName: string): Promise<boolean> {
   const { sound } = engine;
   await sound.open();
   return sound.track !== null;
+}
+
+/** The server says this just ahead of the new activity, which the screens take a moment over. */
+export function callReady({ channelName }: ServerEvents['call.ready']): void {
+  if (engine?.channelName === channelName) void engine.startSound();
 }
 
 export function receiveSignal(signal: Signal): void {

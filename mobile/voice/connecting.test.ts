@@ -6,6 +6,7 @@ import { useCall } from '../stores/call';
 import { fakeSocket } from '../testing/fakeSocket';
 import { webrtc } from '../testing/fakeWebrtc';
 import {
+  FRESH_ICE,
   partnerDescribes,
   partnerSends,
   pass,
@@ -56,6 +57,25 @@ test.each([true, false])(
       expect(description?.sdp).toContain('minptime=10;useinbandfec=1;usedtx=1\r\n');
   },
 );
+
+test('sound starts at call.ready, and only for the proposal that it names', async () => {
+  await preview();
+  await partnerDescribes('answer', 'inactive');
+  await decide('call');
+  for (const [channelName, direction] of [
+    ['earlier', 'inactive'],
+    ['one', 'sendrecv'],
+  ] as const) {
+    fakeSocket.emit('call.ready', {
+      callId: channelName,
+      channelName,
+      offer: null,
+      ice: FRESH_ICE,
+    });
+    await pass();
+    expect(peer().localDescription?.sdp).toContain(`a=${direction}`);
+  }
+});
 
 test('an offer of sound during the preview is answered with silence', async () => {
   await preview({ offerer: false });

@@ -42,6 +42,7 @@ export class CallEngine {
   private readonly negotiator: Negotiator;
   private readonly lossController = new LossController();
   private previewed = false;
+  private bothAgreed = false;
   private repairOnUpdate = false;
   /** Null until the call is ready. */
   private tracker: PhaseTracker | null = null;
@@ -74,6 +75,12 @@ export class CallEngine {
     if (connectEarly) this.negotiator.connect();
   }
 
+  /** Both have said Call. Sound starts now, or as soon as the microphone is open. */
+  startSound(): Promise<void> {
+    this.bothAgreed = true;
+    return this.enableAudio();
+  }
+
   /**
    * Takes each view of the call that the server sends. The first starts the call, and resolves
    * without waiting for the partner.
@@ -87,7 +94,7 @@ export class CallEngine {
     if (call.talkedMs > 0) this.sound.waitsForMicrophone = true;
     const { session } = this.negotiator;
     // Queued first, so that a new connection is two-way from its first offer.
-    const enabling = this.enableAudio();
+    const enabling = this.startSound();
     if (this.previewed && !call.connectEarly) this.negotiator.connect();
     else if (!this.previewed || session?.failed) this.negotiator.repair();
     else this.negotiator.startAudioWait();
@@ -139,7 +146,7 @@ export class CallEngine {
 
   private async enableAudio(): Promise<void> {
     const { track } = this.sound;
-    if (!this.tracker || !track) return;
+    if (!this.bothAgreed || !track) return;
     this.sound.startSession();
     await this.negotiator.enableAudio(track);
   }
