@@ -2,17 +2,19 @@ import { LossController, NO_PROTECTION } from './lossProtection';
 import { tuneAudio, withSource } from './sdp';
 import type { NetworkQuality } from './statsMonitor';
 
+const CLEAN = { incomingLoss: 0, outgoingLoss: 0, queueMs: 0, hasAskedAgain: true };
+
 /** Returns a function that gives the controller one reading a second, and returns its last word. */
 function controller() {
   const control = new LossController();
   let now = 0;
   return (seconds: number, quality: Partial<NetworkQuality> = {}) =>
     Array.from({ length: seconds }, () =>
-      control.update({ incomingLoss: 0, outgoingLoss: 0, queueMs: 0, ...quality }, (now += 1000)),
+      control.update({ ...CLEAN, ...quality }, (now += 1000)),
     ).at(-1);
 }
 
-const FULL = { redundantBitrate: 20_000, retransmission: true };
+const FULL = { redundantBitrate: 20_000, retransmission: true, jitterBufferMs: 240 };
 
 test('protection starts with loss, lasts through silence and light loss, and then ends', () => {
   const after = controller();
@@ -25,7 +27,11 @@ test('protection starts with loss, lasts through silence and light loss, and the
 });
 
 test('loss on the way out adds no delay on the way in', () => {
-  expect(controller()(1, { outgoingLoss: 0.1 })).toEqual({ ...FULL, retransmission: false });
+  expect(controller()(1, { outgoingLoss: 0.1 })).toEqual({ ...NO_PROTECTION, redundantBitrate: 20_000 });
+});
+
+test('a device that never asks for a packet again gets no delay', () => {
+  expect(controller()(30, { incomingLoss: 0.2, hasAskedAgain: false })?.jitterBufferMs).toBeNull();
 });
 
 test.each([{ queueMs: 150 }, { outgoingLoss: 0.6 }])(

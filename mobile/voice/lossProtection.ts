@@ -5,14 +5,16 @@ import type { NetworkQuality } from './statsMonitor';
 export interface Protection {
   /** Each packet also carries the one before it (RED, RFC 2198), at this Opus bit rate. */
   redundantBitrate: number | null;
-  /** Asks the partner for lost packets again, and plays later so that they arrive in time. */
+  /** Asks the partner for lost packets again. */
   retransmission: boolean;
+  /** Plays this much later, so that those packets arrive in time. */
+  jitterBufferMs: number | null;
 }
 
-export const NO_PROTECTION: Protection = { redundantBitrate: null, retransmission: false };
+export const NO_PROTECTION: Protection = { redundantBitrate: null, retransmission: false, jitterBufferMs: null };
 
 /** A run of four lost packets and a 100 ms round trip fit in this, with room for a lost request. */
-export const RETRANSMISSION_BUFFER_MS = 240;
+const RETRANSMISSION_BUFFER_MS = 240;
 
 /** Two copies at this rate take about as much as a default WebRTC call. */
 const REDUNDANT_BITRATE = 20_000;
@@ -47,7 +49,8 @@ export class LossController {
   private readonly outgoing = new LossDetector();
   private congestedUntil = -Infinity;
 
-  update({ incomingLoss, outgoingLoss, queueMs }: NetworkQuality, now: number): Protection {
+  update(quality: NetworkQuality, now: number): Protection {
+    const { incomingLoss, outgoingLoss, queueMs, hasAskedAgain } = quality;
     const incomingLossy = this.incoming.update(incomingLoss, now);
     const outgoingLossy = this.outgoing.update(outgoingLoss, now);
     if (queueMs >= CONGESTED_QUEUE_MS || (outgoingLoss ?? 0) >= CONGESTED_LOSS)
@@ -57,6 +60,8 @@ export class LossController {
       // A link that is bad one way is usually bad both ways, and the partner's report takes 5 s.
       redundantBitrate: incomingLossy || outgoingLossy ? bitrate : null,
       retransmission: incomingLossy,
+      // Firefox never asks for sound again, so there the delay would buy nothing.
+      jitterBufferMs: incomingLossy && hasAskedAgain ? RETRANSMISSION_BUFFER_MS : null,
     };
   }
 }

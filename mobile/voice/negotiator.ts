@@ -62,17 +62,14 @@ export class Negotiator {
   /** Turns audio on now, or once the partner's description arrives. Doesn't wait for the partner. */
   enableAudio(microphone: MediaStreamTrack): Promise<void> {
     this.microphone = microphone;
-    return this.enqueue(async () => {});
+    return this.enqueue();
   }
 
   protect(protection: Protection): void {
-    const { redundantBitrate, retransmission } = this.protection;
+    const fields = Object.keys(protection) as (keyof Protection)[];
+    if (fields.every((field) => protection[field] === this.protection[field])) return;
     this.protection = protection;
-    if (
-      protection.redundantBitrate !== redundantBitrate ||
-      protection.retransmission !== retransmission
-    )
-      void this.enqueue(async () => {});
+    void this.enqueue();
   }
 
   /** Restarts ICE, or replaces a connection that has failed or never got an answer. */
@@ -207,11 +204,11 @@ export class Negotiator {
     this.session = session;
   }
 
-  private enqueue(step: () => Promise<void>): Promise<void> {
+  private enqueue(step?: () => Promise<void>): Promise<void> {
     return this.queue(async () => {
       if (this.closed) return;
       try {
-        await step();
+        await step?.();
         await this.applyPending();
       } catch {
         // The next repair replaces a broken connection. If none works, the call ends as `network`.

@@ -1,7 +1,7 @@
 import type { Description, IceSettings, Signal } from '@voicematch/protocol';
 import type { Peer } from '../platform/mediaTypes';
 import { createPeer } from '../platform/webrtc';
-import { NO_PROTECTION, RETRANSMISSION_BUFFER_MS, type Protection } from './lossProtection';
+import { NO_PROTECTION, type Protection } from './lossProtection';
 import { asTwoWay, isTwoWay, tuneAudio, withSource } from './sdp';
 import type { Signalling } from './types';
 
@@ -137,7 +137,7 @@ export class PeerSession {
   private setJitterBuffer(wanted: Protection): Protection {
     const receiver = this.peer.getTransceivers()[0]?.receiver;
     if (receiver?.jitterBufferTarget === undefined) return { ...wanted, retransmission: false };
-    receiver.jitterBufferTarget = wanted.retransmission ? RETRANSMISSION_BUFFER_MS : null;
+    receiver.jitterBufferTarget = wanted.jitterBufferMs;
     return wanted;
   }
 

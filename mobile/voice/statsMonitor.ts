@@ -34,6 +34,8 @@ export interface NetworkQuality {
   /** The share of recent packets that were lost on their first try, or null during silence. */
   incomingLoss: number | null;
   outgoingLoss: number | null;
+  /** This device has asked for a lost packet again. */
+  hasAskedAgain: boolean;
   /** How much longer a round trip takes now than at its quickest. */
   queueMs: number;
 }
@@ -138,6 +140,7 @@ export class StatsMonitor {
     return {
       incomingLoss: share(missed, expected),
       outgoingLoss: resent === null ? null : Math.max(resent, latest.reportedLoss),
+      hasAskedAgain: latest.requests > 0,
       queueMs: roundTripMs === null ? 0 : roundTripMs - this.quickestRoundTripMs,
     };
   }
