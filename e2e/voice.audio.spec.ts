@@ -43,6 +43,9 @@ test('the pair connect in silence, speak once both agree, and learn no address',
     [ben, ada],
   ]) {
     expect((await mediaSummary(own.page)).route).toEqual(['relay', 'relay']);
+    await expect
+      .poll(() => own.page.evaluate(() => window.media.peers.at(-1).remoteDescription.sdp))
+      .not.toContain('ptime:10');
     const seen = own.frames.join('\n');
     expect(
       seen.match(/"type":"(offer|answer)"/g).length,

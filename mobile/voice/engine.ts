@@ -163,6 +163,7 @@ export class CallEngine {
       silentMicrophone: reading?.silentMicrophone ?? false,
     });
     if (giveUpAt !== null && clockNow() >= giveUpAt) return this.host.gaveUp();
+    if (reading?.partnerSsrc) this.negotiator.namePartnerStream(reading.partnerSsrc);
     if (reading) this.negotiator.protect(this.lossController.update(reading, clockNow()));
     if (tracker.needsRepair && this.canSignal) this.negotiator.repairIfOverdue();
     this.timer = setTimeout(() => void this.tick(), TICK_MS);

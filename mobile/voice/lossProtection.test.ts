@@ -71,9 +71,11 @@ test('a partner without RED keeps the full bit rate', () => {
   expect(tuned).not.toContain('maxaveragebitrate');
 });
 
-test("the partner's stream is named once", () => {
-  const named = withSource(offer, 7);
+test("frames are short until the partner's stream is named, which happens once", () => {
+  const opening = withSource(offer, undefined);
+  expect(opening).toBe(offer + lines('a=ptime:10'));
+  expect(withSource(opening, undefined)).toBe(opening);
+  const named = withSource(opening, 7);
   expect(named).toBe(offer + lines('a=ssrc:7 cname:partner'));
   expect(withSource(named, 8)).toBe(named);
-  expect(withSource(offer, undefined)).toBe(offer);
 });

@@ -72,6 +72,12 @@ export class Negotiator {
     void this.enqueue();
   }
 
+  namePartnerStream(ssrc: number): void {
+    if (!this.session || this.session.partnerSsrc !== undefined) return;
+    this.session.partnerSsrc = ssrc;
+    void this.enqueue();
+  }
+
   /** Restarts ICE, or replaces a connection that has failed or never got an answer. */
   repair(): void {
     this.noteAttempt();

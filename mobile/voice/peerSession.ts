@@ -22,11 +22,12 @@ export class PeerSession {
   settledRound = -1;
   /** A step went wrong, so only a new connection will do. */
   broken = false;
+  /** Names the partner's stream, once the statistics have shown it. */
+  partnerSsrc: number | undefined;
 
   private readonly peer: Peer;
   private remote: Description | null = null;
   private protection = NO_PROTECTION;
-  private partnerSsrc: number | undefined;
   private closed = false;
   private abandon: (() => void) | undefined;
 
@@ -107,12 +108,8 @@ export class PeerSession {
     await Promise.all([this.setDirection(microphone), this.replayExchange()]);
   }
 
-  async stats(): Promise<RTCStatsReport | null> {
-    const report = await this.unlessClosed(this.peer.getStats()).catch(() => null);
-    report?.forEach((stat) => {
-      if (stat.type === 'inbound-rtp') this.partnerSsrc = stat.ssrc;
-    });
-    return report;
+  stats(): Promise<RTCStatsReport | null> {
+    return this.unlessClosed(this.peer.getStats()).catch(() => null);
   }
 
   close(): void {
@@ -145,10 +142,10 @@ export class PeerSession {
   private async replayExchange(): Promise<void> {
     const { peer, remote } = this;
     if (!remote) return;
-    const sdp = tuneAudio(asTwoWay(remote.sdp), this.protection);
+    const sdp = withSource(tuneAudio(asTwoWay(remote.sdp), this.protection), this.partnerSsrc);
     if (sdp === remote.sdp && isTwoWay(peer.localDescription?.sdp ?? '')) return;
 
-    this.remote = { type: remote.type, sdp: withSource(sdp, this.partnerSsrc) };
+    this.remote = { type: remote.type, sdp };
     await Promise.all(
       remote.type === 'offer'
         ? [peer.setRemoteDescription(this.remote), peer.setLocalDescription()]

@@ -54,11 +54,16 @@ export function isTwoWay(sdp: string): boolean {
   return sdp === asTwoWay(sdp);
 }
 
+const SHORT_FRAMES = 'a=ptime:10\r\n';
+
 /**
- * Names the partner's stream, which a description made during the preview leaves out. libwebrtc
- * drops an unnamed stream at each later description, and its jitter buffer setting with it.
+ * Completes a description made during the preview, which leaves out the partner's stream. Until
+ * that has arrived, we send frames of half the usual length, so the first is ready 10 ms sooner.
+ * Then it is named: libwebrtc restarts an unnamed stream at the next description, which nobody
+ * hears in a call's first moment, but would cut into speech when protection starts.
  */
 export function withSource(sdp: string, ssrc: number | undefined): string {
-  if (ssrc === undefined || /^a=ssrc:/m.test(sdp)) return sdp;
-  return `${sdp.trimEnd()}\r\na=ssrc:${ssrc} cname:partner\r\n`;
+  if (/^a=ssrc:/m.test(sdp)) return sdp;
+  const last = ssrc === undefined ? SHORT_FRAMES : `a=ssrc:${ssrc} cname:partner\r\n`;
+  return `${sdp.replace(SHORT_FRAMES, '').trimEnd()}\r\n${last}`;
 }

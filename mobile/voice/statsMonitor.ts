@@ -12,6 +12,7 @@ const LEVEL_FLOOR_DB = 50;
 /** The counters of one report, each since the connection began. */
 interface Sample {
   at: number;
+  partnerSsrc?: number;
   received: number;
   /** A packet that arrives on a second try is taken off this count. */
   lost: number;
@@ -43,6 +44,8 @@ export interface NetworkQuality {
 export interface Reading extends NetworkQuality {
   /** Audio has arrived on this connection. */
   hasSound: boolean;
+  /** The id of the partner's stream, once it has arrived. */
+  partnerSsrc?: number;
   /** Something arrived since the last reading. */
   alive: boolean;
   partnerLevel: number;
@@ -67,6 +70,7 @@ function toSample(report: RTCStatsReport, at: number): Sample {
   let selectedPairId: string | undefined;
   report.forEach((stat) => {
     if (stat.type === 'inbound-rtp') {
+      sample.partnerSsrc = stat.ssrc;
       sample.received += stat.packetsReceived ?? 0;
       sample.lost += stat.packetsLost ?? 0;
       sample.requests += stat.nackCount ?? 0;
@@ -121,6 +125,7 @@ export class StatsMonitor {
     return {
       ...quality,
       hasSound: sample.received > 0,
+      partnerSsrc: sample.partnerSsrc,
       alive: restarted ? sample.received > 0 : sample.traffic > (last?.traffic ?? 0),
       partnerLevel: loudness(sample.level),
       weak:
