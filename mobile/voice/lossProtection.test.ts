@@ -27,7 +27,10 @@ test('protection starts with loss, lasts through silence and light loss, and the
 });
 
 test('loss on the way out adds no delay on the way in', () => {
-  expect(controller()(1, { outgoingLoss: 0.1 })).toEqual({ ...NO_PROTECTION, redundantBitrate: 20_000 });
+  expect(controller()(1, { outgoingLoss: 0.1 })).toEqual({
+    ...NO_PROTECTION,
+    redundantBitrate: 20_000,
+  });
 });
 
 test('a device that never asks for a packet again gets no delay', () => {

@@ -11,7 +11,11 @@ export interface Protection {
   jitterBufferMs: number | null;
 }
 
-export const NO_PROTECTION: Protection = { redundantBitrate: null, retransmission: false, jitterBufferMs: null };
+export const NO_PROTECTION: Protection = {
+  redundantBitrate: null,
+  retransmission: false,
+  jitterBufferMs: null,
+};
 
 /** A run of four lost packets and a 100 ms round trip fit in this, with room for a lost request. */
 const RETRANSMISSION_BUFFER_MS = 240;

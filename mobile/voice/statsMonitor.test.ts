@@ -26,7 +26,12 @@ test('packets that arrive on a second try still count as lost, each way', () => 
     { type: 'inbound-rtp', packetsReceived: 50 * second, packetsLost: 0, nackCount: 5 * second },
     { type: 'outbound-rtp', packetsSent: 60 * second, retransmittedPacketsSent: 10 * second },
   ];
-  expect(readFor(5, statsAt)).toMatchObject({ incomingLoss: 0.1, outgoingLoss: 0.2, hasAskedAgain: true, weak: true });
+  expect(readFor(5, statsAt)).toMatchObject({
+    incomingLoss: 0.1,
+    outgoingLoss: 0.2,
+    hasAskedAgain: true,
+    weak: true,
+  });
 });
 
 test('counters that start again are neither silence nor loss', () => {

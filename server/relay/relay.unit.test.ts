@@ -115,6 +115,19 @@ test('the trial relay carries packets between its own allocations, and no others
   await expect(ada.client.permit({ ip: HOST, port: 1 })).rejects.toThrow(/^403/);
 });
 
+test('the trial relay frees the quota of a TCP client that just goes away', async () => {
+  const relay = await startTrialRelay({ host: HOST, port: 0, secret, log: { warn() {} } });
+  onTestFinished(relay.close);
+  const url = `turn:${HOST}:${relay.tcpPort}?transport=tcp`;
+  for (let count = 0; count < 2 * MEMBER_QUOTA; count++) {
+    const closing = new AbortController();
+    const credential = relayCredential(secret, member, Date.now());
+    const client = await TurnClient.connect(url, credential, closing.signal);
+    expect((await client.allocate()).ip).toBe(ALLOCATION_IP);
+    closing.abort();
+  }
+});
+
 test('the trial relay goes on after packets that make no sense', async () => {
   const port = await startTrial();
   const noise = createSocket('udp4');

@@ -1,3 +1,4 @@
+import { SECOND } from '@voicematch/protocol';
 import { expect, test } from 'vitest';
 import { callingPair, previewingPair, searcher } from '../../testing/matchmaking';
 import { serverForTest } from '../../testing/serverForTest';
@@ -85,6 +86,23 @@ test("nothing that a member receives holds the other's username, birth date, gen
   expect(everything).toContain('INTJ');
   for (const secret of [a.username, '1991-03-14', 'ESTJ', 'male"', a.ticketId])
     expect(everything).not.toContain(secret);
+});
+
+test("a skipped preview's relay credential lapses, can't be renewed, and shares the member's quota", async () => {
+  const server = await serverForTest();
+  const { a, b, proposalId } = await previewingPair(server);
+  const credential = async () =>
+    (await a.socket.activity()).proposal.ice.iceServers[0].username.split(':');
+  const [expiry, alias] = await credential();
+  expect(expiry * SECOND - server.clock.now()).toBeLessThanOrEqual(90 * SECOND);
+
+  await a.socket.send('proposal.decide', { proposalId, decision: 'skip' });
+  expect(await a.socket.send('call.refresh', { channelName: proposalId })).toMatchObject({
+    code: 'closed',
+  });
+  await b.socket.send('activity.end', {});
+  await searcher(server);
+  expect((await credential())[1]).toBe(alias);
 });
 
 test('mute is shown to the partner, and repeats of Call and Hang up are harmless', async () => {
