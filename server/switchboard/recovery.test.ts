@@ -7,7 +7,7 @@ import { callingPair, connectedFriends, previewingPair } from '../testing/matchm
 import { serverForTest } from '../testing/serverForTest';
 import { createTestClock } from '../testing/testClock';
 
-/** Sends `during` to the switchboard in one batch with a Start whose commit fails. */
+/** Whatever `during` sends at once is in one batch with a Start whose commit fails. */
 async function failCommit(server, during) {
   const { switchboard, log } = server.context;
   log.level = 'silent';
@@ -24,7 +24,7 @@ async function failCommit(server, during) {
       gender: null,
     });
   const starts = Promise.allSettled([start(userId), start(other.id)]);
-  await Promise.all(during.map((command) => switchboard.send(command)));
+  await during(switchboard.send);
   expect((await starts).map(({ reason }) => reason?.body.code)).toEqual(['try_again', 'try_again']);
 }
 
@@ -41,13 +41,23 @@ test('a failed commit still closes a replaced socket, and loses no change of pre
   };
   const presence = [];
   server.context.domainEvents.on('presence', (change) => presence.push(change));
-  await failCommit(server, [
-    { kind: 'connect', userId: a.id, connection },
-    { kind: 'disconnect', userId: b.id, socketId: b.socket.raw.id },
-    { kind: 'whoIsOnline', userIds: [] },
-  ]);
+  await failCommit(server, (send) =>
+    Promise.all([
+      send({ kind: 'connect', userId: a.id, connection }),
+      send({ kind: 'disconnect', userId: b.id, socketId: b.socket.raw.id }),
+    ]),
+  );
   expect(await a.socket.next('session.ended')).toEqual({ cause: 'replaced' });
   expect(presence).toMatchObject([{ userId: b.id, online: false }]);
+});
+
+test('a failed commit fails no question, whether it came with the batch or just after', async () => {
+  const server = await serverForTest();
+  const { a } = await connectedFriends(server);
+  await failCommit(server, async (send) => {
+    const ask = () => send({ kind: 'whoIsOnline', userIds: [a.id] });
+    expect([await ask(), await ask()]).toEqual([{ online: [a.id] }, { online: [a.id] }]);
+  });
 });
 
 test('deadlines hold when the time was set back while the server was stopped', async () => {

@@ -40,6 +40,9 @@ const ABOUT_CONNECTIONS = new Set<CommandKind>(['connect', 'disconnect', 'server
 /** These change nothing, so they are answered even while nothing can be committed. */
 const QUESTIONS = new Set<CommandKind>(['whoIsOnline', 'whoCanBeRung', 'census']);
 
+const waitsForRebuild = ({ kind }: Command): boolean =>
+  ABOUT_CONNECTIONS.has(kind) || QUESTIONS.has(kind);
+
 /**
  * The one writer. It applies commands in order, commits each batch in one transaction, and only then
  * sends the batch's events and answers. After any failure it rebuilds its state from the tables.
@@ -61,8 +64,7 @@ export class Runner {
   }
 
   run(command: Command): Promise<Outcome> {
-    const mayWait = ABOUT_CONNECTIONS.has(command.kind) || QUESTIONS.has(command.kind);
-    if (this.#stopped || (this.#retry && !mayWait)) return Promise.resolve(FAILED);
+    if (this.#stopped || (this.#retry && !waitsForRebuild(command))) return Promise.resolve(FAILED);
     return new Promise((finish) => {
       this.#queue.push({ command, finish });
       this.#working ??= this.#work();
@@ -163,10 +165,13 @@ export class Runner {
   #fail(batch: Queued[], error: unknown): void {
     this.parts.log.error({ err: error }, 'the switchboard could not commit, and will rebuild');
     this.#state = null;
-    const waiting = [...batch, ...this.#queue];
-    this.#queue = waiting.filter(({ command }) => ABOUT_CONNECTIONS.has(command.kind));
-    for (const { command, finish } of waiting)
-      if (!ABOUT_CONNECTIONS.has(command.kind)) finish(FAILED);
+    // A question gets one try, so that it fails soon if the database can't even be read.
+    const kept = new Set([
+      ...batch.filter(({ command }) => ABOUT_CONNECTIONS.has(command.kind)),
+      ...this.#queue.filter(({ command }) => waitsForRebuild(command)),
+    ]);
+    for (const queued of [...batch, ...this.#queue]) if (!kept.has(queued)) queued.finish(FAILED);
+    this.#queue = [...kept];
     this.#retry = setTimeout(() => {
       this.#retry = undefined;
       void this.run({ kind: 'tick' });
