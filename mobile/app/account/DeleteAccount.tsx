@@ -57,8 +57,12 @@ export function DeleteAccount(): ReactElement {
           out everywhere.
         </Text>
         <Text>
-          For up to 7 days, the people you met can still report your card and the messages you sent
-          them. Anything reported is kept until 90 days after the report is resolved.
+          So that people you met can still report you, we keep for 7 days your recent nickname, bio,
+          type and photo, the messages you sent lately, and a scrambled form of your username.
+        </Text>
+        <Text>
+          Anything reported is kept until 90 days after the report is resolved. An open report, a
+          suspension or a ban keeps the scrambled username for as long as it lasts.
         </Text>
       </Card>
       <Notice
