@@ -2,25 +2,20 @@
 import { DAY } from '@voicematch/protocol';
 import { readFile } from 'node:fs/promises';
 import { signUp } from '../server/testing/signUp';
-import {
-  button,
-  checkScreen,
-  expect,
-  loseNextReply,
-  openTab,
-  PASSWORD,
-  signIn,
-  test,
-} from './support';
+import { button, checkScreen, expect, loseNextReply, PASSWORD, signIn, test } from './support';
+import { openFromProfile } from './support/safety';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const CODE = /^(\w{4}-){4}\w{4}$/;
 const users = (server) => server.context.db.selectFrom('users').selectAll().execute();
 
-async function openRow(page, name) {
-  await openTab(page, 'Profile');
-  await page.getByRole('button', { name }).click();
+async function goBackAndStay(page) {
+  await page.goBack();
+  await button(
+    page.getByRole('dialog', { name: 'Leave without saving your code?' }),
+    'Stay',
+  ).click();
 }
 
 async function confirmDeletion(page) {
@@ -34,10 +29,11 @@ test('check 12: deleting signs out, and the same name starts fresh at Age & Term
   openApp,
 }) => {
   const page = await openApp({ account: await signUp(server, 'leaver') });
-  await openRow(page, 'Delete account');
+  await openFromProfile(page, 'Delete account');
   await field(page, 'Type DELETE').fill('yes');
   await button(page, 'Delete my account').click();
   await expect(page.getByText('Type DELETE to confirm.')).toBeVisible();
+  await expect(page.getByText(/for 7 days.*photo.*messages.*username/)).toBeVisible();
   await checkScreen(page, 'delete');
   await confirmDeletion(page);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/leaver|token/);
@@ -90,7 +86,7 @@ test('a password is changed, and recovered with a code, although both replies ar
   openApp,
 }) => {
   const page = await openApp({ account: await signUp(server, 'forgetful') });
-  await openRow(page, 'Change password');
+  await openFromProfile(page, 'Change password');
   await field(page, 'Current password').fill('not the right one');
   await field(page, 'New password').fill('second lantern harbour');
   await button(page, 'Save').click();
@@ -103,12 +99,13 @@ test('a password is changed, and recovered with a code, although both replies ar
   await button(page, 'Save').click();
   await expect(page.getByText('Your password is changed.')).toBeVisible();
 
-  await openRow(page, 'Recovery code Not set');
+  await openFromProfile(page, 'Recovery code Not set');
   await field(page, 'Password').fill('second lantern harbour');
   await button(page, 'Make a code').dblclick();
   const code = await page.getByText(CODE).innerText();
   await expect(button(page, 'Done')).toBeDisabled();
   await checkScreen(page, 'recovery-code');
+  await goBackAndStay(page);
   await page.getByRole('checkbox', { name: 'I’ve saved this code' }).click();
   await button(page, 'Done').click();
   await expect(page.getByText('In case you forget your password')).toBeVisible();
@@ -132,6 +129,7 @@ test('a password is changed, and recovered with a code, although both replies ar
   expect(await other.evaluate(() => JSON.stringify(localStorage))).not.toContain('meadow');
   await button(other, 'Make a code').click();
   await expect(other.getByText(CODE)).not.toHaveText(code);
+  await goBackAndStay(other);
   await other.getByRole('checkbox', { name: 'I’ve saved this code' }).click();
   await button(other, 'Done').click();
   await expect(other.getByRole('tab', { name: 'Match' })).toBeVisible();
@@ -141,7 +139,7 @@ test('a member downloads their data from Profile', async ({ server, openApp }) =
   const account = await signUp(server, 'curious');
   await account.request('POST /posts', { kind: 'post', text: 'Good evening' });
   const page = await openApp({ account });
-  await openRow(page, 'Download my data');
+  await openFromProfile(page, 'Download my data');
   const saving = page.waitForEvent('download');
   await button(page, 'Download').click();
   const file = await saving;

@@ -1,5 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { scoreQuiz, STATEMENTS } from '@voicematch/protocol';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { useRecoveryOffer } from '../api/recoveryOffer';
 import { beginSession, endSession } from '../api/session';
 import { App } from '../App';
 import { refusal, someMember, stubServer } from '../testing/stubServer';
@@ -63,3 +65,17 @@ test('an unreachable server gets a retry card', async () => {
   await press('Try again');
   expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Back asks before it leaves an offered recovery code unsaved', async () => {
+    stubServer({ 'GET /me': () => someMember, 'POST /me/recovery-code': () => ({ code: 'K7QM' }) });
+    useRecoveryOffer.setState({ due: true, password: 'lantern harbour' });
+    await beginSession({ token: 'token', userId: someMember.user.id });
+    await render(<App />);
+    await press('Make a code');
+    await screen.findByText('K7QM');
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await press('Stay');
+    expect(screen.getByText('K7QM')).toBeOnTheScreen();
+  });
+}

@@ -1,5 +1,10 @@
-/**
- * Keeps the member from leaving the app by accident, until the returned function is called.
- * A phone's call goes on in the background, so only a browser needs this.
- */
-export const guardAgainstLeaving: (onRefused: () => void) => () => void = () => () => {};
+import { BackHandler } from 'react-native';
+
+/** Keeps Android's Back from leaving the app, until the returned function is called. */
+export function guardAgainstLeaving(onRefused: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    onRefused();
+    return true;
+  });
+  return () => subscription.remove();
+}

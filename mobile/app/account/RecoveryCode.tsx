@@ -1,16 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useMe } from '../../api/me';
 import { closeRecoveryOffer, useRecoveryOffer } from '../../api/recoveryOffer';
 import { NewRecoveryCode } from '../../components/account/NewRecoveryCode';
 import { FormScreen } from '../../components/FormScreen';
-import { Button, EmptyState, ErrorNotice, PasswordField, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  DiscardGuard,
+  EmptyState,
+  ErrorNotice,
+  PasswordField,
+  Screen,
+  Text,
+} from '../../components/ui';
 import type { ScreenProps } from '../../constants/routes';
-import { useRecoveryCodeForm } from '../../hooks/useRecoveryCodeForm';
+import { useRecoveryCodeForm, type RecoveryCodeForm } from '../../hooks/useRecoveryCodeForm';
+import { guardAgainstLeaving } from '../../platform/leaveGuard';
 
 const WHY =
   'We have no e-mail address for you, so a recovery code is your only way back in if you forget your password.';
 
-function Password({ form }: { form: ReturnType<typeof useRecoveryCodeForm> }): ReactElement {
+const ABOUT_LEAVING = {
+  title: 'Leave without saving your code?',
+  message:
+    'We can’t show it later, and it cancels any earlier code. You can make another in Profile.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
+function Password({ form }: { form: RecoveryCodeForm }): ReactElement {
   return (
     <PasswordField
       control={form.control}
@@ -25,15 +43,38 @@ function Password({ form }: { form: ReturnType<typeof useRecoveryCodeForm> }): R
 export function RecoveryCode({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
   const { hasRecoveryCode } = useMe().user;
   const form = useRecoveryCodeForm();
-  if (form.code) return <NewRecoveryCode code={form.code} onDone={navigation.goBack} />;
+  const { code, saved, submission } = form;
   return (
-    <FormScreen
-      intro={`${WHY} ${hasRecoveryCode ? 'A new code cancels the one that you have.' : 'You don’t have one yet.'}`}
-      action="Make a code"
-      {...form.submission}
-    >
-      <Password form={form} />
-    </FormScreen>
+    <>
+      {code ? (
+        <NewRecoveryCode {...form} code={code} onDone={navigation.goBack} />
+      ) : (
+        <FormScreen
+          intro={`${WHY} ${hasRecoveryCode ? 'A new code cancels the one that you have.' : 'You don’t have one yet.'}`}
+          action="Make a code"
+          {...submission}
+        >
+          <Password form={form} />
+        </FormScreen>
+      )}
+      {/* A code that is still on its way may have cancelled the old one already. */}
+      <DiscardGuard unsaved={code ? !saved : submission.busy} question={ABOUT_LEAVING} />
+    </>
+  );
+}
+
+/** The offer has no navigator around it, so Back would leave the app. */
+function LeavingQuestion(): ReactElement {
+  const [asking, setAsking] = useState(false);
+  useEffect(() => guardAgainstLeaving(() => setAsking(true)), []);
+  return (
+    <ConfirmSheet
+      visible={asking}
+      {...ABOUT_LEAVING}
+      danger
+      onConfirm={closeRecoveryOffer}
+      onClose={() => setAsking(false)}
+    />
   );
 }
 
@@ -47,7 +88,12 @@ export function RecoveryOffer(): ReactElement {
         Your recovery code
       </Text>
     );
-    return <NewRecoveryCode code={form.code} heading={heading} onDone={closeRecoveryOffer} />;
+    return (
+      <>
+        <NewRecoveryCode {...form} code={form.code} heading={heading} onDone={closeRecoveryOffer} />
+        {!form.saved && <LeavingQuestion />}
+      </>
+    );
   }
   const { error, busy, onSubmit } = form.submission;
   return (

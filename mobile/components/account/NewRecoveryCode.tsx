@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useMe } from '../../api/me';
 import { showToast } from '../../stores/toast';
 import { LabelledValue } from '../LabelledValue';
@@ -13,13 +13,14 @@ async function copy(code: string): Promise<void> {
 interface Props {
   code: string;
   heading?: ReactNode;
+  saved: boolean;
+  setSaved: (saved: boolean) => void;
   onDone: () => void;
 }
 
 /** Shows a code for the only time. Done waits for a tick, so that no stray tap closes it unread. */
-export function NewRecoveryCode({ code, heading, onDone }: Props): ReactElement {
+export function NewRecoveryCode({ code, heading, saved, setSaved, onDone }: Props): ReactElement {
   const { username } = useMe().user;
-  const [saved, setSaved] = useState(false);
   return (
     <Screen footer={<Button label="Done" disabled={!saved} onPress={onDone} />}>
       {heading}

@@ -2,8 +2,20 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
+const ABOUT_CHANGES = {
+  title: 'Discard your changes?',
+  message: 'What you changed here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+interface Props {
+  unsaved: boolean;
+  question?: typeof ABOUT_CHANGES;
+}
+
 /** Asks before its screen is left while `unsaved` is true. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+export function DiscardGuard({ unsaved, question = ABOUT_CHANGES }: Props): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
@@ -11,10 +23,7 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement {
   return (
     <ConfirmSheet
       visible={leaving !== null}
-      title="Discard your changes?"
-      message="What you changed here hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      {...question}
       danger
       onClose={() => setLeaving(null)}
       onConfirm={() => {
