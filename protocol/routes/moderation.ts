@@ -55,11 +55,15 @@ export type VerdictOutcome = z.infer<typeof outcomeSchema>;
 /** Null while the report is open. */
 const actionSchema = z.enum([...penaltySchema.options, 'none']).nullable();
 
+/** The case was undone on appeal. */
+const undoneSchema = z.boolean();
+
 const reportDetailSchema = queuedReportSchema.extend({
   action: actionSchema,
   /** Also null for a verdict of version 0.1.0. */
   outcome: outcomeSchema.nullable(),
   caseNumber: z.string().nullable(),
+  undone: undoneSchema,
   note: z.string().nullable(),
   /** A `data:` address. */
   avatarUrl: z.string().nullable(),
@@ -78,8 +82,7 @@ const reportDetailSchema = queuedReportSchema.extend({
       reason: reasonSchema,
       note: z.string().nullable(),
       action: actionSchema,
-      /** Its case was undone on appeal. */
-      undone: z.boolean(),
+      undone: undoneSchema,
       createdAt: z.number(),
       /** It is open and about the same thing, so a verdict on this report closes it too. */
       alike: z.boolean(),
@@ -120,6 +123,7 @@ const removalSchema = z.object({
   caseNumber: z.string(),
   kind: targetKindSchema.exclude(['call']),
   reason: z.string(),
+  undone: undoneSchema,
   contact: z.string(),
 });
 export type Removal = z.infer<typeof removalSchema>;

@@ -1,7 +1,7 @@
 import type { ReportDetail, Verdict } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useVerdict } from '../../api/moderation';
+import { refreshReports, useVerdict } from '../../api/moderation';
 import { space } from '../../constants';
 import { showToast } from '../../stores/toast';
 import { countOf } from '../../utils/countOf';
@@ -77,6 +77,12 @@ export function Verdicts({ report, onResolved }: Props): ReactElement {
   const removal = removals[report.targetKind];
   const offered = (Object.keys(verdicts) as Verdict[]).filter((one) => removal || one !== 'remove');
 
+  function choose(verdict: Verdict): void {
+    setChosen(verdict);
+    // No event tells of a deletion, which changes whom the verdict falls on.
+    void refreshReports();
+  }
+
   function close(): void {
     setChosen(undefined);
     resolve.reset();
@@ -100,7 +106,7 @@ export function Verdicts({ report, onResolved }: Props): ReactElement {
           label={verdicts[verdict].label}
           variant={verdicts[verdict].variant}
           style={styles.cell}
-          onPress={() => setChosen(verdict)}
+          onPress={() => choose(verdict)}
         />
       ))}
       {chosen && (

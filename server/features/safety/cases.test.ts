@@ -97,10 +97,37 @@ test('a member is told once of a removal, and never of one that did not happen',
   expect(await readTexts(ada, `/friends/${ben.id}/messages`)).toEqual([]);
   await ada.request(`POST /me/removals/${caseNumber}/seen`);
   expect(await removals()).toEqual([
-    { caseNumber, kind: 'message', reason: 'Harassment', contact: 'operator@example.com' },
+    {
+      caseNumber,
+      kind: 'message',
+      reason: 'Harassment',
+      undone: false,
+      contact: 'operator@example.com',
+    },
   ]);
   await ben.request(`POST /me/removals/${caseNumber}/seen`);
   expect(await removals()).toEqual([]);
+});
+
+test('a late report of a card that was reset opens no second case', async () => {
+  const { server, moderator } = await moderated();
+  const { a: ada, b: ben } = await connectedFriends(server);
+  const remove = async () =>
+    (await moderator.resolve(await report(ada, 'user', ben.id), 'remove')).body;
+  expect(await remove()).toMatchObject({ outcome: 'removed' });
+  expect(await remove()).toEqual({ outcome: 'already_gone', caseNumber: null });
+});
+
+test('a removal says that its case was undone, and reading it tells the other devices', async () => {
+  const { server, moderator, undo } = await moderated();
+  const ben = await server.member();
+  const filed = await report(moderator, 'post', await write(ben, 'Rude'));
+  const { caseNumber } = (await moderator.resolve(filed, 'suspend')).body;
+  await undo(caseNumber);
+  expect((await ben.request('GET /me/removals')).body.items).toMatchObject([{ undone: true }]);
+  const otherDevice = await server.connect({ token: ben.token });
+  await ben.request(`POST /me/removals/${caseNumber}/seen`);
+  await otherDevice.next('account.changed');
 });
 
 test('a case is found by the number on its notice, and undoing it leaves the others in force', async () => {
@@ -126,6 +153,8 @@ test('a case is found by the number on its notice, and undoing it leaves the oth
   expect((await undo(caseNumber)).body).toMatchObject({ status: 'suspended' });
   expect(await notice()).toEqual(suspension);
   expect((await moderator.read(first)).earlier).toMatchObject([{ action: 'ban', undone: true }]);
+  expect(await moderator.read(first)).toMatchObject({ undone: false });
+  expect(await moderator.read(second)).toMatchObject({ undone: true });
   await undo(suspension.caseNumber);
   expect((await trySignIn(server, 'rowdy')).status).toBe(200);
 });

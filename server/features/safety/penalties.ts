@@ -43,6 +43,21 @@ export interface Result {
 
 export type Reported = Pick<Report, 'reporterId' | 'targetUserId' | 'targetKind' | 'targetId'>;
 
+const RESET_NICKNAME = 'Member';
+
+/** Resolves to whether the profile had anything to remove. */
+async function resetProfile(db: Db, userId: string, now: number): Promise<boolean> {
+  const alreadyReset = await db
+    .selectFrom('profiles')
+    .select('userId')
+    .where((is) => is.and({ userId, nickname: RESET_NICKNAME, bio: '', avatarId: null }))
+    .executeTakeFirst();
+  if (alreadyReset || (await readAccount(db, userId)).status === 'deleted') return false;
+  await keepCard(db, userId, now);
+  await clearProfile(db, userId, { nickname: RESET_NICKNAME });
+  return true;
+}
+
 /** Resolves to what was removed: nothing for a call, or if it was gone already. */
 async function removeReported(
   db: Db,
@@ -50,12 +65,7 @@ async function removeReported(
   now: number,
 ): Promise<Removal['kind'] | null> {
   if (kind === 'call') return null;
-  if (kind === 'user') {
-    if ((await readAccount(db, userId)).status === 'deleted') return null;
-    await keepCard(db, userId, now);
-    await clearProfile(db, userId, { nickname: 'Member' });
-    return kind;
-  }
+  if (kind === 'user') return (await resetProfile(db, userId, now)) ? kind : null;
   if (!(await findTarget[kind](db, reporterId, id, now))?.text) return null;
   await (kind === 'post' ? removePost(db, id) : removeMessage(db, { id, senderId: userId }));
   return kind;

@@ -3,14 +3,15 @@ import type { Page, Removal } from '@voicematch/protocol';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Db, Tables } from '../../db/tables';
+import { accountChanged } from '../../members/outboundEvents';
 import type { Context } from '../context';
 
-type Row = Omit<Removal, 'contact'> & { decidedAt: number };
+type Row = Omit<Removal, 'contact' | 'undone'> & { decidedAt: number; undoneAt: number | null };
 
 export function unseenRemovals(db: Db, userId: string): SelectQueryBuilder<Tables, 'cases', Row> {
   return db
     .selectFrom('cases')
-    .select(['number as caseNumber', 'removed as kind', 'reason', 'decidedAt'])
+    .select(['number as caseNumber', 'removed as kind', 'reason', 'decidedAt', 'undoneAt'])
     .where('userId', '=', userId)
     .where('removed', 'is not', null)
     .where('seenAt', 'is', null)
@@ -27,11 +28,12 @@ export async function listUnseenRemovals(
     { columns: ['decidedAt', 'number'], keyOf: (row) => [row.decidedAt, row.caseNumber] },
     cursor,
   );
-  return { items: items.map((row) => ({ ...row, contact: settings.operator.contact })), next };
+  const { contact } = settings.operator;
+  return { items: items.map((row) => ({ ...row, contact, undone: row.undoneAt !== null })), next };
 }
 
 export async function markRemovalSeen(
-  { db, clock }: Context,
+  { db, clock, emit }: Context,
   userId: string,
   number: string,
 ): Promise<void> {
@@ -40,4 +42,5 @@ export async function markRemovalSeen(
     .set({ seenAt: clock.now() })
     .where((is) => is.and({ userId, number, seenAt: null }))
     .execute();
+  emit([accountChanged(userId)]);
 }

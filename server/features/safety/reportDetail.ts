@@ -24,19 +24,23 @@ export async function describeReport(
   const aboutTarget = db.selectFrom('reports').where('targetUserId', '=', target.id);
   const earlier = await aboutTarget
     .select(['id', 'reason', 'note', 'action', 'createdAt', 'targetKind', 'targetId', 'evidence'])
-    .select(({ selectFrom }) =>
-      selectFrom('cases').select('undoneAt').whereRef('number', '=', 'caseNumber').as('undoneAt'),
-    )
     .where('id', '!=', id)
     .orderBy('createdAt', 'desc')
     .limit(PAGE_SIZE)
     .execute();
+  const undoneReports = await aboutTarget
+    .innerJoin('cases', 'number', 'caseNumber')
+    .select('id')
+    .where('undoneAt', 'is not', null)
+    .execute();
+  const undoneIds = new Set(undoneReports.map(({ id }) => id));
   const { reporters } = await aboutTarget
     .select((eb) => eb.fn.count<number>('reporterId').distinct().as('reporters'))
     .executeTakeFirstOrThrow();
   return {
     ...report,
     ...toQueued(report, now),
+    undone: undoneIds.has(id),
     avatarUrl: report.avatar && `data:image/jpeg;base64,${report.avatar.toString('base64')}`,
     callMs: report.targetKind === 'call' ? await lengthOfCall(db, report.targetId, now) : null,
     targetStatus: statusAt(target, now),
@@ -46,7 +50,7 @@ export async function describeReport(
     refusedBefore: target.refusedBefore === 1,
     earlier: earlier.map((other) => ({
       ...other,
-      undone: other.undoneAt !== null,
+      undone: undoneIds.has(other.id),
       alike: report.action === null && other.action === null && isAlike(report, other),
     })),
   };

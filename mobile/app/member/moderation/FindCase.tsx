@@ -21,7 +21,7 @@ import { formatDateTime } from '../../../utils/calendar';
 
 const undoing: Record<Case['action'], string> = {
   remove: 'The removal is marked as undone in the member’s record.',
-  suspend: 'The suspension ends now.',
+  suspend: 'The suspension ends, if it hasn’t yet.',
   ban: 'The ban is lifted.',
 };
 

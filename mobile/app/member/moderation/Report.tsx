@@ -69,10 +69,12 @@ function Facts({ callMs, accountAgeMs, reporters }: ReportDetail): ReactElement 
   );
 }
 
-function Resolution({ action, outcome, caseNumber }: ReportDetail): ReactElement | null {
+function Resolution({ action, outcome, caseNumber, undone }: ReportDetail): ReactElement | null {
   if (!action) return null;
   const result = outcome ? describeOutcome(outcome, action === 'ban') : `${actionLabels[action]}.`;
-  const message = caseNumber ? `${result} Case ${caseNumber}.` : result;
+  const message = caseNumber
+    ? `${result} Case ${caseNumber}${undone ? ' has since been undone' : ''}.`
+    : result;
   return <Notice tone="success" title="Already resolved" message={message} />;
 }
 
@@ -136,8 +138,14 @@ function Details({ report }: { report: ReportDetail }): ReactElement {
 export function Report({ route, navigation }: ScreenProps<'Report'>): ReactElement {
   const query = useReportDetail(route.params.id);
   const open = query.data?.action === null && query.data;
+
+  // A slow reply can find the moderator in the next report already.
+  function leave(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
-    <Screen footer={open && <Verdicts report={open} onResolved={navigation.goBack} />}>
+    <Screen footer={open && <Verdicts report={open} onResolved={leave} />}>
       <QueryState query={query}>{(report) => <Details report={report} />}</QueryState>
     </Screen>
   );

@@ -30,7 +30,7 @@ export function Reports({ navigation }: ScreenProps<'Reports'>): ReactElement {
       header={
         <View style={styles.header}>
           <Text variant="small" tone="quiet" style={styles.order}>
-            The target is 24 hours.
+            Target: 24 hours
           </Text>
           <Button
             compact

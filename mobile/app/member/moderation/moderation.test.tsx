@@ -20,6 +20,7 @@ const onCall: ReportDetail = {
   action: null,
   outcome: null,
   caseNumber: null,
+  undone: false,
   callMs: 53_000,
   reach: 'account',
   accountAgeMs: 80 * HOUR,
@@ -30,6 +31,14 @@ const onCall: ReportDetail = {
   refusedBefore: false,
   earlier: [],
 };
+
+async function openReport() {
+  const navigation = { goBack: jest.fn(), isFocused: jest.fn(() => true) };
+  await renderScreen(
+    <Report navigation={navigation as never} route={{ params: { id: onCall.id } } as never} />,
+  );
+  return navigation;
+}
 
 test.each([
   [24 * HOUR - 1, '23 h left'],
@@ -53,10 +62,7 @@ test('a call offers nothing to remove, and a verdict that fails can be sent agai
     'GET /moderation/reports/:id': () => onCall,
     'POST /moderation/reports/:id/resolve': () => refusal('try_again'),
   });
-  const goBack = jest.fn();
-  await renderScreen(
-    <Report navigation={{ goBack } as never} route={{ params: { id: onCall.id } } as never} />,
-  );
+  const { goBack } = await openReport();
   expect(await screen.findByText('Shouted at me')).toBeOnTheScreen();
   expect(screen.queryByText('Remove content')).toBeNull();
 
@@ -76,15 +82,42 @@ test.each([
     'GET /moderation/reports/:id': () => ({ ...onCall, targetStatus: 'deleted', reach }),
     'POST /moderation/reports/:id/resolve': () => ({ outcome: reach, caseNumber: null }),
   });
-  const goBack = jest.fn();
-  await renderScreen(
-    <Report navigation={{ goBack } as never} route={{ params: { id: onCall.id } } as never} />,
-  );
+  const { goBack } = await openReport();
   await fireEvent.press(await screen.findByText('Ban'));
   expect(screen.getByText(before)).toBeOnTheScreen();
   await fireEvent.press(screen.getAllByText('Ban').at(-1)!);
   await waitFor(() => expect(goBack).toHaveBeenCalledTimes(1));
   expect(useToast.getState().toast?.message).toMatch(after);
+});
+
+test('a ban warns of a deletion that came while the report was being read', async () => {
+  let report = onCall;
+  stubServer({ 'GET /moderation/reports/:id': () => report });
+  await openReport();
+  const ban = await screen.findByText('Ban');
+  report = { ...onCall, targetStatus: 'deleted', reach: 'successor' };
+  await fireEvent.press(ban);
+  expect(await screen.findByText(/may be someone else’s/)).toBeOnTheScreen();
+});
+
+test('a verdict’s late reply does not close the screen that the moderator has moved on to', async () => {
+  stubServer({
+    'GET /moderation/reports/:id': () => onCall,
+    'POST /moderation/reports/:id/resolve': () => ({ outcome: 'dismissed', caseNumber: null }),
+  });
+  const { goBack, isFocused } = await openReport();
+  await fireEvent.press(await screen.findByText('Dismiss'));
+  isFocused.mockReturnValue(false);
+  await fireEvent.press(screen.getAllByText('Dismiss').at(-1)!);
+  await waitFor(() => expect(useToast.getState().toast?.message).toBe('Report dismissed.'));
+  expect(goBack).not.toHaveBeenCalled();
+});
+
+test('a report whose ban was undone says so', async () => {
+  const ban = { action: 'ban', outcome: 'account', caseNumber: '1234-5678' } as const;
+  stubServer({ 'GET /moderation/reports/:id': () => ({ ...onCall, ...ban, undone: true }) });
+  await openReport();
+  expect(await screen.findByText(/Case 1234-5678 has since been undone/)).toBeOnTheScreen();
 });
 
 test('unblocking asks first, then empties the list', async () => {
