@@ -1,4 +1,4 @@
-import { PROPOSAL_MS } from '@voicematch/protocol';
+import { LENGTHS, PROPOSAL_MS } from '@voicematch/protocol';
 import { connectedMember, searcher } from '../server/testing/matchmaking';
 import { seedFriendship } from '../server/testing/seed';
 import { say, write } from '../server/testing/social';
@@ -95,10 +95,14 @@ test('a threat can be reported after its sender unfriends, blocks or deletes', a
   await expect(button(page, 'Block')).toBeVisible();
   await checkScreen(page, 'chat-closed');
   await reportThreat('Ben');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('knows where');
 
+  await openFromProfile(page, 'Report someone');
+  await expect(row(page, '^Ben.*Closed chat')).toBeVisible();
   await (await threaten('Cal')).request(`PUT /blocks/${ada.id}`);
   await (await threaten('Dan')).request('DELETE /me');
-  await openFromProfile(page, 'Report someone');
   for (const nickname of ['Cal', 'Dan']) {
     await row(page, `^${nickname}.*Closed chat`).click();
     await reportThreat(nickname);
@@ -165,13 +169,14 @@ test('a report outlives its preview and a ring, keeps the card that was seen, an
   const { page } = ada;
   const friend = await connectedMember(server, { nickname: 'Fay' });
   await seedFriendship(server.context, ada.id, friend.id);
-  const card = { nickname: 'Rude', bio: 'A rude bio' };
+  const card = { nickname: 'W'.repeat(LENGTHS.nickname.max), bio: 'A rude bio' };
   const ben = await searcher(server, card);
   await button(page, 'Start').click();
   await ben.socket.next('proposal.created');
   await ben.request('PATCH /me/profile', { nickname: 'Polite', bio: '' });
   await button(page, 'Report').click();
-  await expect(page.getByRole('checkbox', { name: 'Also block Rude' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: `Also block ${card.nickname}` })).toBeChecked();
+  await expect(inSheet(page, 'Close')).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: 'Spam' }).click();
   await page.getByLabel('Note').fill('See the bio');
   server.clock.advance(PROPOSAL_MS);
@@ -184,7 +189,10 @@ test('a report outlives its preview and a ring, keeps the card that was seen, an
   await loseNextReply(page, '**/reports');
   await button(page, 'Send report').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await inSheet(page, 'Close').click();
+  await expect(page.getByText('We can’t tell yet whether it arrived.')).toBeVisible();
+  await button(page, 'Keep editing').click();
   await sendReport(page, 'Spam');
   expect(await queue(server)).toMatchObject([{ reason: 'spam', evidence: card }]);
-  expect(await blockedBy(ada)).toEqual(['Rude']);
+  expect(await blockedBy(ada)).toEqual([card.nickname]);
 });

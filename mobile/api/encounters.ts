@@ -2,7 +2,7 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Acquaintance, Encounter, Message } from '@voicematch/protocol';
 import { request } from './http';
-import { paging, type PagedQuery } from './queryClient';
+import { paging, queryClient, type PagedQuery } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 export function useEncounters(): PagedQuery<Encounter> {
@@ -30,4 +30,8 @@ export function useReceivedMessages(userId: string): PagedQuery<Message> {
     queryFn: ({ pageParam: cursor }) =>
       request('GET /encounters/:userId/messages', { params: { userId }, query: { cursor } }),
   });
+}
+
+export function refreshEncounters(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: queryKeys.encounters });
 }

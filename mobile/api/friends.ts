@@ -33,6 +33,12 @@ export function useFriend(userId: string): UseQueryResult<Friend> {
   });
 }
 
+/** Drops the device's copy of a friend and their chat, unless a screen is showing it. */
+export function forgetFriend(userId: string): void {
+  for (const queryKey of [queryKeys.friend(userId), queryKeys.chat(userId)])
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+}
+
 export function useFriendRequests(): PagedQuery<FriendRequest> {
   return useInfiniteQuery({
     ...paging,

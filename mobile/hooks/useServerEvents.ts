@@ -3,6 +3,7 @@ import { watchEntitlement } from '../api/billing';
 import { refreshBoard } from '../api/board';
 import { applyMessage, applyPresence, applyRead } from '../api/cachePatches';
 import { catchUp } from '../api/catchUp';
+import { refreshEncounters } from '../api/encounters';
 import { refreshFriends } from '../api/friends';
 import { useMe } from '../api/me';
 import { refreshReports } from '../api/moderation';
@@ -10,6 +11,13 @@ import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { onConnected, onServerEvent } from '../api/socket';
 import { showToast } from '../stores/toast';
+
+const ENCOUNTER_EVENTS = [
+  'proposal.closed',
+  'call.closed',
+  'friend.request',
+  'friends.changed',
+] as const;
 
 /** Keeps the lists in step with the server's events. */
 export function useServerEvents(): void {
@@ -35,6 +43,7 @@ export function useServerEvents(): void {
         void queryClient.invalidateQueries({ queryKey: queryKeys.chats });
         void refreshBoard();
       }),
+      ...ENCOUNTER_EVENTS.map((event) => onServerEvent(event, refreshEncounters)),
       onServerEvent('presence.changed', applyPresence),
       onServerEvent('chat.read', applyRead),
       watchEntitlement(),

@@ -5,6 +5,7 @@ import { useDeletePost } from '../../api/board';
 import { useMe } from '../../api/me';
 import { space } from '../../constants';
 import { useRing } from '../../hooks/useRing';
+import { countOf } from '../../utils/countOf';
 import { formatTimestamp } from '../../utils/formatTimestamp';
 import { NameLine } from '../NameLine';
 import { openMemberSheet } from '../safety/MemberSheets';
@@ -60,9 +61,7 @@ export function PostView({ post, reply, onOpen }: Props): ReactElement {
               compact
               variant="quiet"
               icon="chatbubble-outline"
-              label={
-                replyCount === 0 ? 'Reply' : replyCount === 1 ? '1 reply' : `${replyCount} replies`
-              }
+              label={replyCount === 0 ? 'Reply' : countOf(replyCount, 'reply', 'replies')}
               onPress={onOpen}
               style={styles.flush}
             />

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAcquaintance, useReceivedMessages } from '../../api/encounters';
+import { forgetFriend } from '../../api/friends';
 import { space } from '../../constants';
 import { subjectOf, type Subject } from '../../stores/reportForm';
 import { BlockOrReport } from '../safety/BlockOrReport';
@@ -52,6 +53,8 @@ function Footer({ subject }: { subject: Subject }): ReactElement {
 /** A chat whose friendship has ended. What the member received in it can still be reported. */
 export function ClosedChat({ userId }: { userId: string }): ReactElement {
   const query = useAcquaintance(userId);
+  // Offline, the copy would show the chat as open again.
+  useEffect(() => () => forgetFriend(userId), [userId]);
   const header = <ChatHeader former={query.data?.card} />;
   if (query.error?.code === 'not_found') {
     return (

@@ -1,6 +1,7 @@
 import { LENGTHS, reportDraftSchema, type ReportDraft } from '@voicematch/protocol';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { wasUnanswered } from '../../api/ApiError';
 import { useReport } from '../../api/safety';
 import { space } from '../../constants';
 import { dismissLastCall, hangUp } from '../../stores/actions';
@@ -57,6 +58,7 @@ function ReportForm({ subject, target, visible }: OpenReport & { visible: boolea
   const [discarding, setDiscarding] = useState(false);
   const report = useReport();
   const noteFault = reportDraftSchema.shape.note.safeParse(note).error?.issues[0]?.message;
+  const inDoubt = report.isPending || (report.isError && wasUnanswered(report.error));
   const close = (): void => closeReportForm(target.id);
 
   function sent(): void {
@@ -80,7 +82,7 @@ function ReportForm({ subject, target, visible }: OpenReport & { visible: boolea
       <Sheet
         visible={visible && !discarding}
         title={`Report ${partner.nickname}`}
-        onClose={note.trim() ? () => setDiscarding(true) : close}
+        onClose={note.trim() || inDoubt ? () => setDiscarding(true) : close}
       >
         <SilentCallNotice />
         <View role="radiogroup" aria-label="Reason" style={{ gap: space.xs }}>
@@ -118,7 +120,11 @@ function ReportForm({ subject, target, visible }: OpenReport & { visible: boolea
       <ConfirmSheet
         visible={visible && discarding}
         title="Discard this report?"
-        message="It hasn’t been sent, and your note will be lost."
+        message={
+          inDoubt
+            ? 'We can’t tell yet whether it arrived. Sending it again is safe.'
+            : 'It hasn’t been sent, and your note will be lost.'
+        }
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         danger

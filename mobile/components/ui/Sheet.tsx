@@ -144,5 +144,6 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
-  title: { flex: 1 },
+  // Without a minimum, a browser won't break a long nickname, which then pushes Close out of sight.
+  title: { flex: 1, minWidth: 0 },
 });

@@ -42,5 +42,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  toast: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card },
+  toast: {
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
 });
