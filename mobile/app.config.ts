@@ -3,6 +3,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { callPalettes } from './constants/colors';
+import { version } from './package.json';
 import { withCalls } from './plugins/withCalls';
 import { withoutRemotePush } from './plugins/withoutRemotePush';
 
@@ -20,7 +21,7 @@ const config: ExpoConfig = {
   name: 'Voice Match',
   slug: 'voicematch',
   scheme: 'voicematch',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
