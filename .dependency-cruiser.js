@@ -106,7 +106,7 @@ export default {
   forbidden: rules.map((rule) => ({ ...rule, severity: 'error' })),
   options: {
     includeOnly: '^(protocol|server|mobile)/',
-    exclude: 'node_modules|\\.test\\.tsx?$|/(testing|simulation)/',
+    exclude: 'node_modules|package\\.json|\\.test\\.tsx?$|/(testing|simulation)/',
     tsPreCompilationDeps: true,
   },
 };
