@@ -9,7 +9,10 @@ export async function bundleServer(outdir: string): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: { voicematch: 'server/cli/launch.ts', commitWorker: 'server/db/commitWorker.ts' },
+    entryPoints: {
+      voicematch: 'server/cli/launch.ts',
+      switchboard: 'server/switchboard/worker.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

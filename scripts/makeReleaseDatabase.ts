@@ -14,7 +14,10 @@ import { createTestClock } from '../server/testing/testClock';
 import { TestServer } from '../server/testing/testServer';
 import { root } from './run';
 
-const server = await TestServer.start({ clock: createTestClock(Date.now()) });
+const server = await TestServer.start({
+  clock: createTestClock(Date.now()),
+  settings: { switchboardScript: undefined },
+});
 const ada = await signUp(server, 'ada');
 const ben = await signUp(server, 'ben');
 const cal = await signUp(server, 'cal');

@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { builtCommand, switchboardOf } from '../../server/testing/commandLine';
 import type { Traits } from '../../server/testing/seed';
 import {
   TestServer,
@@ -47,7 +48,11 @@ export const test = base.extend<Fixtures>({
     if (!existsSync(webDir)) throw new Error('Build the app first: npm run build');
     const server = await TestServer.start({
       ...serverOptions,
-      settings: { webDir, ...serverOptions.settings },
+      settings: {
+        webDir,
+        switchboardScript: switchboardOf(builtCommand),
+        ...serverOptions.settings,
+      },
     });
     await use(server);
     await server.close();

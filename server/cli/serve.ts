@@ -1,6 +1,6 @@
 import { SECOND } from '@voicematch/protocol';
 import { existsSync } from 'node:fs';
-import { builtWebApp } from '../config/installation';
+import { builtSwitchboard, builtWebApp } from '../config/installation';
 import type { Settings } from '../config/settings';
 import { startServer } from '../server';
 import { explainListenFailure, welcome } from './announce';
@@ -8,9 +8,15 @@ import { explainListenFailure, welcome } from './announce';
 /** How long slow clients may hold up a stop. Short, so that a restart fits in a call's 10 s window. */
 const GRACE_MS = 3 * SECOND;
 
+const ifBuilt = (path: string): string | undefined => (existsSync(path) ? path : undefined);
+
 /** Serves until the process is told to stop. */
 export async function serve(given: Settings): Promise<never> {
-  const settings = { ...given, webDir: existsSync(builtWebApp) ? builtWebApp : undefined };
+  const settings = {
+    ...given,
+    webDir: ifBuilt(builtWebApp),
+    switchboardScript: ifBuilt(builtSwitchboard),
+  };
   // Ctrl-C arrives more than once: from the terminal, and again from npm.
   const told = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
   const server = await startServer(settings).catch((error: unknown) => {

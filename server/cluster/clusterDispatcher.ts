@@ -1,14 +1,14 @@
 import { MINUTE } from '@voicematch/protocol';
 import { sql } from 'kysely';
 import type pg from 'pg';
-import { commitOn } from '../db/commits';
 import { limitWaiting, localAddressOf } from '../db/postgres';
 import { storedSecret } from '../db/secrets';
 import type { Db } from '../db/tables';
 import type { OutboundEvent } from '../members/outboundEvents';
+import { BatchApplier } from '../switchboard/batches';
 import { FAILED } from '../switchboard/runner';
 import { connectToLeader, listenForFollowers, type LeaderSocket } from './channel';
-import { rulesFrom, sendVia, type Dispatcher, type DispatcherParts } from './dispatcher';
+import { applierSettings, sendVia, type Dispatcher, type DispatcherParts } from './dispatcher';
 import { runElection } from './election';
 import { Leader } from './leader';
 import { LeaderClient } from './leaderClient';
@@ -70,12 +70,11 @@ export async function openClusterDispatcher(parts: ClusterParts): Promise<Dispat
 
   function lead(db: Db): () => Promise<void> {
     unfollow();
+    const confirm = (): Promise<unknown> => sql`select 1`.execute(db);
+    const { apply } = new BatchApplier({ db, confirm, ...applierSettings(parts) });
     const own = (leader = new Leader({
       ...parts,
-      db,
-      commit: commitOn(db),
-      confirm: () => sql`select 1`.execute(db),
-      rules: rulesFrom(parts),
+      apply,
       deliver,
       resync: () => resync.request(),
     }));

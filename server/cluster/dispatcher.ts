@@ -1,14 +1,12 @@
-import { randomUUIDv7 } from 'node:crypto';
 import type { BaseContext } from '../baseContext';
-import { commitOn, openCommitThread } from '../db/commits';
 import type { Emit } from '../members/outboundEvents';
 import type { RelayAccess } from '../relay/credentials';
 import type { LocalSockets } from '../socket/localSockets';
+import { BatchApplier, type ApplierSettings } from '../switchboard/batches';
 import { Runner } from '../switchboard/runner';
-import { WAVES } from '../switchboard/steps/audience';
 import type { Command, Outcome } from '../switchboard/steps/commands';
-import type { Rules } from '../switchboard/steps/state';
 import type { DomainEvents, Switchboard } from '../switchboard/switchboard';
+import { openSwitchboardThread } from '../switchboard/thread';
 import { Refusal } from '../utils/refusal';
 
 /** Carries commands to the switchboard and events to sockets, wherever each of them is. */
@@ -23,14 +21,8 @@ export interface DispatcherParts extends BaseContext {
   localSockets: LocalSockets;
 }
 
-export function rulesFrom({ relay, settings }: DispatcherParts): Rules {
-  // Ids in order of time go to the end of their indexes, so a commit writes fewer pages.
-  return {
-    relay,
-    directFriendCalls: settings.directFriendCalls,
-    waves: WAVES,
-    newId: randomUUIDv7,
-  };
+export function applierSettings({ relay, settings, legal }: DispatcherParts): ApplierSettings {
+  return { relay, directFriendCalls: settings.directFriendCalls, termsVersion: legal.termsVersion };
 }
 
 /** Makes `send`, which throws refusals, from a function that returns them. */
@@ -46,14 +38,15 @@ export function sendVia(run: (command: Command) => Promise<Outcome>): Switchboar
 /** The dispatcher of a server that has its database to itself, and so always runs the switchboard. */
 export async function openSoloDispatcher(parts: DispatcherParts): Promise<Dispatcher> {
   const emit: Dispatcher['emit'] = (events) => parts.localSockets.deliver(events);
-  const { db, settings } = parts;
-  const { database } = settings;
+  const { db } = parts;
+  const { database, switchboardScript } = parts.settings;
+  const settings = applierSettings(parts);
   const thread =
-    database.kind === 'sqlite' && database.file !== ':memory:'
-      ? await openCommitThread(db, database.file)
+    switchboardScript && database.kind === 'sqlite' && database.file !== ':memory:'
+      ? await openSwitchboardThread(db, switchboardScript, { file: database.file, settings })
       : undefined;
-  const commit = thread?.commit ?? commitOn(db);
-  const runner = new Runner({ ...parts, emit, commit, rules: rulesFrom(parts) });
+  const { apply } = thread ?? new BatchApplier({ db, ...settings });
+  const runner = new Runner({ ...parts, emit, apply });
   await runner.run({ kind: 'tick' });
   return {
     send: sendVia((command) => runner.run(command)),

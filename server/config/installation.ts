@@ -6,6 +6,9 @@ const root = join(import.meta.dirname, '../..');
 
 export const builtWebApp = join(root, 'dist/web');
 
+/** Beside the bundled server. A server that runs from source has none. */
+export const builtSwitchboard = join(import.meta.dirname, 'switchboard.js');
+
 export const { version } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as {
   version: string;
 };

@@ -18,6 +18,8 @@ export interface Settings {
   publicUrl?: string;
   /** The built web app's folder. */
   webDir?: string;
+  /** The script of the switchboard's thread. Without it, the switchboard shares the main one. */
+  switchboardScript?: string;
   /** Where the web app is served from while it is being developed. */
   devOrigin?: string;
   operator: { name: string; contact: string };

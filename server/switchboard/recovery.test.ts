@@ -36,7 +36,7 @@ test('a failed commit still closes a replaced socket, and loses no change of pre
     deviceId,
     socketId: 'newer',
     serverId: 'other',
-    since: Infinity,
+    since: Number.MAX_SAFE_INTEGER,
     presence: 'active',
   };
   const presence = [];

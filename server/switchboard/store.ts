@@ -1,7 +1,6 @@
-import { sql, type InsertObject } from 'kysely';
+import { CompiledQuery, sql, type InsertObject } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { inChunks } from '../db/chunks';
-import type { Statement } from '../db/commits';
 import type { Db, Tables } from '../db/tables';
 import type { LiveRows, Rows } from './steps/rows';
 
@@ -39,19 +38,31 @@ function buildUpsert(db: Db, table: keyof Rows, rows: Row[]): Upsert {
   return { text: query.compile().sql, columns: Object.keys(rows[0] as Row) as (keyof Row)[] };
 }
 
-/** Makes the statements that write a batch's rows. Their SQL is built once for each number of rows. */
-export function createUpserts(db: Db): (rows: Rows) => Statement[] {
+/**
+ * Makes the function that commits a batch's rows, and resolves to whether there were any. The SQL is
+ * built once for each number of rows.
+ */
+export function createRowWriter(db: Db): (rows: Rows) => Promise<boolean> {
   const built = new LRUCache<string, Upsert>({ max: 200 });
-  function upsert(table: keyof Rows, rows: Row[]): Statement {
+  function upsert(table: keyof Rows, rows: Row[]): CompiledQuery {
     const shape = `${table} ${rows.length}`;
     const { text, columns } = built.get(shape) ?? buildUpsert(db, table, rows);
     built.set(shape, { text, columns });
-    return { sql: text, parameters: rows.flatMap((row) => columns.map((name) => row[name])) };
+    return CompiledQuery.raw(
+      text,
+      rows.flatMap((row) => columns.map((name) => row[name])),
+    );
   }
-  return (rows) =>
-    (Object.keys(rows) as (keyof Rows)[]).flatMap((table) =>
+  return async (rows) => {
+    const upserts = (Object.keys(rows) as (keyof Rows)[]).flatMap((table) =>
       [...inChunks<Row>(rows[table])].map((chunk) => upsert(table, chunk)),
     );
+    if (upserts.length === 0) return false;
+    await db.transaction().execute(async (db) => {
+      for (const query of upserts) await db.executeQuery(query);
+    });
+    return true;
+  };
 }
 
 export async function readLiveRows(db: Db): Promise<LiveRows> {

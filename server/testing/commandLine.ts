@@ -10,6 +10,9 @@ export const builtCommand = join(import.meta.dirname, '../..', manifest.bin.voic
 /** Bundled afresh for each run of Vitest, apart from the build that other checks may be using. */
 export const commandUnderTest = join(import.meta.dirname, '../../dist/under-test/voicematch.js');
 
+/** The script of the switchboard's thread that was bundled with a command. */
+export const switchboardOf = (command: string): string => join(command, '../switchboard.js');
+
 /** The shipped command. It has to be built first. */
 export const built = [process.execPath, builtCommand];
 

@@ -2,6 +2,7 @@ import type { Handshake } from '@voicematch/protocol';
 import { readSettings, type Settings } from '../config/settings';
 import type { Context } from '../features/context';
 import { startServer, type RunningServer } from '../server';
+import { commandUnderTest, switchboardOf } from './commandLine';
 import { requestAt, type Reply, type Sent } from './request';
 import { seedMember, type Seeded, type Traits } from './seed';
 import { createTestClock, type TestClock } from './testClock';
@@ -90,5 +91,6 @@ export class TestServer {
 
 function settingsFor(database: TestDatabase, { env, settings }: TestServerOptions): Settings {
   const free = { PORT: '0', TURN_PORT: '0', LOG_LEVEL: 'error' };
-  return { ...readSettings({ ...free, ...database.env, ...env }), ...settings };
+  const switchboardScript = switchboardOf(commandUnderTest);
+  return { ...readSettings({ ...free, ...database.env, ...env }), switchboardScript, ...settings };
 }

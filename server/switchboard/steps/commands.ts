@@ -75,6 +75,14 @@ export type Command<K extends CommandKind = CommandKind> = {
   [Kind in K]: { kind: Kind } & CommandFields[Kind];
 }[K];
 
+/** No client retries these, so they are kept through a database failure instead of being refused. */
+export const ABOUT_CONNECTIONS = new Set<CommandKind>([
+  'connect',
+  'disconnect',
+  'serverLost',
+  'presence',
+]);
+
 interface Answers {
   outlook: { outlook: Outlook; told: boolean };
   credentials: { ice: IceSettings };
