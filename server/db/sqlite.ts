@@ -20,6 +20,7 @@ export const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'secure_delete = ON',
+  'temp_store = MEMORY',
 ];
 
 /** Takes the write lock up front: a later upgrade fails if an operator's command wrote meanwhile. */
