@@ -6,8 +6,9 @@ import {
   type RouteSpec,
   type Routes,
 } from '@voicematch/protocol';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller } from '../members/sessions';
+import { UploadMemory } from './uploadMemory';
 import { createUploadTurns } from './uploadTurns';
 
 type RouteRequest<R extends Route> = CheckedInput<R> & {
@@ -30,6 +31,7 @@ export type AddRoute = <R extends Route>(
 
 export function routeAdder(http: FastifyInstance): AddRoute {
   const takeUploadTurn = createUploadTurns();
+  const uploads = new WeakMap<FastifyRequest, UploadMemory>();
   return (route, handle, beforeBody) => {
     const [method = '', url = ''] = route.split(' ');
     const { summary, access, params, query, body, file, reply }: RouteSpec = routes[route];
@@ -39,7 +41,12 @@ export function routeAdder(http: FastifyInstance): AddRoute {
       config: { access, tooLarge: file?.tooLarge },
       bodyLimit: file?.maxBytes,
       onRequest: beforeBody && (({ caller }) => beforeBody(caller)),
-      preParsing: file && ((_, response) => takeUploadTurn(response.raw)),
+      preParsing:
+        file &&
+        ((request, response) => {
+          uploads.set(request, new UploadMemory(request.raw));
+          return takeUploadTurn(response.raw);
+        }),
       schema: {
         summary,
         ...(params && { params }),
@@ -49,8 +56,12 @@ export function routeAdder(http: FastifyInstance): AddRoute {
         ...(reply && { response: { 200: reply } }),
       },
       async handler(request, response) {
-        const result = await handle(request as unknown as Parameters<typeof handle>[0]);
-        return reply ? result : response.code(204).send();
+        try {
+          const result = await handle(request as unknown as Parameters<typeof handle>[0]);
+          return reply ? result : response.code(204).send();
+        } finally {
+          uploads.get(request)?.free(request.body as Uint8Array);
+        }
       },
     });
   };
