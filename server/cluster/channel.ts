@@ -7,6 +7,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import { Server, type Socket } from 'socket.io';
 import { io, type Socket as ClientSocket } from 'socket.io-client';
 import type { OutboundEvent } from '../members/outboundEvents';
+import { joinWrites } from '../socket/joinWrites';
 import type { Command, Outcome } from '../switchboard/steps/commands';
 
 interface ToLeader {
@@ -55,6 +56,7 @@ export async function listenForFollowers(
     pingTimeout: SILENCE_MS,
     maxHttpBufferSize: MESSAGE_BYTES,
   });
+  server.engine.on('connection', joinWrites);
   server.on('connection', accept);
   await once(https.listen(port, host), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new Error(`Can't listen at CLUSTER_HOST ${host}, CLUSTER_PORT ${port}: ${code}.`);

@@ -1,5 +1,4 @@
 import { MINUTE } from '@voicematch/protocol';
-import { sql } from 'kysely';
 import type pg from 'pg';
 import { limitWaiting, localAddressOf } from '../db/postgres';
 import { storedSecret } from '../db/secrets';
@@ -7,6 +6,7 @@ import type { Db } from '../db/tables';
 import type { OutboundEvent } from '../members/outboundEvents';
 import { BatchApplier } from '../switchboard/batches';
 import { FAILED } from '../switchboard/runner';
+import { createPostgresWriter } from '../switchboard/store';
 import { connectToLeader, listenForFollowers, type LeaderSocket } from './channel';
 import { applierSettings, sendVia, type Dispatcher, type DispatcherParts } from './dispatcher';
 import { runElection } from './election';
@@ -70,8 +70,8 @@ export async function openClusterDispatcher(parts: ClusterParts): Promise<Dispat
 
   function lead(db: Db): () => Promise<void> {
     unfollow();
-    const confirm = (): Promise<unknown> => sql`select 1`.execute(db);
-    const { apply } = new BatchApplier({ db, confirm, ...applierSettings(parts) });
+    const write = createPostgresWriter(db);
+    const { apply } = new BatchApplier({ db, write, ...applierSettings(parts) });
     const own = (leader = new Leader({
       ...parts,
       apply,

@@ -5,6 +5,7 @@ import type { LocalSockets } from '../socket/localSockets';
 import { BatchApplier, type ApplierSettings } from '../switchboard/batches';
 import { Runner } from '../switchboard/runner';
 import type { Command, Outcome } from '../switchboard/steps/commands';
+import { createSqliteWriter } from '../switchboard/store';
 import type { DomainEvents, Switchboard } from '../switchboard/switchboard';
 import { openSwitchboardThread } from '../switchboard/thread';
 import { Refusal } from '../utils/refusal';
@@ -45,7 +46,7 @@ export async function openSoloDispatcher(parts: DispatcherParts): Promise<Dispat
     switchboardScript && database.kind === 'sqlite' && database.file !== ':memory:'
       ? await openSwitchboardThread(db, switchboardScript, { file: database.file, settings })
       : undefined;
-  const { apply } = thread ?? new BatchApplier({ db, ...settings });
+  const { apply } = thread ?? new BatchApplier({ db, write: createSqliteWriter(db), ...settings });
   const runner = new Runner({ ...parts, emit, apply });
   await runner.run({ kind: 'tick' });
   return {

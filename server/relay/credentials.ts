@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, hash } from 'node:crypto';
 import { MINUTE, SECOND, type IceSettings } from '@voicematch/protocol';
 
 export interface RelayAccess {
@@ -31,7 +31,7 @@ export function relayCredential(
 ): { username: string; credential: string } {
   // The relay's quota counts by the part after the colon, so that part is the same for all of a
   // member's proposals. It is a keyed hash, so that the relay's log names nobody.
-  const alias = createHmac('sha256', secret).update(userId).digest('hex').slice(0, 16);
+  const alias = hash('sha256', `${secret}:${userId}`).slice(0, 16);
   const username = `${Math.floor((now + CREDENTIAL_MS) / SECOND)}:${alias}`;
   return { username, credential: relayPassword(secret, username) };
 }

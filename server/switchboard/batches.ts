@@ -15,7 +15,7 @@ import { nextBatchAt, readsFor, type Reads } from './steps/reads';
 import { readsToRestore, restore, rowsOf } from './steps/rows';
 import { SwitchboardState, type Rules } from './steps/state';
 import { applySnapshots, flush, step } from './steps/step';
-import { createRowWriter, readLiveRows } from './store';
+import { readLiveRows, type WriteRows } from './store';
 
 export interface Batch {
   commands: Command[];
@@ -47,8 +47,7 @@ export interface ApplierSettings extends Pick<Rules, 'relay' | 'directFriendCall
 
 interface ApplierParts extends ApplierSettings {
   db: Db;
-  /** Rejects if another server has taken over. A commit shows that too, but not every batch writes. */
-  confirm?(): Promise<unknown>;
+  write: WriteRows;
 }
 
 /**
@@ -58,11 +57,8 @@ interface ApplierParts extends ApplierSettings {
 export class BatchApplier {
   #state: SwitchboardState | null = null;
   readonly #connections = new Map<string, readonly Connection[]>();
-  readonly #write;
 
-  constructor(private readonly parts: ApplierParts) {
-    this.#write = createRowWriter(parts.db);
-  }
+  constructor(private readonly parts: ApplierParts) {}
 
   readonly apply: ApplyBatch = async ({ commands, now: given }) => {
     const undoConnections = this.#saveConnections(commands);
@@ -74,7 +70,7 @@ export class BatchApplier {
       if (reads.userIds.length > 0) applySnapshots(state, await this.#read(reads, now), now);
       outcomes = commands.map((command) => step(state, command, now));
       const output = flush(state);
-      if (!(await this.#write(rowsOf(output)))) await this.parts.confirm?.();
+      await this.parts.write(rowsOf(output));
       const { events, domainEvents } = output;
       const nextAt = nextBatchAt(state);
       return { outcomes, events, domainEvents, now, nextAt: nextAt < Infinity ? nextAt : null };

@@ -1,4 +1,5 @@
 import { REMATCH_MS } from '@voicematch/protocol';
+import { sql } from 'kysely';
 import { cachedQuery } from '../db/cachedQuery';
 import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
@@ -138,21 +139,28 @@ async function readHistories(
   }
 }
 
-const selectTickets = cachedQuery((db, { userIds, ticketIds }: Members & { ticketIds: string[] }) =>
-  db
-    .selectFrom('tickets')
-    .select(['userId', 'id', 'ending'])
-    .where('userId', 'in', userIds)
-    .where('id', 'in', ticketIds),
-);
+/** By pairs: SQLite would try each of a list of ids on each of a list of members. */
+const selectTickets = cachedQuery((db, { userIds, ids }: Members & { ids: string[] }) => {
+  const pairs = userIds.map((userId, index) => sql`(${userId}, ${ids[index]})`);
+  return db
+    .with(
+      'named(userId, id)',
+      () => sql<{ userId: string; id: string }>`(values ${sql.join(pairs)})`,
+    )
+    .selectFrom('named')
+    .innerJoin('tickets', (join) =>
+      join.onRef('tickets.userId', '=', 'named.userId').onRef('tickets.id', '=', 'named.id'),
+    )
+    .select(['tickets.userId', 'tickets.id', 'ending']);
+});
 
-async function readNamedTickets(
-  db: Db,
-  snapshots: Snapshots,
-  { userIds, ticketIds }: SnapshotQuery,
-): Promise<void> {
-  if (ticketIds.length === 0) return;
-  const rows = await selectTickets(db, { userIds, ticketIds });
+async function readNamedTickets(db: Db, snapshots: Snapshots, query: SnapshotQuery): Promise<void> {
+  const tickets = query.tickets.filter(({ userId }) => snapshots.has(userId));
+  if (tickets.length === 0) return;
+  const rows = await selectTickets(db, {
+    userIds: tickets.map(({ userId }) => userId),
+    ids: tickets.map(({ id }) => id),
+  });
   for (const { userId, id, ending } of rows) snapshots.get(userId)?.namedTickets.set(id, ending);
 }
 

@@ -1,4 +1,10 @@
-import { CompiledQuery, sql, type InsertObject } from 'kysely';
+import {
+  CompiledQuery,
+  sql,
+  type InsertObject,
+  type InsertQueryBuilder, type InsertResult,
+  type QueryCreator,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { inChunks } from '../db/chunks';
 import type { Db, Tables } from '../db/tables';
@@ -20,48 +26,66 @@ const UPSERTS = {
   [Table in keyof Rows]: Record<'key' | 'changing', (keyof Tables[Table])[]>;
 };
 
-type Row = Rows[keyof Rows][number];
+type Table = keyof Rows;
+type Row = Rows[Table][number];
 
-interface Upsert {
-  text: string;
-  /** In the order of each row's parameters. */
-  columns: (keyof Row)[];
-}
+/** Commits a batch's rows, all or none. */
+export type WriteRows = (rows: Rows) => Promise<unknown>;
 
-function buildUpsert(db: Db, table: keyof Rows, rows: Row[]): Upsert {
+const tablesWith = (rows: Rows): Table[] =>
+  (Object.keys(rows) as Table[]).filter((table) => rows[table].length > 0);
+
+function insertOrUpdate(db: Db, table: Table): InsertQueryBuilder<Tables, Table, InsertResult> {
   const { key, changing } = UPSERTS[table];
   const fresh = Object.fromEntries(changing.map((name) => [name, sql.ref(`excluded.${name}`)]));
-  const query = db
-    .insertInto(table)
-    .values(rows as InsertObject<Tables, keyof Rows>[])
-    .onConflict((conflict) => conflict.columns(key).doUpdateSet(fresh));
-  return { text: query.compile().sql, columns: Object.keys(rows[0] as Row) as (keyof Row)[] };
+  return db.insertInto(table).onConflict((conflict) => conflict.columns(key).doUpdateSet(fresh));
+}
+
+/** Writes a statement for each table, whose SQL is built once for each number of rows. */
+export function createSqliteWriter(db: Db): WriteRows {
+  const built = new LRUCache<string, { text: string; columns: (keyof Row)[] }>({ max: 200 });
+  function upsert(table: Table, rows: Row[]): CompiledQuery {
+    const shape = `${table} ${rows.length}`;
+    const { text, columns } = built.get(shape) ?? {
+      text: insertOrUpdate(db, table)
+        .values(rows as InsertObject<Tables, Table>[])
+        .compile().sql,
+      columns: Object.keys(rows[0] as Row) as (keyof Row)[],
+    };
+    built.set(shape, { text, columns });
+    const parameters = rows.flatMap((row) => columns.map((name) => row[name]));
+    return CompiledQuery.raw(text, parameters);
+  }
+  return async (rows) => {
+    const tables = tablesWith(rows);
+    if (tables.length === 0) return;
+    await db.transaction().execute(async (db) => {
+      for (const table of tables)
+        for (const chunk of inChunks<Row>(rows[table])) await db.executeQuery(upsert(table, chunk));
+    });
+  };
 }
 
 /**
- * Makes the function that commits a batch's rows, and resolves to whether there were any. The SQL is
- * built once for each number of rows.
+ * Writes all the tables in one statement, since round trips are most of a commit's cost. It is sent
+ * even without rows, so that a leader who was replaced learns of it before it sends any event.
  */
-export function createRowWriter(db: Db): (rows: Rows) => Promise<boolean> {
-  const built = new LRUCache<string, Upsert>({ max: 200 });
-  function upsert(table: keyof Rows, rows: Row[]): CompiledQuery {
-    const shape = `${table} ${rows.length}`;
-    const { text, columns } = built.get(shape) ?? buildUpsert(db, table, rows);
-    built.set(shape, { text, columns });
-    return CompiledQuery.raw(
-      text,
-      rows.flatMap((row) => columns.map((name) => row[name])),
-    );
+export function createPostgresWriter(db: Db): WriteRows {
+  const built = new Map<string, string>();
+  function build(tables: Table[]): string {
+    let query: QueryCreator<Tables> = db;
+    for (const table of tables) {
+      const rows = sql`select * from json_populate_recordset(null::${sql.table(table)}, ${''})`;
+      query = query.with(`${table}Written`, () => insertOrUpdate(db, table).expression(rows));
+    }
+    return query.selectNoFrom([]).compile().sql;
   }
-  return async (rows) => {
-    const upserts = (Object.keys(rows) as (keyof Rows)[]).flatMap((table) =>
-      [...inChunks<Row>(rows[table])].map((chunk) => upsert(table, chunk)),
-    );
-    if (upserts.length === 0) return false;
-    await db.transaction().execute(async (db) => {
-      for (const query of upserts) await db.executeQuery(query);
-    });
-    return true;
+  return (rows) => {
+    const tables = tablesWith(rows);
+    const text = built.get(tables.join()) ?? build(tables);
+    built.set(tables.join(), text);
+    const parameters = tables.map((table) => JSON.stringify(rows[table]));
+    return db.executeQuery(CompiledQuery.raw(text, parameters));
   };
 }
 

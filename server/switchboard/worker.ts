@@ -4,12 +4,13 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { openSqlite, sqliteDialect } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { BatchApplier } from './batches';
+import { createSqliteWriter } from './store';
 import type { ThreadData } from './thread';
 
 const { file, settings }: ThreadData = workerData;
 const sqlite = openSqlite(file);
 const db: Db = new Kysely({ dialect: sqliteDialect(sqlite) });
-const { apply } = new BatchApplier({ db, ...settings });
+const { apply } = new BatchApplier({ db, write: createSqliteWriter(db), ...settings });
 
 parentPort?.on('message', async (batch: string | null) => {
   if (batch === null) {

@@ -9,7 +9,7 @@ export interface Reads {
   /** Those of them whose history is needed, and isn't in memory. */
   historyIds: string[];
   /** The tickets that they name, which may have ended long ago. */
-  ticketIds: string[];
+  tickets: { userId: string; id: string }[];
 }
 
 /** Few enough that reading them holds up no batch for long. */
@@ -46,19 +46,20 @@ function membersNamedBy({ audience, connections }: SwitchboardState, command: Co
 export function readsFor(state: SwitchboardState, commands: readonly Command[]): Reads {
   const userIds = new Set<string>();
   const historyIds = new Set<string>();
-  const ticketIds: string[] = [];
+  const tickets: Reads['tickets'] = [];
   for (const command of commands) {
     for (const id of membersNamedBy(state, command)) userIds.add(id);
     if ((command.kind === 'start' || command.kind === 'ring') && !hasHistory(state, command.userId))
       historyIds.add(command.userId);
-    if (command.kind === 'start') ticketIds.push(command.id);
-    if (command.kind === 'connect' && command.ticketId) ticketIds.push(command.ticketId);
+    if (command.kind === 'start') tickets.push({ userId: command.userId, id: command.id });
+    if (command.kind === 'connect' && command.ticketId)
+      tickets.push({ userId: command.userId, id: command.ticketId });
   }
   if (needsListeners(state)) {
     const limit = userIds.size + LISTENERS_PER_BATCH;
     for (const id of state.audience.unread) if (userIds.add(id).size === limit) break;
   }
-  return { userIds: [...userIds], historyIds: [...historyIds], ticketIds };
+  return { userIds: [...userIds], historyIds: [...historyIds], tickets };
 }
 
 /** When the next batch is due, even if no command arrives. */

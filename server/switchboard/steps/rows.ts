@@ -79,7 +79,7 @@ export function rowsOf({ tickets, proposals, calls, quotas }: Output): Rows {
 export function readsToRestore({ tickets, proposals }: LiveRows): Reads {
   const pairs = proposals.flatMap(({ userA, userB }) => [userA, userB]);
   const userIds = [...new Set([...tickets.map(({ userId }) => userId), ...pairs])];
-  return { userIds, historyIds: userIds, ticketIds: [] };
+  return { userIds, historyIds: userIds, tickets: [] };
 }
 
 /** Fills an empty state from the tables. A device without a connection counts as dropped just now. */
