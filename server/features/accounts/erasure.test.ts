@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { BATCH_ROWS } from '../../db/batches';
 import { inChunks } from '../../db/chunks';
 import { tracesOnDisk } from '../../testing/databaseBytes';
+import { moderatorOf, report } from '../../testing/safety';
 import { serverForTest } from '../../testing/serverForTest';
 import { onPostgres } from '../../testing/testDatabase';
 import { Refusal } from '../../utils/refusal';
@@ -146,4 +147,33 @@ test('a reply that races the deletion of its thread is refused or erased', async
     ]);
   }
   expect(await texts(server, 'posts')).toEqual([]);
+});
+
+test.each([
+  ['remove', 'finishes', ['another post']],
+  ['ban', 'finishes', []],
+  ['remove', 'is interrupted', ['another post']],
+  ['ban', 'is interrupted', []],
+])('a %s that %s erases very many posts in batches', async (verdict, course, left) => {
+  const server = await serverForTest();
+  const [author, friend] = await members(server);
+  const moderator = await moderatorOf(server);
+  const count = 2 * BATCH_ROWS + 1;
+  const parentId = await seedPosts(server, author, 'a reported thread', { replyCount: count });
+  await seedPosts(server, friend, 'a reply to it', { count, parentId });
+  await seedPosts(server, author, 'another post', { count });
+  const filed = await report(friend, 'post', parentId);
+
+  if (course === 'finishes') {
+    expect((await moderator.resolve(filed, verdict)).status).toBe(200);
+    expectNotOnDisk(server, ['a reply to it']);
+  } else {
+    server.context.switchboard.send = () => Promise.reject(new Refusal('try_again'));
+    expect((await moderator.resolve(filed, verdict)).status).toBe(503);
+    expect(await texts(server, 'posts')).toEqual(['a reply to it', 'another post']);
+    expect((await friend.request(`GET /posts/${parentId}/replies`)).status).toBe(404);
+    await server.restart();
+    await expect.poll(() => texts(server, 'posts')).toEqual(left);
+  }
+  expect(await texts(server, 'posts')).toEqual(left);
 });

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { serverForTest } from '../../testing/serverForTest';
 import { readTexts, write } from '../../testing/social';
 import { POSTS_PER_WINDOW } from './feature';
-import { removePostsBy } from './removal';
+import { erasePostsBy } from './removal';
 
 const POSTS = '/posts?kind=post';
 
@@ -139,7 +139,7 @@ test("removing all of a member's posts corrects other threads' counts", async ()
   const thread = await write(ada, 'Thread');
   for (const author of [ben, ada, ben]) await write(author, 'Reply', thread);
   await write(ben, 'His own');
-  await removePostsBy(server.context.db, ben.id);
+  await erasePostsBy(server.context.db, ben.id, 10);
   expect((await ada.request(`GET ${POSTS}`)).body.items).toMatchObject([{ replyCount: 1 }]);
 });
 

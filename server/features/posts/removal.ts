@@ -1,10 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
-import { inChunks } from '../../db/chunks';
 import type { Db } from '../../db/tables';
 
 const ERASED = { state: 'removed', text: '' } as const;
 
-async function removeWhere(db: Db, which: RawBuilder<boolean>): Promise<void> {
+async function removeWhere(
+  db: Db,
+  which: RawBuilder<boolean>,
+  replyLimit = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
   const removed = await db
     .updateTable('posts')
     .set(ERASED)
@@ -12,14 +15,8 @@ async function removeWhere(db: Db, which: RawBuilder<boolean>): Promise<void> {
     .where('state', '=', 'visible')
     .returning(['id', 'parentId'])
     .execute();
-  for (const ids of inChunks(removed.flatMap(({ id, parentId }) => (parentId ? [] : id)))) {
-    await db
-      .updateTable('posts')
-      .set(ERASED)
-      .where('parentId', 'in', ids)
-      .where('state', '=', 'visible')
-      .execute();
-  }
+  const openers = removed.flatMap(({ id, parentId }) => (parentId ? [] : id));
+  if (openers.length > 0) await eraseReplies(db, openers, replyLimit);
   const threads = Map.groupBy(removed.flatMap(({ parentId }) => parentId ?? []).sort(), String);
   for (const [threadId, { length }] of threads) {
     await db
@@ -30,16 +27,15 @@ async function removeWhere(db: Db, which: RawBuilder<boolean>): Promise<void> {
   }
 }
 
-/** Erases a post's text and hides it; an opening post takes its thread along. Use a transaction. */
-export function removePost(db: Db, id: string): Promise<void> {
-  return removeWhere(db, sql`id = ${id}`);
+/**
+ * Erases a post's text and hides it. An opening post hides its thread, and takes along all of its
+ * replies, or `replyLimit` of them. Use a transaction.
+ */
+export function removePost(db: Db, id: string, replyLimit?: number): Promise<void> {
+  return removeWhere(db, sql`id = ${id}`, replyLimit);
 }
 
-export function removePostsBy(db: Db, userId: string): Promise<void> {
-  return removeWhere(db, sql`"authorId" = ${userId}`);
-}
-
-/** Erases at most `limit` replies of threads that are about to go. Resolves to how many. */
+/** Erases at most `limit` replies of threads that are being removed. Resolves to how many. */
 export async function eraseReplies(db: Db, threadIds: string[], limit: number): Promise<number> {
   const some = db
     .selectFrom('posts')
@@ -55,7 +51,7 @@ export async function eraseReplies(db: Db, threadIds: string[], limit: number): 
   return Number(numUpdatedRows);
 }
 
-/** Erases some of a deleted member's posts, or first the replies to them. Resolves to how many. */
+/** Erases some of a member's posts, or first the replies to them. Resolves to how many. */
 export async function erasePostsBy(db: Db, userId: string, limit: number): Promise<number> {
   const posts = await db
     .selectFrom('posts')

@@ -1,6 +1,7 @@
 import { watchOperatorChanges } from '../../operations/operatorChanges';
 import type { Feature } from '../registry';
 import { findCase, undoCase } from './cases';
+import { eraseLeftoverPosts } from './leftoverPosts';
 import { announceBans } from './operator';
 import { countOpenReports, listOpenReports } from './queue';
 import { listUnseenRemovals, markRemovalSeen } from './removals';
@@ -8,7 +9,7 @@ import { describeReport } from './reportDetail';
 import { resolveReport } from './verdicts';
 
 /** What moderators do, and what members are told of it. */
-export const moderationFeature: Feature = ({ route, http }, context) => {
+export const moderationFeature: Feature = ({ route, http, job }, context) => {
   route('GET /moderation/summary', ({ caller }) => countOpenReports(context.db, caller.userId));
   route('GET /moderation/reports', ({ caller, query }) =>
     listOpenReports(context, caller.userId, query.cursor),
@@ -33,6 +34,9 @@ export const moderationFeature: Feature = ({ route, http }, context) => {
     markRemovalSeen(context, caller.userId, params.number),
   );
 
+  job(async (signal) => {
+    if (await eraseLeftoverPosts(context.db, { signal })) await context.scrub();
+  });
   http.addHook(
     'onClose',
     watchOperatorChanges(context, () => announceBans(context)),

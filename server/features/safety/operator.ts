@@ -1,16 +1,22 @@
 // What `voicematch ban` and `unban` do. They run in a process of their own, beside any server.
+import type { Storage } from '../../db/storage';
 import type { Db } from '../../db/tables';
 import { lockMembers, readAccount } from '../../members/accounts';
 import { sessionEnded } from '../../members/sessions';
 import { changeMembers } from '../changeMembers';
 import type { Context } from '../context';
 import { friendsChangedAround } from '../friends/friendships';
+import { eraseLeftoverPosts } from './leftoverPosts';
 import type { Result } from './penalties';
 import { applySanctions } from './sanctions';
 import { decide, openReportsAbout } from './verdicts';
 
-export function banAccount(db: Db, userId: string, decidedAt: number): Promise<Result> {
-  return db.transaction().execute(async (db) => {
+export async function banAccount(
+  { db, scrub }: Storage,
+  userId: string,
+  decidedAt: number,
+): Promise<Result> {
+  const result = await db.transaction().execute(async (db) => {
     await lockMembers(db, userId);
     return decide(
       { db, events: [] },
@@ -18,6 +24,8 @@ export function banAccount(db: Db, userId: string, decidedAt: number): Promise<R
       await openReportsAbout(db, userId),
     );
   });
+  if (await eraseLeftoverPosts(db, {})) await scrub();
+  return result;
 }
 
 /** Undoes every suspension and ban of an account. Removed posts stay removed. */

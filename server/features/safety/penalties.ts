@@ -5,11 +5,12 @@ import {
   type ReportReason,
   type VerdictOutcome,
 } from '@voicematch/protocol';
+import { BATCH_ROWS } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { readAccount } from '../../members/accounts';
 import { keepCard } from '../../members/cardHistory';
 import { removeMessage } from '../chat/messages';
-import { removePost, removePostsBy } from '../posts/removal';
+import { erasePostsBy, removePost } from '../posts/removal';
 import { clearProfile } from '../profiles/queries';
 import { openCase } from './cases';
 import { findAnswerable } from './deletedAccounts';
@@ -67,11 +68,16 @@ async function removeReported(
   if (kind === 'call') return null;
   if (kind === 'user') return (await resetProfile(db, userId, now)) ? kind : null;
   if (!(await findTarget[kind](db, reporterId, id, now))?.text) return null;
-  await (kind === 'post' ? removePost(db, id) : removeMessage(db, { id, senderId: userId }));
+  await (kind === 'post'
+    ? removePost(db, id, BATCH_ROWS)
+    : removeMessage(db, { id, senderId: userId }));
   return kind;
 }
 
-/** Removes what `reports` are about, imposes any sanction, and records the case. Lock the member. */
+/**
+ * Removes what `reports` are about, imposes any sanction, and records the case. Lock the member, and
+ * call `eraseLeftoverPosts` after the transaction.
+ */
 export async function penalise(db: Db, decision: Decision, reports: Reported[]): Promise<Result> {
   const { action, decidedAt: now } = decision;
   let removed: Removal['kind'] | null = null;
@@ -97,6 +103,6 @@ export async function penalise(db: Db, decision: Decision, reports: Reported[]):
     announced: Number(decision.decidedBy !== null),
   });
   await applySanctions(db, userId, now);
-  if (action === 'ban') await removePostsBy(db, userId);
+  if (action === 'ban') await erasePostsBy(db, userId, BATCH_ROWS);
   return { outcome: reach, caseNumber };
 }

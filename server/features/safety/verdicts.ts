@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { friendsChanged, friendsChangedAround } from '../friends/friendships';
 import { findAnswerable } from './deletedAccounts';
 import { isSameSubject, type Subject } from './evidence';
+import { eraseLeftoverPosts } from './leftoverPosts';
 import { penalise, type Decision, type Reported, type Result } from './penalties';
 import { findReport, moderatorsFor, type Report } from './queue';
 import { updateReview } from './review';
@@ -93,6 +94,7 @@ export async function resolveReport(
     const decided = { reportId: id, decidedBy: moderatorId, decidedAt: context.clock.now() };
     return decide(change, { userId, action, reason, ...decided }, answered);
   });
-  if (verdict !== 'dismiss') await context.scrub();
+  if (verdict !== 'dismiss')
+    await eraseLeftoverPosts(context.db, { userIds }).finally(context.scrub);
   return result;
 }
