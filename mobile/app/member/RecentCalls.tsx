@@ -1,7 +1,6 @@
-import type { RecentCall } from '@voicematch/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecentCalls } from '../../api/calls';
+import { useRecentCalls, type ListedCall } from '../../api/calls';
 import { useMissedCalls } from '../../api/missedCalls';
 import { FriendButton } from '../../components/friends/FriendButton';
 import { MissedCalls } from '../../components/friends/MissedCalls';
@@ -13,7 +12,7 @@ import { space } from '../../constants';
 import { formatTimestamp } from '../../utils/formatTimestamp';
 import { stopwatch } from '../../utils/stopwatch';
 
-function Row({ call }: { call: RecentCall }): ReactElement {
+function Row({ call }: { call: ListedCall }): ReactElement {
   const { id, partner, startedAt, endedAt, talkedMs, endReason } = call;
   const facts = [
     formatTimestamp(startedAt),

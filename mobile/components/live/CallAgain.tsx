@@ -1,23 +1,22 @@
-import type { RecentCall } from '@voicematch/protocol';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useRecentCalls } from '../../api/calls';
+import { useRecentCalls, type ListedCall } from '../../api/calls';
 import { useRing } from '../../hooks/useRing';
+import { clockNow } from '../../utils/clock';
 import { Button } from '../ui';
 
 interface Props {
-  call: RecentCall;
+  call: ListedCall;
   compact?: boolean;
 }
 
 /** Rings the partner of a call that dropped or never connected, for as long as that is allowed. */
 export function CallAgain({ call, compact }: Props): ReactElement | null {
-  const { id, partner, ringBackInMs } = call;
+  const { id, partner, ringBackInMs, fetchedAt } = call;
   const ring = useRing(partner.id, { callId: id });
-  const fetchedAt = useRecentCalls().dataUpdatedAt;
   const [expired, setExpired] = useState(false);
   useEffect(() => {
     if (ringBackInMs === null) return;
-    const timer = setTimeout(() => setExpired(true), fetchedAt + ringBackInMs - Date.now());
+    const timer = setTimeout(() => setExpired(true), fetchedAt + ringBackInMs - clockNow());
     return () => clearTimeout(timer);
   }, [fetchedAt, ringBackInMs]);
 
