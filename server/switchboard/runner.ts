@@ -21,7 +21,7 @@ interface Queued {
 const BATCH_SIZE = 500;
 /** Batches of this many begin a few milliseconds apart at least, since a commit is the main cost. */
 const BUSY_BATCH = 6;
-const BUSY_PERIOD_MS = 10;
+const BUSY_PERIOD_MS = 8;
 const RETRY_MS = SECOND / 2;
 export const FAILED: Outcome = { refused: new Refusal('try_again').body };
 

@@ -18,5 +18,6 @@ test.each([
     return together;
   };
   const seen = await Promise.all(Array.from({ length: 6 }, () => heavyWork(work)));
+  expect(seen.slice(0, 2)).toEqual([1, 1]);
   expect(Math.max(...seen)).toBe(expected);
 });
