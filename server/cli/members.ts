@@ -1,6 +1,6 @@
 import { DAY, type Role } from '@voicematch/protocol';
 import type { Settings } from '../config/settings';
-import { openExistingStorage, type Storage } from '../db/storage';
+import { openExistingStorage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { grantPremium } from '../features/billing/entitlements';
 import { acceptancesOf } from '../features/registration/acceptances';
@@ -12,7 +12,7 @@ import { findUser, foldUsername, heldNameId, releaseSanctionedName } from '../me
 import { createLog } from '../operations/log';
 
 /** A command about one member. It resolves to what to print. */
-type MemberCommand = (storage: Storage, username: string, value?: string) => Promise<string>;
+type MemberCommand = (db: Db, username: string, value?: string) => Promise<string>;
 
 const MAX_PREMIUM_DAYS = 36_500;
 
@@ -26,7 +26,7 @@ async function requireUser(db: Db, username: string): Promise<User> {
 
 const giveRole =
   (role: Role, outcome: string): MemberCommand =>
-  async ({ db }, username) => {
+  async (db, username) => {
     const user = await requireUser(db, username);
     if (user.termsVersion === null)
       throw new Error(`${user.username} has not finished registering.`);
@@ -38,20 +38,19 @@ const commands = {
   appoint: giveRole('moderator', 'is a moderator'),
   dismiss: giveRole('member', 'is not a moderator'),
 
-  async ban(storage, username) {
-    const { db } = storage;
+  async ban(db, username) {
     const [deletedId] = await deletedUnder(db, await heldNameId(db, foldUsername(username)));
     const gone = deletedId && !(await findUser(db, username));
     const user = gone
       ? { id: deletedId, username: foldUsername(username) }
       : await requireUser(db, username);
-    const { outcome, caseNumber } = await banAccount(storage, user.id, Date.now());
+    const { outcome, caseNumber } = await banAccount(db, user.id, Date.now());
     const done = outcome === 'already_banned' ? 'was already banned' : 'is banned';
     const held = gone ? ' The account was deleted, so the ban holds its username.' : '';
     return `${user.username} ${done}.${held} The case number is ${caseNumber}.`;
   },
 
-  async unban({ db }, username) {
+  async unban(db, username) {
     const nameHash = await heldNameId(db, foldUsername(username));
     const held = await releaseSanctionedName(db, nameHash);
     for (const id of await deletedUnder(db, nameHash)) await liftSanctions(db, id, Date.now());
@@ -64,7 +63,7 @@ const commands = {
     return `${user.username} can sign in again.`;
   },
 
-  async premium({ db }, username, days = '') {
+  async premium(db, username, days = '') {
     if (!/^\d+$/.test(days) || Number(days) > MAX_PREMIUM_DAYS)
       throw new Error(`DAYS must be a whole number from 0 to ${MAX_PREMIUM_DAYS}, not "${days}".`);
     const user = await requireUser(db, username);
@@ -75,7 +74,7 @@ const commands = {
       : `${user.username} has Premium until ${new Date(expiresAt).toISOString()}.`;
   },
 
-  async acceptances({ db }, username) {
+  async acceptances(db, username) {
     const user = await requireUser(db, username);
     const lines = (await acceptancesOf(db, user.id)).map(
       ({ acceptedAt, version, url }) => `${new Date(acceptedAt).toISOString()}  ${version}  ${url}`,
@@ -91,7 +90,7 @@ export async function runOnMember(
   [username = '', value]: string[],
   settings: Settings,
 ): Promise<string> {
-  const storage = await openExistingStorage(settings.database, createLog('silent'));
+  const { db } = await openExistingStorage(settings.database, createLog('silent'));
   const command: MemberCommand = commands[name];
-  return command(storage, username, value).finally(() => storage.db.destroy());
+  return command(db, username, value).finally(() => db.destroy());
 }

@@ -1,23 +1,20 @@
 import { sql, type RawBuilder } from 'kysely';
+import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/tables';
 
-const ERASED = { state: 'removed', text: '' } as const;
-
-async function removeWhere(
+/** Erases posts' text and hides them, and corrects the counts of the threads that they were in. */
+async function erase(
   db: Db,
   which: RawBuilder<boolean>,
-  replyLimit = Number.MAX_SAFE_INTEGER,
-): Promise<void> {
-  const removed = await db
+): Promise<{ id: string; parentId: string | null }[]> {
+  const erased = await db
     .updateTable('posts')
-    .set(ERASED)
+    .set({ state: 'removed', text: '' })
     .where(which)
     .where('state', '=', 'visible')
     .returning(['id', 'parentId'])
     .execute();
-  const openers = removed.flatMap(({ id, parentId }) => (parentId ? [] : id));
-  if (openers.length > 0) await eraseReplies(db, openers, replyLimit);
-  const threads = Map.groupBy(removed.flatMap(({ parentId }) => parentId ?? []).sort(), String);
+  const threads = Map.groupBy(erased.flatMap(({ parentId }) => parentId ?? []).sort(), String);
   for (const [threadId, { length }] of threads) {
     await db
       .updateTable('posts')
@@ -25,30 +22,42 @@ async function removeWhere(
       .where('id', '=', threadId)
       .execute();
   }
+  return erased;
 }
 
-/**
- * Erases a post's text and hides it. An opening post hides its thread, and takes along all of its
- * replies, or `replyLimit` of them. Use a transaction.
- */
-export function removePost(db: Db, id: string, replyLimit?: number): Promise<void> {
-  return removeWhere(db, sql`id = ${id}`, replyLimit);
-}
-
-/** Erases at most `limit` replies of threads that are being removed. Resolves to how many. */
-export async function eraseReplies(db: Db, threadIds: string[], limit: number): Promise<number> {
+/** Erases at most `limit` replies of these threads. Resolves to how many. */
+async function eraseReplies(db: Db, threadIds: string[], limit: number): Promise<number> {
   const some = db
     .selectFrom('posts')
     .select('id')
     .where('parentId', 'in', threadIds)
     .where('state', '=', 'visible')
     .limit(limit);
-  const { numUpdatedRows } = await db
-    .updateTable('posts')
-    .set(ERASED)
-    .where('id', 'in', some)
-    .executeTakeFirstOrThrow();
-  return Number(numUpdatedRows);
+  return (await erase(db, sql`id in ${some}`)).length;
+}
+
+/**
+ * Erases posts. An opening post hides its thread, and takes along all of its replies, or
+ * `replyLimit` of them. Use a transaction.
+ */
+export async function removePosts(
+  db: Db,
+  ids: string[],
+  replyLimit = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
+  const erased = await erase(db, sql`id in (${sql.join(ids)})`);
+  const openers = erased.flatMap(({ id, parentId }) => (parentId ? [] : id));
+  if (openers.length > 0) await eraseReplies(db, openers, replyLimit);
+}
+
+export function eraseRepliesInBatches(
+  db: Db,
+  threadId: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const batch = (limit: number): Promise<number> =>
+    db.transaction().execute((db) => eraseReplies(db, [threadId], limit));
+  return inBatches(batch, signal);
 }
 
 /** Erases some of a member's posts, or first the replies to them. Resolves to how many. */
@@ -64,6 +73,6 @@ export async function erasePostsBy(db: Db, userId: string, limit: number): Promi
   const ids = posts.map(({ id }) => id);
   const replies = await eraseReplies(db, ids, limit);
   if (replies >= limit) return replies;
-  await removeWhere(db, sql`id in (${sql.join(ids)})`);
+  await removePosts(db, ids);
   return replies + ids.length;
 }

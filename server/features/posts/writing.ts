@@ -1,12 +1,12 @@
 import type { CheckedInput } from '@voicematch/protocol';
 import { createHash, randomUUID } from 'node:crypto';
-import { BATCH_ROWS, inBatches } from '../../db/batches';
+import { BATCH_ROWS } from '../../db/batches';
 import { lockMembers } from '../../members/accounts';
 import { ownCard } from '../../members/cards';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { findThread } from './reading';
-import { eraseReplies, removePost } from './removal';
+import { eraseRepliesInBatches, removePosts } from './removal';
 
 type Draft = CheckedInput<'POST /posts'>['body'];
 
@@ -66,7 +66,7 @@ export async function deleteOwnPost(
     throw new Refusal('forbidden', 'You can only delete your own posts.');
   }
   if (post.state === 'removed') return;
-  if (post.replyCount > BATCH_ROWS) await inBatches((limit) => eraseReplies(db, [id], limit));
-  await db.transaction().execute((db) => removePost(db, id));
+  if (post.replyCount > BATCH_ROWS) await eraseRepliesInBatches(db, id);
+  await db.transaction().execute((db) => removePosts(db, [id]));
   await scrub();
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { lockMembers } from '../../members/accounts';
-import { erasePostsBy, eraseReplies } from '../posts/removal';
+import { erasePostsBy, eraseRepliesInBatches } from '../posts/removal';
 
 interface Scope {
   /** Those whom the verdicts were about. By default, everyone. */
@@ -54,7 +54,6 @@ export async function eraseLeftoverPosts(db: Db, scope: Scope): Promise<boolean>
     await inBatches(batch, scope.signal);
   }
   const threadIds = await removedThreads(db, scope);
-  for (const id of threadIds)
-    await inBatches((limit) => eraseReplies(db, [id], limit), scope.signal);
+  for (const id of threadIds) await eraseRepliesInBatches(db, id, scope.signal);
   return authorIds.length + threadIds.length > 0;
 }

@@ -1,5 +1,4 @@
 // What `voicematch ban` and `unban` do. They run in a process of their own, beside any server.
-import type { Storage } from '../../db/storage';
 import type { Db } from '../../db/tables';
 import { lockMembers, readAccount } from '../../members/accounts';
 import { sessionEnded } from '../../members/sessions';
@@ -11,12 +10,8 @@ import type { Result } from './penalties';
 import { applySanctions } from './sanctions';
 import { decide, openReportsAbout } from './verdicts';
 
-export async function banAccount(
-  { db, scrub }: Storage,
-  userId: string,
-  decidedAt: number,
-): Promise<Result> {
-  const result = await db.transaction().execute(async (db) => {
+export function banAccount(db: Db, userId: string, decidedAt: number): Promise<Result> {
+  return db.transaction().execute(async (db) => {
     await lockMembers(db, userId);
     return decide(
       { db, events: [] },
@@ -24,8 +19,6 @@ export async function banAccount(
       await openReportsAbout(db, userId),
     );
   });
-  if (await eraseLeftoverPosts(db, {})) await scrub();
-  return result;
 }
 
 /** Undoes every suspension and ban of an account. Removed posts stay removed. */
@@ -42,7 +35,10 @@ export function liftSanctions(db: Db, userId: string, now: number): Promise<void
   });
 }
 
-/** Runs in the server, and ends the calls and sockets of those whom the command has banned. */
+/**
+ * Runs in the server. Ends the calls and sockets of those whom the command has banned, and erases
+ * the rest of their posts.
+ */
 export async function announceBans(context: Context): Promise<void> {
   const waiting = await context.db
     .selectFrom('cases')
@@ -59,6 +55,8 @@ export async function announceBans(context: Context): Promise<void> {
       .set({ announced: 1 })
       .where('number', '=', number)
       .execute();
-    await context.scrub();
   }
+  if (waiting.length === 0) return;
+  const userIds = waiting.map(({ userId }) => userId);
+  await eraseLeftoverPosts(context.db, { userIds }).finally(context.scrub);
 }

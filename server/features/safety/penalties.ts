@@ -10,7 +10,7 @@ import type { Db } from '../../db/tables';
 import { readAccount } from '../../members/accounts';
 import { keepCard } from '../../members/cardHistory';
 import { removeMessage } from '../chat/messages';
-import { erasePostsBy, removePost } from '../posts/removal';
+import { erasePostsBy, removePosts } from '../posts/removal';
 import { clearProfile } from '../profiles/queries';
 import { openCase } from './cases';
 import { findAnswerable } from './deletedAccounts';
@@ -69,7 +69,7 @@ async function removeReported(
   if (kind === 'user') return (await resetProfile(db, userId, now)) ? kind : null;
   if (!(await findTarget[kind](db, reporterId, id, now))?.text) return null;
   await (kind === 'post'
-    ? removePost(db, id, BATCH_ROWS)
+    ? removePosts(db, [id], BATCH_ROWS)
     : removeMessage(db, { id, senderId: userId }));
   return kind;
 }

@@ -72,7 +72,7 @@ export async function resolveReport(
   const answerable = await findAnswerable(context.db, userId);
 
   const userIds = [...new Set([userId, answerable.userId])];
-  const result = await changeMembers(context, userIds, async (change) => {
+  const deciding = changeMembers(context, userIds, async (change) => {
     const { db, events } = change;
     const report = await findReport(db, moderatorId, id);
     const { outcome, caseNumber, reason } = report;
@@ -94,7 +94,7 @@ export async function resolveReport(
     const decided = { reportId: id, decidedBy: moderatorId, decidedAt: context.clock.now() };
     return decide(change, { userId, action, reason, ...decided }, answered);
   });
-  if (verdict !== 'dismiss')
-    await eraseLeftoverPosts(context.db, { userIds }).finally(context.scrub);
-  return result;
+  if (verdict === 'dismiss') return deciding;
+  // The verdict may be stored although the switchboard couldn't be reached.
+  return deciding.finally(() => eraseLeftoverPosts(context.db, { userIds }).finally(context.scrub));
 }
