@@ -14,8 +14,7 @@ import type { Db } from './tables';
 
 const BUSY_MS = 5000;
 
-/** For every connection that writes. */
-export const PRAGMAS = [
+const PRAGMAS = [
   `busy_timeout = ${BUSY_MS}`,
   'journal_mode = WAL',
   'synchronous = FULL',

@@ -2,7 +2,8 @@ import {
   CompiledQuery,
   sql,
   type InsertObject,
-  type InsertQueryBuilder, type InsertResult,
+  type InsertQueryBuilder,
+  type InsertResult,
   type QueryCreator,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -35,6 +36,8 @@ export type WriteRows = (rows: Rows) => Promise<unknown>;
 const tablesWith = (rows: Rows): Table[] =>
   (Object.keys(rows) as Table[]).filter((table) => rows[table].length > 0);
 
+const columnsOf = ([first]: Row[]): (keyof Row)[] => Object.keys(first as Row) as (keyof Row)[];
+
 function insertOrUpdate(db: Db, table: Table): InsertQueryBuilder<Tables, Table, InsertResult> {
   const { key, changing } = UPSERTS[table];
   const fresh = Object.fromEntries(changing.map((name) => [name, sql.ref(`excluded.${name}`)]));
@@ -50,7 +53,7 @@ export function createSqliteWriter(db: Db): WriteRows {
       text: insertOrUpdate(db, table)
         .values(rows as InsertObject<Tables, Table>[])
         .compile().sql,
-      columns: Object.keys(rows[0] as Row) as (keyof Row)[],
+      columns: columnsOf(rows),
     };
     built.set(shape, { text, columns });
     const parameters = rows.flatMap((row) => columns.map((name) => row[name]));
@@ -72,17 +75,22 @@ export function createSqliteWriter(db: Db): WriteRows {
  */
 export function createPostgresWriter(db: Db): WriteRows {
   const built = new Map<string, string>();
-  function build(tables: Table[]): string {
+  function build(tables: Table[], rows: Rows): string {
     let query: QueryCreator<Tables> = db;
     for (const table of tables) {
-      const rows = sql`select * from json_populate_recordset(null::${sql.table(table)}, ${''})`;
-      query = query.with(`${table}Written`, () => insertOrUpdate(db, table).expression(rows));
+      const columns = columnsOf(rows[table]);
+      // The empty text stands for the table's rows, as JSON.
+      const given = sql`
+        select ${sql.join(columns.map((name) => sql.ref(name)))}
+        from json_populate_recordset(null::${sql.table(table)}, ${''})`;
+      const upsert = insertOrUpdate(db, table).columns(columns).expression(given);
+      query = query.with(`${table}Written`, () => upsert);
     }
     return query.selectNoFrom([]).compile().sql;
   }
   return (rows) => {
     const tables = tablesWith(rows);
-    const text = built.get(tables.join()) ?? build(tables);
+    const text = built.get(tables.join()) ?? build(tables, rows);
     built.set(tables.join(), text);
     const parameters = tables.map((table) => JSON.stringify(rows[table]));
     return db.executeQuery(CompiledQuery.raw(text, parameters));

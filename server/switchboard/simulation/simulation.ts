@@ -17,7 +17,7 @@ import { FakeDatabase, type People, type Person } from './world';
 
 const POPULATION = 16;
 
-/** Drives the switchboard as the runner does, with seeded random members, and checks every step. */
+/** Drives the switchboard in batches, with seeded random members, and checks every step. */
 export class Simulation {
   /** How often each kind of event, refusal and ending occurred. */
   readonly tally: Record<string, number> = {};

@@ -62,7 +62,7 @@ export const eitherBlocks = (a: Person, b: Person): boolean =>
 export const mayMeet = (a: Person, b: Person, now: number): boolean =>
   !eitherBlocks(a, b) && (a.proposedAt.get(b.id) ?? -Infinity) + REMATCH_MS <= now;
 
-/** Stands in for the database: it keeps committed rows, and answers the runner's reads. */
+/** Stands in for the database: it keeps committed rows, and answers a batch's reads. */
 export class FakeDatabase {
   readonly #tickets = new Map<string, CallTables['tickets']>();
   readonly #lastTickets = new Map<string, CallTables['tickets'][]>();

@@ -76,7 +76,7 @@ export class SwitchboardState {
     return this.connectionsOf(member.id).find(({ deviceId }) => owns(member, deviceId));
   }
 
-  /** For commands whose members the runner has just read. */
+  /** For commands whose members were read for this batch. */
   requireMember(userId: string): Member {
     const member = this.members.get(userId);
     if (!member) throw new Error('The switchboard was not given the snapshot of a member.');
