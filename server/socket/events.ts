@@ -58,7 +58,7 @@ export class EventTable {
   /** Reaches the handler without waiting, as a rule, so that events keep their order. */
   async #dispatch({ data }: MemberSocket, event: unknown, payload: unknown): Promise<object> {
     const second = Math.floor(performance.now() / 1000);
-    if (data.burst.second !== second) data.burst = { second, count: 0 };
+    if (data.burst.second !== second) Object.assign(data.burst, { second, count: 0 });
     if (++data.burst.count > EVENTS_PER_SECOND) {
       throw new Refusal('rate_limited', undefined, { retryAfterMs: 1000 });
     }

@@ -15,6 +15,7 @@ import { guardAgainstFloods } from './floodGuard';
 import { joinWrites } from './joinWrites';
 import type { LocalSockets } from './localSockets';
 import type { MemberSocket, SocketServer } from './memberSocket';
+import { forgetSentPackets } from './sentPackets';
 
 const FRAME_BYTES = 32 * 1024;
 const SOCKETS_PER_ACCOUNT = 10;
@@ -29,6 +30,7 @@ export function createSocketServer(http: HttpServer): SocketServer {
   io.engine.on('connection', (engineSocket: EngineSocket) => {
     guardAgainstFloods(engineSocket);
     joinWrites(engineSocket);
+    forgetSentPackets(engineSocket);
     // As Socket.IO's guide to tuning advises: it would keep the request as long as the socket.
     Object.assign(engineSocket, { request: null });
   });
