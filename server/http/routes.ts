@@ -44,7 +44,7 @@ export function routeAdder(http: FastifyInstance): AddRoute {
       preParsing:
         file &&
         ((request, response) => {
-          uploads.set(request, new UploadMemory(request.raw));
+          uploads.set(request, new UploadMemory(request.raw, file.maxBytes));
           return takeUploadTurn(response.raw);
         }),
       schema: {

@@ -7,9 +7,12 @@ import type { Readable } from 'node:stream';
 export class UploadMemory {
   readonly #chunks: Buffer[] = [];
 
-  /** Leaves the stream paused, for whoever reads it. */
-  constructor(stream: Readable) {
-    stream.pause().on('data', (chunk: Buffer) => this.#chunks.push(chunk));
+  /** Leaves the stream paused, for whoever reads it. Holds on to nothing past `maxBytes`. */
+  constructor(stream: Readable, maxBytes: number) {
+    let received = 0;
+    stream.pause().on('data', (chunk: Buffer) => {
+      if ((received += chunk.length) <= maxBytes) this.#chunks.push(chunk);
+    });
   }
 
   /** Empties the chunks, and the file that was made of them. Nothing may be using them any more. */
