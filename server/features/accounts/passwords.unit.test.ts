@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { expect, test, vi } from 'vitest';
 import { hashPassword } from './passwords';
 
@@ -10,9 +11,14 @@ vi.mock('node:crypto', async (original) => ({
 
 const settled = () => new Promise(setImmediate);
 
-test('a burst takes two worker threads at most, and what could not be served in time is turned away', async () => {
+test('a burst takes two worker threads, and what could not be served in time is turned away', async () => {
+  vi.spyOn(performance, 'eventLoopUtilization').mockReturnValue({ utilization: 0 });
   const outcomes = Promise.allSettled(Array.from({ length: 1000 }, () => hashPassword('a b c d')));
   await settled();
+  expect(unfinished).toHaveLength(1);
+  unfinished.pop()();
+  await settled();
+  expect(unfinished).toHaveLength(2);
   while (unfinished.length > 0) {
     expect(unfinished.length).toBeLessThanOrEqual(2);
     unfinished.pop()();
